@@ -1,0 +1,74 @@
+import { z } from 'zod'
+import { shortId } from './commands.js'
+import { SENSORS } from './equipment.js'
+import { eventSchema, historySchema } from './history.js'
+import { amount, extra, label, statusSchema } from './status.js'
+
+export const SOCKET_PATH = '/ws'
+export const MAX_FRAME_BYTES = 64 * 1024
+
+export const controllerId = z
+  .string()
+  .regex(/^[0-9a-f]{12}$/i, 'A controller ID is 12 characters, 0–9 and A–F')
+  .toUpperCase()
+export const pairingCode = z.string().regex(/^\d{6}$/, 'A pairing code is 6 digits')
+
+const message = (op, shape = {}) => z.object({ op: z.literal(op), ...shape })
+
+export const pairMessage = message('pair', { id: controllerId, code: pairingCode })
+export const authMessage = message('auth', { id: controllerId, token: z.string().max(512) })
+export const helloMessage = message('hello', { id: controllerId, code: pairingCode, key: z.string().min(32).max(128) })
+
+/** Only the envelope: the controller judges the name and the arguments, and answers with a `nack`. */
+export const commandMessage = message('cmd', {
+  id: shortId,
+  name: label,
+  args: z.unknown().optional(),
+  priority: extra(z.enum(['top', 'normal'])),
+  // Refused as expired after this `upMs`, or by a controller that has restarted since `bootId`.
+  untilMs: z.number().optional(),
+  bootId: extra(shortId),
+  // Refused as expired after the same sender's later stop, or its later command for the same control.
+  sender: extra(shortId),
+  seq: extra(z.int()),
+})
+
+const errorMessage = message('error', { reason: label, detail: extra(z.string()), retryAfterS: extra(amount) })
+
+export const CONTROLLER_REPORTS = [
+  statusSchema,
+  message('ack', { id: shortId }),
+  message('nack', { id: shortId, reason: label.catch('not_now') }),
+  message('alarm', { kind: label.catch('unknown'), probe: extra(z.enum(SENSORS)) }),
+  message('event', eventSchema.shape),
+  historySchema,
+]
+
+export const toPhone = z.discriminatedUnion('op', [
+  ...CONTROLLER_REPORTS,
+  message('paired', { token: z.string().min(1) }),
+  message('authed', { online: z.boolean() }),
+  message('presence', { online: z.boolean() }),
+  errorMessage,
+])
+
+export const toController = z.discriminatedUnion('op', [
+  commandMessage,
+  message('welcome'),
+  message('watch'),
+  errorMessage,
+])
+
+/** `{message}` for a frame that fits the schema, or `{problem}` naming what is wrong with it. */
+export function readFrame(text, schema) {
+  let json
+  try {
+    json = JSON.parse(text)
+  } catch {
+    return { problem: 'The frame is not JSON' }
+  }
+  const result = schema.safeParse(json)
+  if (result.success) return { message: result.data }
+  const [{ path, message: cause }] = result.error.issues
+  return { problem: path.length > 0 ? `${path.join('.')}: ${cause}` : cause }
+}

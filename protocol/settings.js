@@ -1,0 +1,30 @@
+import { z } from 'zod'
+import { OUTLETS, SENSORS } from './equipment.js'
+import { numberIn, RANGES } from './ranges.js'
+
+export const RATE_UNITS = ['ml_h', 'l_h']
+
+const perSensor = value => Object.fromEntries(SENSORS.map(sensor => [sensor, value]))
+
+export const DEFAULT_SETTINGS = {
+  rateUnit: 'ml_h',
+  heaterPowerW: 3000,
+  headsValve: 'A',
+  bodyValve: 'B',
+  offsets: perSensor(0),
+  boilerMaxC: 103,
+  ventMaxC: 65,
+}
+
+export const DEFAULT_VALVE_FLOW_ML_H = 6000
+
+export const settingsSchema = z.object({
+  rateUnit: z.enum(RATE_UNITS),
+  heaterPowerW: numberIn(RANGES.heaterPowerW),
+  headsValve: z.enum(OUTLETS),
+  bodyValve: z.enum(OUTLETS),
+  offsets: z.object(perSensor(numberIn(RANGES.offsetC))),
+  boilerMaxC: numberIn(RANGES.boilerMaxC),
+  ventMaxC: numberIn(RANGES.ventMaxC),
+  valveFlowMlH: numberIn(RANGES.valveFlowMlH).optional(),
+})
