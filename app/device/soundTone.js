@@ -1,0 +1,41 @@
+// The package's index prints a deprecation warning, and brings the video player with it.
+import { setAudioModeAsync, Sound } from 'expo-av/build/Audio'
+
+const AUDIO_MODE = { playsInSilentModeIOS: true, staysActiveInBackground: true }
+
+/**
+ * One sound file, loaded on first need and again after a failure. Calls act in the order made and never reject:
+ * a browser may refuse to play, and a phone call may hold the speaker.
+ */
+export function createTone(source, options) {
+  let loading = null
+
+  async function load() {
+    await setAudioModeAsync(AUDIO_MODE)
+    return (await Sound.createAsync(source, options)).sound
+  }
+
+  async function act(action) {
+    const attempt = (loading ??= load())
+    let sound
+    try {
+      sound = await attempt
+      await action(sound)
+    } catch {
+      const status = await sound?.getStatusAsync().catch(() => null)
+      if (!status?.isLoaded && loading === attempt) loading = null
+    }
+  }
+
+  return {
+    load: () => act(() => {}),
+    play: () => act(sound => sound.playAsync()),
+    replay: () => act(sound => sound.replayAsync()),
+    stop: () => act(sound => sound.stopAsync()),
+    /** Starts and stops unheard. Safari lets a sound play later only if a tap once started that very sound. */
+    rehearse: () =>
+      act(sound =>
+        Promise.all([sound.setIsMutedAsync(true), sound.playAsync(), sound.stopAsync(), sound.setIsMutedAsync(false)]),
+      ),
+  }
+}
