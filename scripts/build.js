@@ -1,4 +1,5 @@
+import { installPackages } from './install.js'
 import { fail } from './run.js'
 import { exportWeb } from './webExport.js'
 
-exportWeb().catch(fail)
+installPackages().then(exportWeb).catch(fail)

@@ -22,6 +22,12 @@ export async function run(command, args, { env, ...options } = {}) {
 
 export const node = (args, options) => run(process.execPath, args, options)
 
+/** The npm that is running this script. */
+export function npm(args, options) {
+  const cli = process.env.npm_execpath
+  return cli?.endsWith('npm-cli.js') ? node([cli, ...args], options) : run('npm', args, options)
+}
+
 /** Runs an installed tool by its file under node_modules, which needs no shell on any system. */
 export const tool = (file, args, options) => node([path.join(ROOT, 'node_modules', file), ...args], options)
 

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict'
+import { execFileSync } from 'node:child_process'
+import { cpSync, existsSync, mkdtempSync, readFileSync, symlinkSync } from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { after, before, test } from 'node:test'
+import plugins from 'expo/config-plugins.js'
+import { filesUnder, remove } from '../../scripts/files.js'
+import { expo, ROOT } from '../../scripts/run.js'
+
+const PLATFORMS = ['ios', 'android']
+const VENDOR_SDK = /firebase|play-services|google-services|crashlytics|sentry|facebook-android-sdk|FBSDK|analytics/i
+
+const project = mkdtempSync(path.join(os.tmpdir(), 'distillation-prebuild-'))
+const read = (...parts) => readFileSync(path.resolve(project, ...parts), 'utf8')
+const installed = (...parts) => path.join(ROOT, 'node_modules', ...parts)
+
+/** The folders of the packages whose native code a build would link, by name. */
+function linkedPackages(platform) {
+  const ask = command =>
+    JSON.parse(
+      execFileSync(process.execPath, [installed('expo/bin/autolinking'), command, '--platform', platform, '--json'], {
+        cwd: ROOT,
+      }),
+    )
+  const names = [
+    ...ask('resolve').modules.map(module => module.packageName),
+    ...Object.keys(ask('react-native-config').dependencies),
+  ]
+  return new Map(names.map(name => [name, installed(name)]))
+}
+
+const linked = Object.fromEntries(PLATFORMS.map(platform => [platform, linkedPackages(platform)]))
+let manifest, plist
+
+before(async () => {
+  for (const entry of ['app.json', 'package.json', 'assets', 'plugins']) {
+    cpSync(path.join(ROOT, entry), path.join(project, entry), { recursive: true })
+  }
+  symlinkSync(installed(), path.join(project, 'node_modules'), 'junction')
+  await expo(['prebuild', '--no-install'], { cwd: project })
+  const manifestFile = path.join(project, 'android/app/src/main/AndroidManifest.xml')
+  manifest = (await plugins.AndroidConfig.Manifest.readAndroidManifestAsync(manifestFile)).manifest
+  plist = read('ios/DistillationController/Info.plist')
+})
+after(() => remove(project))
+
+const plistValue = key => new RegExp(`<key>${key}</key>\\s*<(true|false|string)`).exec(plist)?.[1]
+
+for (const platform of PLATFORMS) {
+  test(`${platform} links every native package, although they are development dependencies`, () => {
+    const isNative = name =>
+      name !== 'react-native' &&
+      existsSync(installed(name, 'android/build.gradle')) &&
+      existsSync(installed(name, 'ios'))
+    const native = Object.keys(JSON.parse(read(ROOT, 'package.json')).devDependencies).filter(isNative)
+    assert.ok(native.includes('expo-keep-awake'))
+    assert.deepEqual(
+      native.filter(name => !linked[platform].has(name)),
+      [],
+    )
+  })
+}
+
+test('Android asks only for the network, the speaker and the motor, its libraries included', () => {
+  const own = manifest['uses-permission'].map(permission => permission.$)
+  const removed = own.filter(permission => permission['tools:node'] === 'remove').map(p => p['android:name'])
+  const ofLibraries = [...linked.android.values()]
+    .map(folder => path.join(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap(file => read(file).match(/android\.permission\.\w+/g) ?? [])
+  const asked = new Set([...own.map(permission => permission['android:name']), ...ofLibraries])
+  assert.deepEqual(
+    [...asked].filter(name => !removed.includes(name)).sort(),
+    ['ACCESS_NETWORK_STATE', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'].map(name => `android.permission.${name}`),
+  )
+})
+
+test('iOS asks only for the local network', () => {
+  assert.deepEqual(plist.match(/NS\w+UsageDescription/g), ['NSLocalNetworkUsageDescription'])
+  assert.doesNotMatch(plist, /UIBackgroundModes/)
+})
+
+test('both can reach a home server without TLS', () => {
+  assert.equal(manifest.application[0].$['android:usesCleartextTraffic'], 'true')
+  assert.equal(plistValue('NSAllowsLocalNetworking'), 'true')
+  assert.equal(plistValue('NSAllowsArbitraryLoads'), 'false')
+})
+
+test('neither backs stored data up to a vendor', () => {
+  assert.equal(manifest.application[0].$['android:allowBackup'], 'false')
+  assert.equal(plistValue('RCTAsyncStorageExcludeFromBackup'), 'true')
+})
+
+test('neither links a vendor SDK', () => {
+  const buildFiles = [
+    ...['android/build.gradle', 'android/app/build.gradle', 'ios/Podfile'].map(file => path.join(project, file)),
+    ...[...new Set([...linked.android.values(), ...linked.ios.values()])]
+      .flatMap(filesUnder)
+      .filter(file => /(\.podspec|android.build\.gradle)$/.test(file)),
+  ]
+  assert.ok(buildFiles.length > 30)
+  assert.deepEqual(
+    buildFiles.filter(file => VENDOR_SDK.test(read(file))),
+    [],
+  )
+})
+
+test("Android's storage limit holds 50 runs of 12 hours for each of 20 controllers, twice over", () => {
+  const megabytes = Number(/^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(read('android/gradle.properties'))[1])
+  const [controllers, runs, readings, bytes] = [20, 50, (12 * 3600) / 5, 20]
+  assert.ok(megabytes * 2 ** 20 >= 2 * controllers * runs * readings * bytes)
+})

@@ -1,0 +1,27 @@
+// Packages that ship ES modules or Flow, which Jest must pass through Babel.
+const UNBUILT = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@dev-plugins',
+  '@shopify/flash-list',
+  'victory',
+  'd3-',
+  'delaunator',
+  'internmap',
+  'robust-predicates',
+  'uuid',
+]
+
+const as = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.phone-test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`, '/react-native-(reanimated|worklets)/plugin/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+})
+
+module.exports = { projects: [as('ios'), as('android')], testTimeout: 120000 }
