@@ -1,0 +1,69 @@
+import { Pressable, StyleSheet } from 'react-native'
+import { colors, radii, space, TOUCH_SIZE } from '../../style/tokens'
+import Icon from './Icon'
+import Spinner from './Spinner'
+import Words from './Words'
+
+/**
+ * `kind` is `accent` for a screen's main action, `plain`, or `bare`. With `iconOnly` the label is only spoken;
+ * `spoken` replaces a label that means too little alone.
+ */
+export default function ActionButton({
+  label,
+  spoken,
+  icon,
+  iconOnly,
+  kind = 'plain',
+  busy,
+  disabled,
+  style,
+  ...rest
+}) {
+  const color = disabled ? colors.quiet : colors.ink
+  return (
+    <Pressable
+      role='button'
+      aria-label={spoken ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={({ pressed }) => [
+        styles.button,
+        styles[kind],
+        iconOnly && styles.square,
+        disabled && (kind === 'bare' ? styles.faded : styles.disabled),
+        pressed && styles.faded,
+        style,
+      ]}
+      {...rest}
+    >
+      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+      {!iconOnly && (
+        <Words kind='strong' color={color} style={styles.label}>
+          {label}
+        </Words>
+      )}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+  },
+  accent: { backgroundColor: colors.accent, borderColor: colors.accent },
+  plain: { backgroundColor: colors.page, borderColor: colors.quiet },
+  bare: { borderColor: 'transparent' },
+  square: { paddingHorizontal: 0 },
+  disabled: { backgroundColor: colors.card, borderColor: colors.rule },
+  faded: { opacity: 0.55 },
+  label: { flexShrink: 1, textAlign: 'center' },
+})

@@ -1,0 +1,58 @@
+import { useEffect } from 'react'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import useDialog from '../../hooks/useDialog'
+import { colors, radii, space, widths } from '../../style/tokens'
+import ActionButton from './ActionButton'
+import Row from './Row'
+import Words from './Words'
+
+/**
+ * A card that slides up for a short choice; render it only while it is open. It is no native modal, which would cover
+ * Emergency stop and the alarm. Its children are drawn outside the navigator, so they cannot use navigation hooks.
+ */
+export default function Sheet({ title, onClose, children }) {
+  const dialog = useDialog(onClose)
+  const drop = useSharedValue(80)
+  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop])
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }))
+
+  return (
+    <Portal>
+      <View style={styles.layer}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <Animated.View style={[styles.card, slide]}>
+          <View role='dialog' aria-label={title} style={styles.dialog} {...dialog}>
+            <Row style={styles.head}>
+              <Words kind='heading' style={styles.title}>
+                {title}
+              </Words>
+              <ActionButton kind='bare' iconOnly icon='close' label='Close' onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          </View>
+        </Animated.View>
+      </View>
+    </Portal>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFillObject, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+  card: {
+    width: '100%',
+    maxWidth: widths.column,
+    maxHeight: '90%',
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  dialog: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  head: { paddingLeft: space.l, paddingRight: space.xs, paddingTop: space.s },
+  title: { flex: 1 },
+  body: { padding: space.l, paddingTop: space.s, gap: space.m },
+})

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native'
+import { colors, space, TOUCH_SIZE } from '../../style/tokens'
+import Icon from './Icon'
+import Row from './Row'
+import Spinner from './Spinner'
+import Toggleable from './Toggleable'
+import Words from './Words'
+
+/** The whole row is the switch. It moves only when `value` does, so it never runs ahead of the controller. */
+export default function SwitchRow({ label, detail, value, busy, disabled, onChange, style }) {
+  return (
+    <View style={style}>
+      <Toggleable
+        role='switch'
+        aria-label={label}
+        aria-busy={busy}
+        accessibilityHint={detail}
+        checked={value}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <View style={styles.words}>
+          <Words color={disabled ? colors.quiet : colors.ink}>{label}</Words>
+          {detail && (
+            <Words kind='note' color={colors.quiet}>
+              {detail}
+            </Words>
+          )}
+        </View>
+        <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+          <View style={styles.thumb}>{value && <Icon name='check' size={18} />}</View>
+        </View>
+      </Toggleable>
+      {busy && (
+        <Row style={styles.waiting}>
+          <Spinner label={`Waiting for ${label.toLowerCase()}`} />
+        </Row>
+      )}
+    </View>
+  )
+}
+
+const TRACK_WIDTH = 56
+const SPINNER_ROOM = 32
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPINNER_ROOM },
+  words: { flex: 1 },
+  track: { width: TRACK_WIDTH, padding: space.xs, borderRadius: 16, backgroundColor: colors.quiet },
+  trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    backgroundColor: colors.page,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.33 },
+  waiting: { position: 'absolute', top: 0, bottom: 0, right: TRACK_WIDTH + space.s, pointerEvents: 'none' },
+})
