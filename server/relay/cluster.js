@@ -1,0 +1,137 @@
+import { stampOf } from './credentials.js'
+
+const BEAT_MS = 2000
+const BEATS_MISSED = 3
+const SURVEY_WAIT_MS = 1000
+
+/**
+ * Makes the rooms of several relays one. A relay announces on a room's channel who it has there, and frames then go
+ * straight to the relays that want them. So a controller that nobody watches from elsewhere costs the bus nothing.
+ */
+export class Cluster {
+  /** Relays with which a room is shared, and the beats since each was heard. */
+  #silentBeats = new Map()
+  /** For each room being surveyed, what to call on an answer. */
+  #surveys = new Map()
+
+  constructor(bus, rooms, log) {
+    this.bus = bus
+    this.rooms = rooms
+    this.log = log
+    this.beat = setInterval(() => this.#beat(), BEAT_MS)
+    bus.listen({
+      message: (from, message) => this.#receive(from, message),
+      down: () => [...this.#silentBeats.keys()].forEach(relay => this.#forget(relay)),
+      up: () => {
+        for (const room of rooms.values()) this.follow(room)
+        this.#askEverywhere()
+      },
+    })
+  }
+
+  follow(room) {
+    room.followed = this.bus.subscribe(room.id)
+  }
+
+  unfollow(room) {
+    this.bus.unsubscribe(room.id)
+  }
+
+  forward(relay, kind, id, frame) {
+    this.bus.send(relay, { kind, id, frame: frame.toString() })
+  }
+
+  announce(room, joined) {
+    this.bus.publish(room.id, { kind: 'members', ...membersOf(room), joined })
+  }
+
+  /** Settles once it is known who the other relays have under the room's record. That is asked only once. */
+  async survey(room) {
+    do await (room.surveyed ??= this.#collectAnswers(room))
+    while (room.surveyed === null)
+  }
+
+  close() {
+    clearInterval(this.beat)
+  }
+
+  /** Waits for as many answers as the question had listeners, but not for long: one of them may have died. */
+  #collectAnswers(room) {
+    return new Promise(resolve => {
+      let answers = 0
+      let listeners = Infinity
+      const finish = () => {
+        clearTimeout(timer)
+        if (this.#surveys.get(room) === count) this.#surveys.delete(room)
+        resolve()
+      }
+      const count = more => (answers += more) >= listeners && finish()
+      const timer = setTimeout(finish, SURVEY_WAIT_MS)
+      this.#surveys.set(room, count)
+      this.#ask(room).then(others => {
+        listeners = others
+        count(0)
+      })
+    })
+  }
+
+  async #ask(room) {
+    await room.followed
+    return this.bus.publish(room.id, { kind: 'question', ...membersOf(room) })
+  }
+
+  #askEverywhere() {
+    for (const room of this.rooms.values()) this.#ask(room)
+  }
+
+  #receive(from, message) {
+    if (this.#silentBeats.has(from)) this.#silentBeats.set(from, 0)
+    if (message.kind === 'forgotten') return this.#askEverywhere()
+    const room = this.rooms.get(message.id)
+    if (!room) return
+
+    const { kind, frame } = message
+    if (kind === 'report' || kind === 'command') {
+      if (!room.peers.some(peer => peer.relay === from)) return
+      return kind === 'report' ? room.toOwnPhones(frame) : room.controller?.send(frame)
+    }
+
+    if (kind === 'question') this.bus.send(from, { kind: 'answer', ...membersOf(room) })
+    // Members under another record are about to be put out, there or here. Nothing passes between them meanwhile.
+    room.setPeer(from, message.stamp === stampOf(room.record) ? message : {})
+    if (room.peers.some(peer => peer.relay === from)) this.#silentBeats.set(from, 0)
+    if (kind === 'answer') this.#surveys.get(room)?.(1)
+  }
+
+  #beat() {
+    for (const [relay, silent] of this.#silentBeats) {
+      if (!this.#sharesRoomWith(relay)) this.#silentBeats.delete(relay)
+      else if (silent < BEATS_MISSED) {
+        this.#silentBeats.set(relay, silent + 1)
+        this.bus.send(relay, { kind: 'beat' })
+      } else {
+        this.log.warn({ relay }, 'Another relay has gone silent')
+        this.#forget(relay)
+        // If it was only stalled, it reads this when it wakes and introduces its rooms again.
+        this.bus.send(relay, { kind: 'forgotten' })
+      }
+    }
+  }
+
+  #sharesRoomWith(relay) {
+    for (const room of this.rooms.values()) if (room.peers.some(peer => peer.relay === relay)) return true
+    return false
+  }
+
+  #forget(relay) {
+    this.#silentBeats.delete(relay)
+    for (const room of this.rooms.values()) room.setPeer(relay, {})
+  }
+}
+
+const membersOf = room => ({
+  id: room.id,
+  stamp: stampOf(room.record),
+  controller: room.controller !== null,
+  phones: room.phones.length > 0,
+})

@@ -1,0 +1,31 @@
+import { z } from 'zod'
+import { authMessage, commandMessage, CONTROLLER_REPORTS, helloMessage, pairMessage } from '../../protocol/messages.js'
+
+const REPORT_OPS = CONTROLLER_REPORTS.map(report => report.shape.op.value)
+
+const oneOf = (messages, error) => z.discriminatedUnion('op', messages, { error })
+
+export const fromStranger = oneOf([pairMessage, authMessage, helloMessage], 'Begin with a pair, auth or hello object')
+export const fromPhone = oneOf([commandMessage], 'A phone that has joined sends only cmd objects')
+
+// Only the `op`, so that a controller cannot speak as the server. Phones check the rest, and make the best of a
+// half-broken alarm that a stricter relay would have thrown away.
+export const fromController = z.object({
+  op: z.enum(REPORT_OPS, `A controller that has joined sends only ${REPORT_OPS.join(', ')}`),
+})
+
+const STATUS_OPENING = '{"op":"status",'
+
+/** Spots most statuses without parsing them. A frame is a Buffer or a string. */
+export const opensAsStatus = frame => frame.toString('latin1', 0, STATUS_OPENING.length).startsWith(STATUS_OPENING)
+
+export const frameOf = (op, fields) => JSON.stringify({ op, ...fields })
+export const errorFrame = (reason, fields) => frameOf('error', { reason, ...fields })
+export const tooManyTries = (waitMs, detail) =>
+  errorFrame('too_many_tries', { retryAfterS: Math.ceil(waitMs / 1000), detail })
+
+export const WELCOME = frameOf('welcome')
+export const WATCH = frameOf('watch')
+
+/** WebSocket close codes. */
+export const CLOSE = { restarting: 1001, refused: 1008, tryLater: 1013 }

@@ -1,0 +1,46 @@
+import { CLOSE } from './frames.js'
+
+const CHECK_EVERY_MS = 5000
+const SLICES = 10
+
+/**
+ * Finds strangers that never join and sockets that died without a word. One timer serves them all, a slice at a time
+ * so that no stop waits behind thousands of pings. It counts its own checks, so a jumping clock closes nothing.
+ */
+export class Liveness {
+  #slices = Array.from({ length: SLICES }, () => new Set())
+  #added = 0
+  #checked = 0
+
+  constructor(limits) {
+    this.limits = limits
+    this.timer = setInterval(() => this.#checkNextSlice(), CHECK_EVERY_MS / SLICES)
+  }
+
+  add(session) {
+    this.#slices[this.#added++ % SLICES].add(session)
+  }
+
+  delete(session) {
+    this.#slices.some(slice => slice.delete(session))
+  }
+
+  get sessions() {
+    return this.#slices.flatMap(slice => [...slice])
+  }
+
+  stop() {
+    clearInterval(this.timer)
+  }
+
+  #checkNextSlice() {
+    const { joinWithinMs, pingControllerAfterMs, pingPhoneAfterMs, pongWithinMs } = this.limits
+    for (const session of this.#slices[this.#checked++ % SLICES]) {
+      const { role, quietMs } = session
+      session.quietMs += CHECK_EVERY_MS
+      const pingAfterMs = role === 'phone' ? pingPhoneAfterMs : pingControllerAfterMs
+      if (quietMs >= (role === 'stranger' ? joinWithinMs : pingAfterMs + pongWithinMs)) session.close(CLOSE.refused)
+      else if (role !== 'stranger' && quietMs >= pingAfterMs) session.connection.ping()
+    }
+  }
+}
