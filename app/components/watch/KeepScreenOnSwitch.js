@@ -1,0 +1,57 @@
+import { use } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useServices } from '../../context/ServicesContext'
+import usePrefs from '../../hooks/usePrefs'
+import { IDLE_MINUTES } from '../../hooks/watch/useDarkView'
+import WatchContext from '../../hooks/watch/WatchContext'
+import { space } from '../../style/tokens'
+import ActionButton from '../core/ActionButton'
+import Note from '../core/Note'
+import SwitchRow from '../core/SwitchRow'
+
+const HELD = `The screen stays on, and turns to the dark view after ${IDLE_MINUTES} idle minutes.`
+const ASKING = 'Asking to keep the screen on…'
+const NOT_HELD = 'The screen may sleep, and then no alarm can reach you.'
+
+const REFUSALS = {
+  tap: 'Over plain http the browser needs a tap on the page first.',
+  fallback: 'This browser cannot keep a plain http page awake. Use https, or lengthen the screen timeout.',
+  browser: 'The browser refused. Battery saver or a low battery is the usual cause.',
+  phone: 'The phone refused. The app keeps asking.',
+  lost: 'The system keeps taking the lock back. Check battery saver.',
+}
+
+/** The switch shows the user's choice, and the words under it what the screen will really do. */
+export default function KeepScreenOnSwitch() {
+  const { prefs } = useServices()
+  const { keepScreenOn } = usePrefs()
+  const { lock, darken } = use(WatchContext)
+  const refusal = REFUSALS[lock]
+  const detail = lock === 'held' ? HELD : refusal || !keepScreenOn ? NOT_HELD : ASKING
+
+  return (
+    <View style={styles.group} testID='screen-lock'>
+      <SwitchRow
+        label='Keep screen on'
+        detail={detail}
+        value={keepScreenOn}
+        onChange={on => prefs.set({ keepScreenOn: on })}
+      />
+      {refusal && (
+        <Note tone='caution' role='status' title='The screen is not being kept on'>
+          {refusal}
+        </Note>
+      )}
+      <ActionButton
+        label={darken ? 'Dark view' : 'Dark view needs live values'}
+        icon='weather-night'
+        disabled={!darken}
+        onPress={darken}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.m },
+})
