@@ -19,22 +19,21 @@ export function createRelay({ store, secret, bus = null, limits = LIMITS, log = 
   const liveness = new Liveness(limits)
   const strangersAt = new Map()
 
-  function countStranger(address, change) {
-    const count = (strangersAt.get(address) ?? 0) + change
-    if (count === 0) strangersAt.delete(address)
-    else strangersAt.set(address, count)
-    return count
+  function dropStranger(session) {
+    const strangers = strangersAt.get(session.address)
+    strangers.delete(session)
+    if (strangers.size === 0) strangersAt.delete(session.address)
   }
 
   const forSessions = {
     limits,
     log,
     join: createJoining({ rooms, store, credentials: createCredentials(secret), limits, log }),
-    recognise: session => countStranger(session.address, -1),
+    recognise: dropStranger,
     forget(session) {
       liveness.delete(session)
       if (session.room) rooms.leave(session.room, session)
-      else countStranger(session.address, -1)
+      else dropStranger(session)
     },
   }
 
@@ -42,8 +41,12 @@ export function createRelay({ store, secret, bus = null, limits = LIMITS, log = 
     accept(connection, address) {
       const session = new Session(connection, address, forSessions)
       liveness.add(session)
-      if (countStranger(address, 1) > limits.strangersPerAddress) {
-        session.close(CLOSE.tryLater, tooManyTries(limits.joinWithinMs, 'Too many sockets that have not joined'))
+      const strangers = (strangersAt.get(address) ?? new Set()).add(session)
+      strangersAt.set(address, strangers)
+      if (strangers.size > limits.strangersPerAddress) {
+        // The oldest goes, not the newcomer, which may be a phone with a stop to deliver.
+        const [oldest] = strangers
+        oldest.close(CLOSE.tryLater, tooManyTries(limits.joinWithinMs, 'Too many sockets that have not joined'))
       }
       return session
     },

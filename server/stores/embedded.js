@@ -1,16 +1,13 @@
-import path from 'node:path'
 import { open } from 'lmdb'
 import { createCounters } from './counters.js'
 
 const RELEASES = 'releases'
 const LOOK_FOR_RELEASES_MS = 500
 
-export const recordsFile = dataDir => path.join(dataDir, 'pairings.mdb')
-
 /** The records in one LMDB file, which the `release` command may open while the server runs. */
-export function openEmbeddedStore(dataDir) {
+export function openEmbeddedStore(file) {
   // Without overlapping syncs a write is on the disk before the controller is welcomed.
-  const db = open({ path: recordsFile(dataDir), encoding: 'string', overlappingSync: false })
+  const db = open({ path: file, encoding: 'string', overlappingSync: false })
   const read = key => db.get(key) ?? null
   let poll
 

@@ -1,9 +1,12 @@
 import fs from 'node:fs'
+import path from 'node:path'
 import { createCredentials } from '../relay/credentials.js'
 import { ownSecret } from '../secret.js'
 import { SetupError } from '../setupError.js'
 
 const SECRET_CHECK = 'secret-check'
+
+export const recordsFile = dataDir => path.join(dataDir, 'pairings.mdb')
 
 /** Redis and its bus if there is a URL, else the embedded store. Only the library in use is loaded. */
 export async function openStore({ dataDir, redisUrl, log }) {
@@ -11,7 +14,7 @@ export async function openStore({ dataDir, redisUrl, log }) {
   const { openEmbeddedStore } = await import('./embedded.js')
   try {
     fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 })
-    return { store: openEmbeddedStore(dataDir), bus: null }
+    return { store: openEmbeddedStore(recordsFile(dataDir)), bus: null }
   } catch (error) {
     throw new SetupError(`Cannot keep records in ${dataDir} (${error.message}). Check DATA_DIR.`)
   }

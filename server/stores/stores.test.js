@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict'
+import { describe, test } from 'node:test'
+import { pino } from 'pino'
+import { eventually } from '../testing/client.js'
+import { needing, newFolder, startRedis } from '../testing/processes.js'
+import { ID } from '../testing/samples.js'
+import { openStore } from './index.js'
+import { createMemoryStore } from './memory.js'
+
+async function open(t, settings) {
+  const { store } = await openStore({ ...settings, log: pino({ enabled: false }) })
+  t.after(store.close)
+  return store
+}
+
+const STORES = [
+  ['memory', {}, createMemoryStore],
+  ['embedded', {}, t => open(t, { dataDir: newFolder() })],
+  ['Redis', needing('redis-server'), async t => open(t, { redisUrl: (await startRedis(t)).url })],
+]
+
+for (const [name, options, create] of STORES) {
+  describe(`the ${name} store`, options, () => {
+    test('of two writes from the same record, one wins', async t => {
+      const store = await create(t)
+      assert.equal(await store.read(ID), null)
+      assert.deepEqual(await Promise.all([store.replace(ID, null, 'a'), store.replace(ID, null, 'b')]), [true, false])
+      assert.deepEqual(await Promise.all([store.replace(ID, 'a', 'c'), store.replace(ID, 'a', 'd')]), [true, false])
+      assert.equal(await store.read(ID), 'c')
+    })
+
+    test('a release is heard, and is not undone by a relay that had the record in use', async t => {
+      const store = await create(t)
+      await store.replace(ID, null, 'a')
+      let heard = null
+      store.onChange(async () => (heard = { record: await store.read(ID, 'a') }))
+      assert.deepEqual([await store.release(ID), await store.release(ID)], [true, false])
+      await eventually(() => heard?.record === null)
+    })
+
+    test('allowances are charged together or not at all, and a look costs nothing', async t => {
+      const { spend } = await create(t)
+      const [small, large] = [2, 3].map(burst => ({ name: `of ${burst}`, burst, everyMs: 1e6 }))
+      assert.equal(await spend([small, large], 0), 0)
+      const waits = await Promise.all([1, 1, 1, 0].map(cost => spend([small, large], cost)))
+      assert.deepEqual(
+        waits.map(waitMs => Math.round(waitMs / 1e6)),
+        [0, 0, 1, 1],
+      )
+      assert.deepEqual([await spend([large], 1), (await spend([large], 1)) > 0], [0, true])
+    })
+
+    test('an allowance comes back with time', async t => {
+      const { spend } = await create(t)
+      const allowances = [{ name: 'quick', burst: 1, everyMs: 100 }]
+      assert.equal(await spend(allowances, 1), 0)
+      await eventually(async () => (await spend(allowances, 1)) === 0)
+    })
+  })
+}
