@@ -18,13 +18,18 @@ export const DEFAULT_SETTINGS = {
 
 export const DEFAULT_VALVE_FLOW_ML_H = 6000
 
-export const settingsSchema = z.object({
-  rateUnit: z.enum(RATE_UNITS),
-  heaterPowerW: numberIn(RANGES.heaterPowerW),
-  headsValve: z.enum(OUTLETS),
-  bodyValve: z.enum(OUTLETS),
-  offsets: z.object(perSensor(numberIn(RANGES.offsetC))),
-  boilerMaxC: numberIn(RANGES.boilerMaxC),
-  ventMaxC: numberIn(RANGES.ventMaxC),
+/** The settings that a person edits, over any way of reading a number. */
+export const settingsShape = number =>
+  z.object({
+    rateUnit: z.enum(RATE_UNITS),
+    heaterPowerW: number(RANGES.heaterPowerW),
+    headsValve: z.enum(OUTLETS),
+    bodyValve: z.enum(OUTLETS),
+    offsets: z.object(perSensor(number(RANGES.offsetC))),
+    boilerMaxC: number(RANGES.boilerMaxC),
+    ventMaxC: number(RANGES.ventMaxC),
+  })
+
+export const settingsSchema = settingsShape(numberIn).extend({
   valveFlowMlH: numberIn(RANGES.valveFlowMlH).optional(),
 })

@@ -1,0 +1,73 @@
+import { isRunning } from '../../protocol/states.js'
+import { formatVolume } from '../domain/format.js'
+import { describeAlarm, describeFailure, modeName, VALVE_NAMES } from '../domain/words.js'
+
+const NEXT_FRACTION = { heads: 'body', body: 'tails' }
+
+/** Tells the user of what a session hears that they must not miss, whichever screen is open. */
+export function announceSession({ id, session, stores, notices }) {
+  const announce = (topic, title, rest) =>
+    notices.announce({ key: `${id}/${topic}`, title: `${stores.controllers.get(id).name}: ${title}`, ...rest })
+  const dismiss = topic => notices.dismiss(`${id}/${topic}`)
+  let state = null
+  let complained = false
+
+  function announceTakeoff({ measured }) {
+    if (!measured?.done) return dismiss('takeoff')
+    if (stores.sightings.get(id)?.announcedTakeoff === measured.id) return undefined
+    stores.sightings.update(id, { announcedTakeoff: measured.id })
+    const body = `${VALVE_NAMES[measured.valve]} shut after ${formatVolume(measured.takenMl)}.`
+    return announce('takeoff', 'measured take-off is done', { tone: 'good', body })
+  }
+
+  function announceJar(status) {
+    const { headsValve, bodyValve } = session.settings()
+    const sharesOutlet = status.state === 'tails' || headsValve === bodyValve
+    if (NEXT_FRACTION[state] !== status.state || !sharesOutlet) return dismiss('jar')
+    const body = `The ${status.state} will run from outlet ${bodyValve}, where the ${state} did.`
+    return announce('jar', 'change the jar', { tone: 'caution', body })
+  }
+
+  const handlers = {
+    status(status) {
+      announceTakeoff(status)
+      if (status.state !== state) announceJar(status)
+      state = status.state
+    },
+    command(command) {
+      if (command.status === 'failed') notices.toast(describeFailure(command))
+    },
+    lost(status) {
+      if (!isRunning(status.state)) return
+      const body = 'The run goes on, but its alarms cannot reach you.'
+      announce('offline', 'contact lost during a run', { tone: 'caution', body })
+    },
+    regained: () => dismiss('offline'),
+    unreadable(problem) {
+      // A newer controller may send messages that this app has no use for.
+      if (complained || problem.startsWith('op:')) return
+      complained = true
+      announce('unreadable', 'a message could not be read', { tone: 'info', body: `${problem}.`, silent: true })
+    },
+  }
+  Object.entries(handlers).forEach(([type, handler]) => session.events.on(type, handler))
+}
+
+/** Tells how a run ended, unless the user saw it happen or asked for it. */
+export function announceEnding({ controllerId, run, missed }, { stores, notices }) {
+  const controller = stores.controllers.get(controllerId)
+  if (!controller) return
+  const subject = `${controller.name}: the ${modeName(run.mode).toLowerCase()} run`
+  const announce = (ending, rest) =>
+    notices.announce({ key: `${controllerId}/ending/${run.id}`, title: `${subject} ${ending}`, ...rest })
+  const body = missed ? 'This happened while the app was away.' : undefined
+
+  if (run.endReason === 'connection_lost') {
+    const cause = 'The controller restarted or lost power, or gave no word of how it ended. Check the equipment.'
+    announce('was cut short', { tone: 'caution', body: cause })
+  } else if (run.endReason === 'emergency' && missed) {
+    const { title } = describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
+    announce('ended in an emergency', { tone: 'caution', body: `${title}. ${body}` })
+  } else if (run.endReason === 'completed') announce('is complete', { tone: 'good', body })
+  else if (missed) announce('was stopped', { tone: 'info', body, silent: true })
+}

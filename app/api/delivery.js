@@ -1,0 +1,95 @@
+import debounce from 'lodash.debounce'
+import { controlOf } from '../../protocol/commands.js'
+import { ACK_WAIT_MS, COMMAND_TRIES } from '../../protocol/timing.js'
+
+const LIFETIME_MS = ACK_WAIT_MS * COMMAND_TRIES
+// The controller stops accepting a command this long before the app gives up on it.
+const EXPIRY_MARGIN_MS = 500
+const SETTLE_MS = 250
+
+// After these, an earlier command that was still being retried could switch something on again.
+const ENDS_EARLIER = ['stop_run', 'clear_run', 'reset_alarm']
+
+/**
+ * Delivers ordinary commands, one at a time for each control. `send` resolves to `{status, reason}`, where `status`
+ * is `acked`, `failed` or `cancelled`. `obstacle()` gives the reason why nothing may be sent now, if there is one.
+ */
+export function createDelivery({ link, clock, freshness, stamp, obstacle, onChange, onCommand }) {
+  const byControl = new Map()
+
+  function report({ name, args, frame, sentAt }, outcome) {
+    onCommand({ id: frame.id, name, args, sentAt, ...outcome })
+  }
+
+  function settle(command, outcome) {
+    byControl.delete(command.control)
+    clearTimeout(command.timer)
+    command.debounced?.cancel()
+    if (outcome.status !== 'cancelled') report(command, outcome)
+    command.resolve(outcome)
+    onChange()
+  }
+
+  const fail = (command, reason) => settle(command, { status: 'failed', reason })
+
+  /** Sends the try that is due, if the socket allows. Timers fire late after sleep, so the clock has the last word. */
+  function transmit(command) {
+    if (clock.now() - command.askedAt >= LIFETIME_MS) fail(command, 'no_answer')
+    else if (command.due && link.send(command.frame)) command.due = false
+  }
+
+  function attempt(command, triesLeft) {
+    if (triesLeft === 0) return fail(command, 'no_answer')
+    command.due = true
+    command.timer = setTimeout(() => {
+      link.nudge(LIFETIME_MS)
+      attempt(command, triesLeft - 1)
+    }, ACK_WAIT_MS)
+    return transmit(command)
+  }
+
+  function begin(command) {
+    const reason = obstacle()
+    if (reason) return fail(command, reason)
+    Object.assign(command.frame, freshness.expiry(LIFETIME_MS - EXPIRY_MARGIN_MS))
+    report(command, { status: 'pending' })
+    return attempt(command, COMMAND_TRIES)
+  }
+
+  function cancelAll() {
+    for (const command of [...byControl.values()]) settle(command, { status: 'cancelled' })
+  }
+
+  return {
+    /** With `debounced`, it waits for a slider or stepper to come to rest. */
+    send(name, args = {}, { debounced } = {}) {
+      const control = controlOf(name, args)
+      if (ENDS_EARLIER.includes(name)) cancelAll()
+      else if (byControl.has(control)) settle(byControl.get(control), { status: 'cancelled' })
+
+      return new Promise(resolve => {
+        const frame = { op: 'cmd', ...stamp(), name, args, priority: 'normal' }
+        const command = { control, name, args, frame, resolve, askedAt: clock.now(), sentAt: Date.now() }
+        byControl.set(control, command)
+        if (debounced) {
+          command.debounced = debounce(begin, SETTLE_MS)
+          command.debounced(command)
+        } else begin(command)
+        onChange()
+      })
+    },
+
+    answer({ op, id, reason }) {
+      const command = [...byControl.values()].find(({ frame }) => frame.id === id)
+      if (command) settle(command, op === 'ack' ? { status: 'acked' } : { status: 'failed', reason })
+    },
+
+    /** For when the socket is back: sends the tries that it could not take. */
+    resume: () => [...byControl.values()].forEach(transmit),
+
+    cancelAll,
+
+    /** What has been asked for and not yet confirmed, by control. */
+    asked: () => Object.fromEntries([...byControl].map(([control, { name, args }]) => [control, { name, args }])),
+  }
+}

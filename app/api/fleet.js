@@ -1,0 +1,104 @@
+import mitt from 'mitt'
+import { announceEnding, announceSession } from './announcer.js'
+import { keepBooks, storedSettings } from './bookkeeping.js'
+import { createClock } from './clock.js'
+import { requestPairing } from './pairing.js'
+import { blankSnapshot, createSession } from './session.js'
+
+const tokenKey = id => `token.${id}`
+
+/** Keeps a live session for each paired controller. `subscribe` gives the id of the one that changed. */
+export function createFleet({ stores, secrets, archive, notices, newId, WebSocket, random, clock = createClock() }) {
+  const members = new Map()
+  const changes = mitt()
+  let network = true
+
+  const sessionOf = id => members.get(id)?.session
+  const snapshot = id => sessionOf(id)?.snapshot() ?? blankSnapshot(storedSettings(stores, id))
+
+  async function admit(controller) {
+    const { id, pairedAt } = controller
+    const knownSettings = () => storedSettings(stores, id)
+    const session = createSession({ controller, stores, knownSettings, clock, newId, WebSocket, random })
+    members.set(id, { session, pairedAt, closeBooks: keepBooks({ id, session, stores, archive }) })
+    announceSession({ id, session, stores, notices })
+    session.events.on('change', () => changes.emit('change', id))
+    // An unreadable token is mended as a revoked one is, by pairing again.
+    const token = await secrets.get(tokenKey(id)).catch(() => null)
+    if (sessionOf(id) === session) session.start(token, network)
+  }
+
+  function release(id) {
+    members.get(id)?.session.close()
+    members.get(id)?.closeBooks()
+    members.delete(id)
+  }
+
+  /** Brings the session into line with the stored record, which another tab may have written. */
+  function follow(id) {
+    const controller = stores.controllers.get(id)
+    if (members.get(id)?.pairedAt === controller?.pairedAt) return
+    release(id)
+    if (controller) admit(controller)
+    changes.emit('change', id)
+  }
+
+  const unsubscribe = stores.controllers.subscribe(follow)
+  archive.onRunEnded(ending => announceEnding(ending, { stores, notices }))
+  stores.controllers.all().forEach(admit)
+
+  return {
+    session: sessionOf,
+    snapshot,
+
+    /** The controllers that have an alarm or an undelivered stop, which every screen must show. */
+    urgent: () =>
+      stores.controllers.all().flatMap(({ id, name }) => {
+        const { alarm, stopWaiting, status } = snapshot(id)
+        const latched = status?.state === 'emergency'
+        return alarm || stopWaiting ? [{ controllerId: id, name, alarm, latched, stopWaiting }] : []
+      }),
+
+    /** Resolves to `{}` once the controller is saved, or to the `{reason}` why nothing was. */
+    async pair({ name, id, code, server }) {
+      const { token, reason, retryAfterS } = await requestPairing({ WebSocket, server, id, code })
+      if (!token) return { reason, retryAfterS }
+      try {
+        await secrets.set(tokenKey(id), token)
+      } catch {
+        return { reason: 'not_saved' }
+      }
+      await stores.controllers.put(id, { id, name, server, pairedAt: Date.now() })
+      return {}
+    },
+
+    async remove(id) {
+      await stores.controllers.remove(id)
+      notices.dismiss(`${id}/`)
+      const stops = stores.stops.all().filter(stop => stop.controllerId === id)
+      await Promise.all([
+        secrets.remove(tokenKey(id)),
+        archive.removeController(id),
+        ...[stores.settings, stores.sightings, stores.habits].map(store => store.remove(id)),
+        ...stops.map(stop => stores.stops.remove(stop.frame.id)),
+      ])
+    },
+
+    wake: () => members.forEach(({ session }) => session.wake()),
+
+    setNetwork(connected) {
+      network = connected
+      members.forEach(({ session }) => session.setNetwork(connected))
+    },
+
+    subscribe(listener) {
+      changes.on('change', listener)
+      return () => changes.off('change', listener)
+    },
+
+    close() {
+      unsubscribe()
+      for (const id of [...members.keys()]) release(id)
+    },
+  }
+}

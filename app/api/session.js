@@ -1,0 +1,168 @@
+import mitt from 'mitt'
+import { correctedTemperatures } from '../../protocol/equipment.js'
+import { STATUS_EVERY_S } from '../../protocol/timing.js'
+import { createColumnTrend } from '../domain/columnTrend.js'
+import { createAlarmWatch } from './alarmWatch.js'
+import { createDelivery } from './delivery.js'
+import { createFreshness } from './freshness.js'
+import { createHistoryRequests } from './historyRequests.js'
+import { createLink } from './link.js'
+import { createReachability } from './reachability.js'
+import { createStopQueue } from './stopQueue.js'
+
+const OVERDUE_MS = (STATUS_EVERY_S + 1) * 1000
+
+/** The snapshot of a controller that has no session yet. */
+export const blankSnapshot = settings => ({
+  status: null,
+  heardAt: null,
+  settings,
+  temperatures: correctedTemperatures({}, settings.offsets),
+  columnSlope: null,
+  live: false,
+  connection: 'connecting',
+  alarm: null,
+  asked: {},
+  stopWaiting: false,
+})
+
+/**
+ * Everything live about one controller. `events` emits `change`, `status`, `event`, `alarm`, `command`, `unreadable`,
+ * `lost` and `regained`; nothing is emitted before `start`.
+ */
+export function createSession({ controller, stores, knownSettings, clock, newId, WebSocket, random }) {
+  const { id, server } = controller
+  const events = mitt()
+  const changed = () => events.emit('change')
+  const sender = newId()
+  let seq = 0
+  let status = null
+  let heardAt = null
+
+  const stamp = () => ({ id: newId(), sender, seq: ++seq })
+  const settings = () => status?.settings ?? knownSettings()
+  const freshness = createFreshness(clock)
+  const columnTrend = createColumnTrend()
+  const link = createLink({
+    ...{ WebSocket, server, id, clock, random, onPhase, onMessage },
+    onUnreadable: problem => events.emit('unreadable', problem),
+  })
+  const reachability = createReachability({
+    ...{ clock, freshness, onChange: changed },
+    onLost: () => events.emit('lost', status),
+    onRegained: () => events.emit('regained'),
+  })
+  const alarms = createAlarmWatch({
+    hushed: stores.sightings.get(id)?.hushed,
+    onHush: hushed => stores.sightings.update(id, { hushed }),
+  })
+  const stopQueue = createStopQueue({ controllerId: id, stops: stores.stops, link, stamp, onChange: onStopChange })
+  const delivery = createDelivery({ link, clock, freshness, stamp, obstacle, onChange: changed, onCommand })
+  const history = createHistoryRequests({ link, newId, mayAsk: () => !stopQueue.isWaiting() })
+
+  function obstacle() {
+    if (stopQueue.isWaiting()) return 'stop_waiting'
+    return reachability.isLive() ? null : 'offline'
+  }
+
+  function onStopChange(isWaiting) {
+    if (isWaiting) delivery.cancelAll()
+    alarms.stopWaiting(isWaiting)
+    changed()
+  }
+
+  function onCommand(command) {
+    if (command.name === 'reset_alarm' && command.status === 'acked') alarms.reset()
+    events.emit('command', command)
+  }
+
+  function onPhase(phase) {
+    if (phase === 'up') {
+      freshness.forgetTrips()
+      stopQueue.flush()
+      delivery.resume()
+    } else history.abandon()
+    reachability.learn({ server: phase })
+  }
+
+  function onStatus(next) {
+    if (!reachability.isLive()) stopQueue.flush()
+    freshness.record(next)
+    status = next
+    heardAt = Date.now() - Math.round(freshness.ageMs())
+    alarms.status(next)
+    columnTrend.record(next)
+    reachability.learn({ present: true })
+    events.emit('status', next)
+  }
+
+  function onMessage(message) {
+    const { op } = message
+    if (op === 'status') onStatus(message)
+    else if (op === 'authed' || op === 'presence') {
+      if (op === 'presence' && message.online) stopQueue.flush()
+      reachability.learn({ present: message.online })
+    } else if (op === 'ack' || op === 'nack') {
+      if (op === 'nack') history.answer(message)
+      if (op === 'ack' && stopQueue.acknowledge(message.id)) {
+        onCommand({ id: message.id, name: 'emergency_stop', args: {}, sentAt: Date.now(), status: 'acked' })
+      } else delivery.answer(message)
+    } else if (op === 'history') history.answer(message)
+    else if (op === 'event') events.emit('event', message)
+    else if (op === 'alarm') {
+      alarms.alarm(message)
+      events.emit('alarm', message)
+      changed()
+    }
+  }
+
+  return {
+    events,
+    settings,
+    send: delivery.send,
+    requestHistory: history.request,
+    emergencyStop: stopQueue.press,
+
+    start(token, network) {
+      link.start(token)
+      stopQueue.start()
+      reachability.learn({ network })
+    },
+
+    snapshot: () => ({
+      status,
+      heardAt,
+      settings: settings(),
+      temperatures: correctedTemperatures(status ?? {}, settings().offsets),
+      columnSlope: columnTrend.slope(),
+      live: reachability.isLive(),
+      connection: reachability.connection(),
+      alarm: alarms.current(),
+      asked: delivery.asked(),
+      stopWaiting: stopQueue.isWaiting(),
+    }),
+
+    silence() {
+      alarms.silence()
+      changed()
+    },
+
+    wake() {
+      link.nudge(OVERDUE_MS)
+      reachability.learn()
+    },
+
+    /** A socket rarely survives a change of network, and may not say so. */
+    setNetwork(network) {
+      link.nudge(0)
+      reachability.learn({ network })
+    },
+
+    close() {
+      events.all.clear()
+      delivery.cancelAll()
+      history.abandon()
+      ;[link, stopQueue, reachability].forEach(part => part.close())
+    },
+  }
+}

@@ -1,0 +1,64 @@
+import { EMERGENCY_STOP } from '../../protocol/commands.js'
+import { ACK_WAIT_MS } from '../../protocol/timing.js'
+
+const RESEND_MS = 2000
+
+/** Sends a controller's emergency stops until each is acknowledged. They are stored, so a restart loses none. */
+export function createStopQueue({ controllerId, stops, link, stamp, onChange }) {
+  let timer
+  let known = []
+
+  const waiting = () => stops.all().filter(stop => stop.controllerId === controllerId)
+
+  function flush() {
+    clearTimeout(timer)
+    const queued = waiting()
+    if (queued.length === 0) return
+    queued.forEach(({ frame }) => link.send(frame))
+    timer = setTimeout(() => {
+      if (link.isUp()) link.nudge(ACK_WAIT_MS)
+      flush()
+    }, RESEND_MS)
+  }
+
+  // The store is the one source, so a stop pressed in another tab, or before a restart, is sent like any other.
+  function follow() {
+    const ids = waiting().map(({ frame }) => frame.id)
+    const isNew = ids.some(id => !known.includes(id))
+    const changed = isNew || ids.length !== known.length
+    known = ids
+    if (isNew) flush()
+    if (changed) onChange(ids.length > 0)
+  }
+
+  const unsubscribe = stops.subscribe(follow)
+
+  return {
+    start: follow,
+    flush,
+    isWaiting: () => known.length > 0,
+
+    press() {
+      const earlier = waiting()
+      // Each press has its own id: the controller would answer an id that it has seen without acting on it.
+      const frame = { op: 'cmd', ...stamp(), name: EMERGENCY_STOP, args: {}, priority: 'top' }
+      stops.put(frame.id, { controllerId, frame }).then(stored => {
+        if (stored) earlier.forEach(stop => stops.remove(stop.frame.id))
+      })
+      if (!link.isUp()) link.nudge(ACK_WAIT_MS)
+      return frame
+    },
+
+    /** Whether the ack was for a stop. */
+    acknowledge(id) {
+      const isStop = known.includes(id)
+      if (isStop) stops.remove(id)
+      return isStop
+    },
+
+    close() {
+      clearTimeout(timer)
+      unsubscribe()
+    },
+  }
+}

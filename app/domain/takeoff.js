@@ -1,0 +1,42 @@
+import { liquidAbvBoilingAt, vapourAbvAt } from '../../protocol/equilibrium.js'
+import { COOLING_FROM_C, VAPOUR_C } from '../../protocol/equipment.js'
+
+// Ethanol and water boil between these, give or take the weather.
+const BOILING_C = { min: 77, max: 101.5 }
+
+const boils = celsius => celsius !== null && celsius >= BOILING_C.min && celsius <= BOILING_C.max
+
+/** Null when the column's probe gives no reading. */
+export const hasVapour = ({ column }) => (column === null ? null : column >= VAPOUR_C)
+
+/** What is odd about the way that the rate and the valves are set, or null. */
+export function takeoffWarning({ rateMlH, valves, valveTest }, temperatures) {
+  const open = valves.takeoff || valves.heads
+  if (!open) return rateMlH > 0 ? 'A rate is set, but no valve is open, so nothing is being taken off.' : null
+  if (rateMlH === 0 && valveTest?.done !== false) return 'A valve is open, but the rate is 0, so nothing flows.'
+  return hasVapour(temperatures) === false ? 'A valve is open, but there is no vapour in the column yet.' : null
+}
+
+/** Estimated % ABV in the boiler and of the vapour in the column, or null unless it is boiling. */
+export function estimateStrength({ powerPct }, { boiler, column }) {
+  if (!(powerPct > 0 && boils(boiler) && boils(column))) return null
+  return { boiler: liquidAbvBoilingAt(boiler), vapour: vapourAbvAt(column) }
+}
+
+/** The question to ask before working a valve, or null. `isOpen` counts valves that have been asked to open. */
+export function valveRisk({ valve, open }, isOpen, { boiler }) {
+  if (valve === 'cooling') {
+    if (open || (boiler !== null && boiler < COOLING_FROM_C)) return null
+    return {
+      title: 'Shut the cooling water?',
+      body: 'The boiler is hot. Without cooling, flammable vapour can escape from the vent.',
+      confirmLabel: 'Shut it anyway',
+    }
+  }
+  if (!open || !isOpen(valve === 'heads' ? 'takeoff' : 'heads')) return null
+  return {
+    title: 'Open both valves?',
+    body: 'With heads and take-off open together, heads can end up in the body.',
+    confirmLabel: 'Open both',
+  }
+}

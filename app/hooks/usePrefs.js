@@ -1,0 +1,5 @@
+import useFed from './useFed'
+
+export default function usePrefs() {
+  return useFed(['prefs'])
+}

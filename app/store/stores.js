@@ -1,0 +1,55 @@
+import { z } from 'zod'
+import { commandMessage, controllerId } from '../../protocol/messages.js'
+import { programSchemas } from '../../protocol/programs.js'
+import { settingsSchema } from '../../protocol/settings.js'
+import { createRecords } from './records.js'
+
+const STORED = {
+  controllers: {
+    kind: 'controller',
+    schema: z.object({ id: controllerId, name: z.string(), server: z.string(), pairedAt: z.number() }),
+  },
+  // The last settings that the controller confirmed.
+  settings: { kind: 'settings', schema: settingsSchema.extend({ updatedAt: z.number() }) },
+  // Written all through a run, so it is kept apart from what the user edits.
+  sightings: {
+    kind: 'sighting',
+    schema: z
+      .object({
+        lastSeenAt: z.number(),
+        mode: z.string(),
+        state: z.string(),
+        hushed: z.object({ runId: z.string().nullable(), kinds: z.array(z.string()) }).nullable(),
+        announcedTakeoff: z.string(),
+      })
+      .partial(),
+  },
+  habits: {
+    kind: 'habits',
+    schema: z
+      .object({
+        ...programSchemas,
+        lastMode: z.string(),
+        recentRates: z.array(z.number()),
+        reference: z.object({ runId: z.string().nullable(), columnC: z.number() }).nullable(),
+      })
+      .partial(),
+  },
+  // Keyed by the command's id, so that one tab's ack cannot clear another tab's newer stop.
+  stops: { kind: 'stop', schema: z.object({ controllerId, frame: commandMessage }) },
+  prefs: {
+    kind: 'prefs',
+    schema: z.object({ keepScreenOn: z.boolean(), graphWindow: z.enum(['15m', '1h', 'all']) }).partial(),
+  },
+}
+
+/** Everything kept but runs and tokens. Unless it says otherwise, a record's id is its controller's. */
+export function createStores({ storage, onProblem }) {
+  const stores = Object.fromEntries(
+    Object.entries(STORED).map(([name, stored]) => [name, createRecords({ storage, onProblem, ...stored })]),
+  )
+  const load = keys => Promise.all(Object.values(stores).map(store => store.load(keys)))
+  const loadAll = () =>
+    storage.getAllKeys().then(load, () => onProblem('This device’s storage cannot be read, so nothing was loaded.'))
+  return { ...stores, load, loadAll }
+}
