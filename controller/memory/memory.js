@@ -1,0 +1,34 @@
+const VERSION = 1
+
+/** Versioned records in `storage`, a Map of text. A write that fails is reported, and control goes on. */
+export function createMemory(storage, say) {
+  let failing = false
+
+  function attempt(write) {
+    try {
+      write()
+      failing = false
+    } catch (error) {
+      if (!failing) say(`Cannot save, so a restart will lose what happens from here on: ${error.message}`)
+      failing = true
+    }
+  }
+
+  return {
+    /** Undefined for a record that was never written. */
+    read(name) {
+      const text = storage.get(name)
+      if (text === undefined) return undefined
+      try {
+        const { version, data } = JSON.parse(text)
+        if (version !== VERSION) throw new Error(`its format is version ${version}, not ${VERSION}`)
+        return data
+      } catch (cause) {
+        throw new Error(`The stand-in's saved ${name}.json cannot be read: ${cause.message}`, { cause })
+      }
+    },
+
+    write: (name, data) => attempt(() => storage.set(name, JSON.stringify({ version: VERSION, data }))),
+    erase: name => attempt(() => storage.delete(name)),
+  }
+}

@@ -1,0 +1,42 @@
+import { vapourAbvAt } from '../../../protocol/equilibrium.js'
+import { latentHeatJPerMl } from '../../heat.js'
+import { createTrend } from '../trend.js'
+
+/** The share of the element's heat that ends up as distillate. */
+const USEFUL_HEAT = 0.85
+
+/** A pot still: whatever boils off is collected, until the boiler says that the alcohol has gone. */
+export function distillation({ endBoilerC, powerPct }, parts) {
+  const { probes, heater, takeoff, cooling, settings, hasVapour, collect, setPower } = parts
+  const trend = createTrend(600)
+  const isSpent = () => probes.tempC('boiler') >= endBoilerC
+
+  // No valve meters a pot still, so its flow is worked out from the heat that goes in.
+  function boilOffMlH() {
+    const watts = (USEFUL_HEAT * settings().heaterPowerW * heater.outputPct()) / 100
+    return hasVapour() ? (3600 * watts) / latentHeatJPerMl(vapourAbvAt(probes.tempC('boiler'))) : 0
+  }
+
+  const always = { needs: ['column'], steer: cooling.openIfNeeded }
+
+  return [
+    {
+      ...always,
+      state: 'heating',
+      begin: () => setPower(powerPct),
+      isDone: () => probes.columnIsHot() || isSpent(),
+    },
+    {
+      ...always,
+      state: 'collecting',
+      begin: () => takeoff.set('takeoff', true),
+      tick() {
+        trend.add(probes.tempC('boiler'))
+        collect('body', boilOffMlH() / 3600)
+      },
+      isDone: isSpent,
+      rateMlH: () => Math.round(boilOffMlH()),
+      leftS: () => trend.secondsTo(endBoilerC),
+    },
+  ]
+}
