@@ -21,7 +21,7 @@ const as = platform => ({
   testMatch: ['**/*.phone-test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`, '/react-native-(reanimated|worklets)/plugin/'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './e2e/phone/setup.js'],
 })
 
 module.exports = { projects: [as('ios'), as('android')], testTimeout: 120000 }

@@ -19,6 +19,7 @@ const SOURCES = [
   'package-lock.json',
   'protocol',
   'public',
+  'scripts/iconSubset.cjs',
   'scripts/webExport.js',
 ]
 const STAMP = '.sources'

@@ -12,19 +12,19 @@ export function createTone(source, options) {
 
   async function load() {
     await setAudioModeAsync(AUDIO_MODE)
-    return (await Sound.createAsync(source, options)).sound
+    const { sound } = await Sound.createAsync(source, options)
+    sound.setOnPlaybackStatusUpdate(status => {
+      if (!status.isLoaded) loading = null
+    })
+    return sound
   }
 
-  async function act(action) {
-    const attempt = (loading ??= load())
-    let sound
-    try {
-      sound = await attempt
-      await action(sound)
-    } catch {
-      const status = await sound?.getStatusAsync().catch(() => null)
-      if (!status?.isLoaded && loading === attempt) loading = null
-    }
+  function act(action) {
+    loading ??= load().catch(error => {
+      loading = null
+      throw error
+    })
+    return loading.then(action).catch(() => {})
   }
 
   return {

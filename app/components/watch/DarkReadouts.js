@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import { formatDegrees, formatPower, formatRate, formatSpan } from '../../domain/format'
 import { CONNECTIONS, SENSOR_NAMES } from '../../domain/words'
 import useController from '../../hooks/useController'
-import { useLive } from '../../hooks/useLive'
-import { colors } from '../../style/tokens'
+import useLive from '../../hooks/useLive'
+import { colors, space } from '../../style/tokens'
 import Words from '../core/Words'
 
 /** The room that a readout such as "100.0" and its label take, in multiples of its font size. */
@@ -76,6 +76,6 @@ export default function DarkReadouts({ controllerId, box }) {
 }
 
 const styles = StyleSheet.create({
-  all: { flex: 1, gap: 8 },
+  all: { flex: 1, gap: space.s },
   readouts: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
 })

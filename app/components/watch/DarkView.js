@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -22,7 +21,6 @@ export default function DarkView({ controllerId, onWake }) {
       onPress={onWake}
       style={[styles.night, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <StatusBar style='light' />
       <View style={[styles.drifting, { transform }]} onLayout={event => setBox(event.nativeEvent.layout)}>
         {box && <DarkReadouts controllerId={controllerId} box={box} />}
       </View>
@@ -32,6 +30,12 @@ export default function DarkView({ controllerId, onWake }) {
 
 const styles = StyleSheet.create({
   // A focus ring round the whole screen would burn in.
-  night: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.night, outlineWidth: 0, overflow: 'hidden' },
+  night: {
+    ...StyleSheet.absoluteFillObject,
+    backgroundColor: colors.night,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    overflow: 'hidden',
+  },
   drifting: { flex: 1, margin: DRIFT + space.xs },
 })

@@ -4,10 +4,11 @@ import { useServices } from '../../context/ServicesContext'
 import usePrefs from '../../hooks/usePrefs'
 import { IDLE_MINUTES } from '../../hooks/watch/useDarkView'
 import WatchContext from '../../hooks/watch/WatchContext'
-import { space } from '../../style/tokens'
+import { colors, space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
 import SwitchRow from '../core/SwitchRow'
+import Words from '../core/Words'
 
 const HELD = `The screen stays on, and turns to the dark view after ${IDLE_MINUTES} idle minutes.`
 const ASKING = 'Asking to keep the screen on…'
@@ -42,12 +43,12 @@ export default function KeepScreenOnSwitch() {
           {refusal}
         </Note>
       )}
-      <ActionButton
-        label={darken ? 'Dark view' : 'Dark view needs live values'}
-        icon='weather-night'
-        disabled={!darken}
-        onPress={darken}
-      />
+      <ActionButton label='Dark view' icon='weather-night' disabled={!darken} onPress={darken} />
+      {!darken && (
+        <Words kind='note' color={colors.quiet}>
+          The dark view needs live values and no alarm.
+        </Words>
+      )}
     </View>
   )
 }

@@ -31,7 +31,8 @@ export default function ScreenKeeper({ routeName, controllerId, onDarkChange, ch
   return (
     <WatchContext value={watch}>
       <View style={styles.fill} {...inputProps}>
-        <View style={styles.fill} aria-hidden={dark} inert={dark}>
+        {/* Not collapsable, or hiding it would move the native screens to a new parent view. */}
+        <View collapsable={false} style={styles.fill} aria-hidden={dark} inert={dark}>
           {children}
         </View>
         {dark && <DarkView controllerId={controllerId} onWake={wake} />}

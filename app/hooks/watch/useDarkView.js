@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
-import { useAlarms, useLive } from '../useLive'
+import useFed from '../useFed'
+import useLive from '../useLive'
 
 export const IDLE_MINUTES = 3
 
@@ -7,12 +8,13 @@ export const IDLE_MINUTES = 3
 const stageOf = ({ live, status }) => (live && status ? `${status.mode}/${status.state}/${status.run?.pause}` : null)
 
 /**
- * When the dark view shows. It belongs to one stage of one live controller on one `screen`, with no alarm anywhere,
- * and ends as soon as any of that changes. It comes by itself only while the screen is `held` on.
+ * When the dark view shows. It belongs to one stage of one live controller on one `screen`, with no alarm or
+ * undelivered stop anywhere, and ends as soon as any of that changes. It comes by itself only
+ * while the screen is `held` on.
  */
 export default function useDarkView({ screen, controllerId, held }) {
   const stage = useLive(controllerId, stageOf)
-  const calm = useAlarms().length === 0
+  const calm = useFed(['urgent'], urgent => urgent.length === 0)
   const scene = screen && stage && calm ? `${screen}/${controllerId}/${stage}` : null
   const [darkScene, setDarkScene] = useState(null)
   if (darkScene !== null && darkScene !== scene) setDarkScene(null)

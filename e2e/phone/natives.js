@@ -1,0 +1,56 @@
+import { DeviceEventEmitter } from 'react-native'
+
+// Stand-ins for native modules, written from each library's Swift and Kotlin. The libraries' JavaScript runs as it is.
+
+/** The tags under which the screen is held on. */
+export const screenLock = { tags: new Set(), refusing: false }
+
+export const ExpoKeepAwake = {
+  async activate(tag) {
+    if (screenLock.refusing) throw new Error('Unable to activate keep awake')
+    screenLock.tags.add(tag)
+  },
+  deactivate: async tag => screenLock.tags.delete(tag),
+}
+
+/** The kind of each vibration so far. */
+export const haptics = []
+
+export const ExpoHaptics = { notificationAsync: async type => haptics.push(type) }
+
+const players = new Map()
+let lastKey = 0
+
+export const speaker = {
+  mode: null,
+  busy: false,
+  chimes: 0,
+  looping: () => [...players.values()].filter(player => player.isLooping && player.shouldPlay).length,
+  crash() {
+    for (const key of players.keys()) DeviceEventEmitter.emit('ExponentAV.onError', { key, error: 'Player died' })
+    players.clear()
+  },
+}
+
+async function setStatusForSound(key, status) {
+  if (!players.has(key)) throw new Error('Player does not exist.')
+  if (status.shouldPlay && speaker.busy) throw new Error('Audio focus could not be acquired from the OS at this time.')
+  return Object.assign(players.get(key), status)
+}
+
+export const ExponentAV = {
+  addListener() {},
+  removeListeners() {},
+  setAudioMode: async mode => (speaker.mode = mode),
+  async loadForSound(source, status) {
+    players.set(++lastKey, { ...status, isLoaded: true })
+    return [lastKey, players.get(lastKey)]
+  },
+  getStatusForSound: key => setStatusForSound(key, {}),
+  setStatusForSound,
+  async replaySound(key, status) {
+    const player = await setStatusForSound(key, status)
+    speaker.chimes++
+    return player
+  },
+}
