@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list'
+import { memo, useMemo } from 'react'
+import { View } from 'react-native'
+import useRunPart from '../../hooks/runs/useRunPart'
+import { colors } from '../../style/tokens'
+import Card from '../core/Card'
+import Words from '../core/Words'
+import EventRow from './EventRow'
+
+const ROOM_A_ROW = 60
+const TALLEST = 400
+
+// Left on, it would hold the old rows still and add each new one out of sight above them.
+const NEWEST_IN_VIEW = { disabled: true }
+
+export default memo(function EventList({ controllerId, id, startedAt, eventCount }) {
+  const events = useRunPart('readEvents', { controllerId, id }, eventCount)
+  const newestFirst = useMemo(() => [...(events ?? [])].reverse(), [events])
+  return (
+    <Card title='Events'>
+      {events?.length === 0 && <Words color={colors.quiet}>No events were recorded.</Words>}
+      {newestFirst.length > 0 && (
+        <View style={{ height: Math.min(TALLEST, newestFirst.length * ROOM_A_ROW) }}>
+          <FlashList
+            key={id}
+            data={newestFirst}
+            keyExtractor={event => String(event.id)}
+            renderItem={({ item }) => <EventRow startedAt={startedAt} {...item} />}
+            maintainVisibleContentPosition={NEWEST_IN_VIEW}
+            nestedScrollEnabled
+            tabIndex={0}
+            role='group'
+            aria-label='Events, newest first'
+            testID='events'
+          />
+        </View>
+      )}
+    </Card>
+  )
+})

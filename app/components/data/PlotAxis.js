@@ -1,0 +1,38 @@
+import { memo } from 'react'
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis'
+import { formatDuration } from '../../domain/format'
+import { colors, fonts, textSizes } from '../../style/tokens'
+import { ticksOf } from './axes'
+
+export const MARGINS = { left: 36, right: 16, top: 8, bottom: 24 }
+
+const hoursAndMinutes = seconds => formatDuration(seconds).slice(0, -3)
+
+/** Memoised, since an axis costs more to draw than all the lines. */
+export default memo(function PlotAxis({ upright, from, to, step, width, height }) {
+  return (
+    <VictoryAxis
+      standalone={false}
+      dependentAxis={upright}
+      crossAxis={false}
+      domain={{ [upright ? 'y' : 'x']: [from, to] }}
+      tickValues={ticksOf({ from, to, step })}
+      tickFormat={upright ? String : hoursAndMinutes}
+      width={width}
+      height={height}
+      padding={MARGINS}
+      theme={theme}
+    />
+  )
+})
+
+const theme = {
+  axis: {
+    style: {
+      axis: { stroke: colors.rule },
+      grid: { stroke: colors.rule, strokeWidth: 0.75 },
+      ticks: { size: 0 },
+      tickLabels: { fill: colors.quiet, fontFamily: fonts.text, fontSize: textSizes.caption, padding: 6 },
+    },
+  },
+}

@@ -1,0 +1,30 @@
+import { STATUS_EVERY_S } from '../../../protocol/timing.js'
+
+// What is known to be complete, as spans of `[from, to]`: run seconds for readings, and `seq` for events. Only the span
+// from the start and the newest one are kept, since catching up reads on from the first until it meets the second.
+
+const READINGS_JOIN_S = 2 * STATUS_EVERY_S - 1
+
+export const NOTHING_COVERED = { readings: [[-STATUS_EVERY_S, -STATUS_EVERY_S]], events: [[-1, -1]] }
+
+function unite(spans, joinWithin) {
+  const united = []
+  for (const [from, to] of spans.sort((a, b) => a[0] - b[0])) {
+    const last = united.at(-1)
+    if (last && from - last[1] <= joinWithin) last[1] = Math.max(last[1], to)
+    else united.push([from, to])
+  }
+  return united.length > 2 ? [united[0], united.at(-1)] : united
+}
+
+export const cover = (covered, readingSpans, eventSpans) => ({
+  readings: unite([...covered.readings, ...readingSpans], READINGS_JOIN_S),
+  events: unite([...covered.events, ...eventSpans], 1),
+})
+
+/** Where to read the controller's log from, or null when the run lacks nothing. */
+export function firstMissing({ covered, elapsedS, loggedEvents }) {
+  const fromS = covered.readings[0][1]
+  const fromSeq = covered.events[0][1] + 1
+  return elapsedS - fromS > READINGS_JOIN_S || fromSeq < loggedEvents ? { fromS: Math.max(0, fromS), fromSeq } : null
+}

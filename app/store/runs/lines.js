@@ -1,0 +1,61 @@
+import { SENSORS } from '../../../protocol/equipment.js'
+import { STATUS_EVERY_S } from '../../../protocol/timing.js'
+import { pack, unpack } from './packing.js'
+import { PER_UNIT } from './readings.js'
+
+// What a graph draws: `{bucketS, lines}`. A line is a list of unbroken strokes, and a stroke a list of `[atS, value]`.
+// Thinning keeps each bucket's lowest and highest point, so a spike survives, and adding a reading twice changes nothing.
+
+export const SERIES = [...SENSORS, 'powerPct']
+
+const MOST_BUCKETS = 200
+const LONGEST_JOIN_S = 3 * STATUS_EVERY_S
+
+const eachSeries = make => Object.fromEntries(SERIES.map(series => [series, make(series)]))
+
+export const NO_LINES = { bucketS: STATUS_EVERY_S, lines: eachSeries(() => []) }
+
+function joinStrokes(strokes, joinS) {
+  const joined = []
+  let endS = -Infinity
+  for (const stroke of strokes.sort((a, b) => a[0][0] - b[0][0])) {
+    if (stroke[0][0] - endS > joinS) joined.push([])
+    joined.at(-1).push(...stroke)
+    endS = Math.max(endS, stroke.at(-1)[0])
+  }
+  return joined.map(stroke => stroke.sort((a, b) => a[0] - b[0]))
+}
+
+function thin(stroke, bucketS) {
+  const extremes = new Map()
+  for (const point of stroke) {
+    const bucket = Math.floor(point[0] / bucketS)
+    const [low, high] = extremes.get(bucket) ?? [point, point]
+    extremes.set(bucket, [point[1] < low[1] ? point : low, point[1] > high[1] ? point : high])
+  }
+  const kept = new Set([stroke[0], ...[...extremes.values()].flat(), stroke.at(-1)])
+  return stroke.filter(point => kept.has(point)).filter(([atS], index, all) => atS !== all[index - 1]?.[0])
+}
+
+/** The graph with these readings added, thinned for a time axis of `spanS`. */
+export function extendLines(graph, readings, spanS) {
+  let { bucketS } = graph
+  while (spanS / bucketS > MOST_BUCKETS) bucketS *= 2
+  // A gap under a quarter of a bucket is too narrow to see, and closing it bounds the number of strokes.
+  const joinS = Math.max(LONGEST_JOIN_S, bucketS / 4)
+  const lines = eachSeries(series => {
+    const dots = readings.filter(reading => reading[series] !== null).map(reading => [[reading.atS, reading[series]]])
+    return joinStrokes([...graph.lines[series], ...dots], joinS).map(stroke => thin(stroke, bucketS))
+  })
+  return { bucketS, lines }
+}
+
+const convert =
+  codec =>
+  ({ bucketS, lines }) => ({
+    bucketS,
+    lines: eachSeries(series => lines[series].map(stroke => codec(stroke, [PER_UNIT.atS, PER_UNIT[series]]))),
+  })
+
+export const packLines = convert(pack)
+export const unpackLines = convert(unpack)

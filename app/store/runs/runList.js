@@ -1,0 +1,60 @@
+import { newHead } from './head.js'
+import { controllerKeys, runKeys } from './keys.js'
+import { NO_LINES, packLines } from './lines.js'
+import { changeProgress, listEntry, loadList } from './load.js'
+
+export const RUNS_KEPT = 50
+
+// Far more than a controller's log holds.
+const DELETIONS_REMEMBERED = 100
+
+async function changeList(tx, controllerId, change) {
+  const list = await loadList(tx, controllerId)
+  const changed = { ...list, ...change(list) }
+  tx.put(controllerKeys(controllerId).list, changed)
+  return changed
+}
+
+const closeRun = (tx, controllerId, runId) =>
+  changeProgress(tx, controllerId, ({ openIds }) => ({ openIds: openIds.filter(id => id !== runId) }))
+
+/** The run that the limit will take next, once there are that many. */
+export const nextToGo = runs => (runs.length >= RUNS_KEPT ? runs.find(run => run.endReason) : undefined)
+
+export const markWarned = (tx, controllerId, runId) => changeList(tx, controllerId, () => ({ warned: runId }))
+
+export async function deleteRun(tx, controllerId, runId) {
+  await changeList(tx, controllerId, ({ runs, deleted }) => ({
+    runs: runs.filter(({ id }) => id !== runId),
+    deleted: [...deleted, runId].slice(-DELETIONS_REMEMBERED),
+  }))
+  await closeRun(tx, controllerId, runId)
+  for (const key of await tx.keys(runKeys(controllerId, runId).all)) tx.drop(key)
+}
+
+/**
+ * Adds a run unless it is stored already or was deleted. It goes last, or ahead of the first of `laterIds`. Over the
+ * limit the oldest run goes, but only if the user has seen the warning about it.
+ */
+export async function beginRun(tx, controllerId, start, laterIds = []) {
+  const { runs, deleted, warned } = await loadList(tx, controllerId)
+  if (deleted.includes(start.id) || runs.some(({ id }) => id === start.id)) return
+
+  const head = newHead(start)
+  const keys = runKeys(controllerId, head.id)
+  tx.put(keys.head, head)
+  tx.put(keys.overview, packLines(NO_LINES))
+  const later = runs.findIndex(({ id }) => laterIds.includes(id))
+  const at = later === -1 ? runs.length : later
+  await changeList(tx, controllerId, () => ({ runs: [...runs.slice(0, at), listEntry(head), ...runs.slice(at)] }))
+  await changeProgress(tx, controllerId, ({ openIds }) => ({ openIds: [...openIds, head.id] }))
+  if (nextToGo(runs)?.id === warned) await deleteRun(tx, controllerId, warned)
+}
+
+/** Brings the list up to date with a run's head. */
+export async function relist(tx, controllerId, head) {
+  await changeList(tx, controllerId, ({ runs }) => ({
+    runs: runs.map(run => (run.id === head.id ? listEntry(head) : run)),
+  }))
+  if (head.endReason) await closeRun(tx, controllerId, head.id)
+}

@@ -1,0 +1,47 @@
+import { pauseNumberOf } from '../../../protocol/states.js'
+import { blockOf } from './keys.js'
+
+// A run's events and commands, in blocks by run time. Each has an `id` that every tab would give it, so none is doubled.
+
+const inOrder = (a, b) => a.atS - b.atS || (a.seq ?? Infinity) - (b.seq ?? Infinity) || 0
+
+/** A message from the controller as it is stored. One without `seq` is known by its time and content. */
+export function eventOf({ type, detail, value = null, seq }, atS) {
+  const id = seq ?? [type, atS.toFixed(3), detail, value].join('|')
+  return { id, atS, type, detail, value, seq }
+}
+
+export async function readBlocks(tx, keys, numbers) {
+  const blocks = (await tx.getMany(numbers.map(keys.block))).filter(Boolean)
+  return { events: blocks.flatMap(block => block.events), commands: blocks.flatMap(block => block.commands) }
+}
+
+/** When each mash pause's hold began, by its number. */
+export function pausesReached(known, events) {
+  const reached = { ...known }
+  for (const { type, detail, atS } of events) {
+    const number = type === 'stage_change' && pauseNumberOf(detail)
+    if (number) reached[number] = Math.min(atS, reached[number] ?? Infinity)
+  }
+  return reached
+}
+
+const mergeById = (stored, fresh) => [...new Map([...stored, ...fresh].map(item => [item.id, item])).values()]
+
+/** Stores them, and returns what changes in the run's head. */
+export async function saveTimeline(tx, keys, head, events, commands) {
+  const numbers = new Set([...events, ...commands].map(({ atS }) => blockOf(atS)))
+  let { eventCount } = head
+  for (const number of numbers) {
+    const stored = await readBlocks(tx, keys, [number])
+    const here = ({ atS }) => blockOf(atS) === number
+    const merged = mergeById(stored.events, events.filter(here)).sort(inOrder)
+    tx.put(keys.block(number), { events: merged, commands: mergeById(stored.commands, commands.filter(here)) })
+    eventCount += merged.length - stored.events.length
+  }
+  return {
+    eventCount,
+    blocks: [...new Set([...head.blocks, ...numbers])].sort((a, b) => a - b),
+    pausesReachedS: pausesReached(head.pausesReachedS, events),
+  }
+}
