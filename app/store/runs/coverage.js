@@ -23,8 +23,10 @@ export const cover = (covered, readingSpans, eventSpans) => ({
 })
 
 /** Where to read the controller's log from, or null when the run lacks nothing. */
-export function firstMissing({ covered, elapsedS, loggedEvents }) {
+export function firstMissing({ covered, elapsedS, endReason, loggedEvents }) {
   const fromS = covered.readings[0][1]
   const fromSeq = covered.events[0][1] + 1
-  return elapsedS - fromS > READINGS_JOIN_S || fromSeq < loggedEvents ? { fromS: Math.max(0, fromS), fromSeq } : null
+  // A run that is going on has its next reading still to come, but an ended one has one at its very end.
+  const slackS = endReason ? 0.1 : READINGS_JOIN_S
+  return elapsedS - fromS > slackS || fromSeq < loggedEvents ? { fromS: Math.max(0, fromS), fromSeq } : null
 }
