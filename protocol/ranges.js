@@ -26,3 +26,5 @@ export function numberIn({ min, max, decimals }) {
   const number = z.number().min(min).max(max)
   return decimals === 0 ? number.int() : number
 }
+
+export const clampTo = ({ min, max }, value) => Math.min(max, Math.max(min, value))

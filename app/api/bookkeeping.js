@@ -27,7 +27,7 @@ export function keepBooks({ id, session, stores, archive }) {
     if (name === 'start_run') stores.habits.update(id, { lastMode: args.mode, [args.mode]: args.program })
     if (name === 'set_rate' && args.mlH > 0) {
       const earlier = (stores.habits.get(id)?.recentRates ?? []).filter(rate => rate !== args.mlH)
-      stores.habits.update(id, { recentRates: [args.mlH, ...earlier].slice(0, RECENT_RATES + 1) })
+      stores.habits.update(id, { recentRates: [args.mlH, ...earlier].slice(0, RECENT_RATES) })
     }
   }
 

@@ -12,6 +12,8 @@ import { createStopQueue } from './stopQueue.js'
 
 const OVERDUE_MS = (STATUS_EVERY_S + 1) * 1000
 
+const PID_OFF = { on: false, targetC: null, sensor: null }
+
 /** The snapshot of a controller that has no session yet. */
 export const blankSnapshot = settings => ({
   status: null,
@@ -19,6 +21,7 @@ export const blankSnapshot = settings => ({
   settings,
   temperatures: correctedTemperatures({}, settings.offsets),
   columnSlope: null,
+  pid: PID_OFF,
   live: false,
   connection: 'connecting',
   alarm: null,
@@ -38,6 +41,8 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
   let seq = 0
   let status = null
   let heardAt = null
+  // A core-only controller does not report PID, so its last acknowledged command stands in.
+  let ackedPid = PID_OFF
 
   const stamp = () => ({ id: newId(), sender, seq: ++seq })
   const settings = () => status?.settings ?? knownSettings()
@@ -72,7 +77,11 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
   }
 
   function onCommand(command) {
-    if (command.name === 'reset_alarm' && command.status === 'acked') alarms.reset()
+    if (command.status === 'acked') {
+      if (command.name === 'reset_alarm') alarms.reset()
+      if (command.name === 'set_pid') ackedPid = { ...PID_OFF, ...command.args }
+      if (command.name === 'set_power') ackedPid = PID_OFF
+    }
     events.emit('command', command)
   }
 
@@ -90,6 +99,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     freshness.record(next)
     status = next
     heardAt = Date.now() - Math.round(freshness.ageMs())
+    if (next.state !== 'manual') ackedPid = PID_OFF
     alarms.status(next)
     columnTrend.record(next)
     reachability.learn({ present: true })
@@ -135,6 +145,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
       settings: settings(),
       temperatures: correctedTemperatures(status ?? {}, settings().offsets),
       columnSlope: columnTrend.slope(),
+      pid: status?.pid ?? ackedPid,
       live: reachability.isLive(),
       connection: reachability.connection(),
       alarm: alarms.current(),

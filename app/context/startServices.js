@@ -27,6 +27,8 @@ export default async function startServices() {
     archive,
     fleet,
     prefs: createPrefs(stores.prefs),
+    // What was typed into a program's form, kept while the app is open.
+    drafts: new Map(),
     queryClient: createQueryClient(),
   }
   feedQueries(services)

@@ -1,14 +1,13 @@
 import { z } from 'zod'
-import { conflictsWithSettings } from '../../protocol/conflicts.js'
 import { SENSORS } from '../../protocol/equipment.js'
 import { controllerId, pairingCode } from '../../protocol/messages.js'
 import { programShapes } from '../../protocol/programs.js'
 import { settingsShape } from '../../protocol/settings.js'
 import { readServerAddress } from '../api/serverAddress.js'
-import { formatRate, formatTemperature, rateIn } from './format.js'
+import { controllerName } from './controllerName.js'
+import { rateIn } from './format.js'
+import { settingsProblems } from './settingsProblems.js'
 import { readNumber } from './typedNumber.js'
-
-const LONGEST_NAME = 32
 
 /** A text field that is read by `read`, which gives `{problem}` or the result under `key`. */
 const typed = (read, key) =>
@@ -21,24 +20,8 @@ const typed = (read, key) =>
 
 const typedNumber = rateUnit => range => typed(text => readNumber(text, range, rateUnit), 'value')
 
-/** Why the controller's settings rule these values out, as `{path, message}`. */
-export function settingsProblems(name, args, settings) {
-  const messages = {
-    boiler_limit: `Must be below the boiler limit of ${formatTemperature(settings.boilerMaxC)}`,
-    valve_flow: `The valve passes at most ${formatRate(settings.valveFlowMlH, settings.rateUnit)}`,
-  }
-  return conflictsWithSettings(name, args, settings).map(({ path, kind }) => ({ path, message: messages[kind] }))
-}
-
-export const nameForm = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name')
-    .refine(name => [...name].length <= LONGEST_NAME, `A name has at most ${LONGEST_NAME} characters`),
-})
-
-export const pairingForm = nameForm.extend({
+export const pairingForm = z.object({
+  name: controllerName,
   id: controllerId,
   code: pairingCode,
   server: typed(readServerAddress, 'url'),

@@ -34,7 +34,7 @@ const BY_MODE = {
     const [pause, next] = [pauses[number - 1], pauses[number]]
     if (!pause) return undefined
     const which = `${number} of ${pauses.length}`
-    if (state === 'heating' || run?.stageLeftS === null) {
+    if (state === 'heating') {
       return `Heating to ${degrees(pause.tempC)} for a hold of ${formatSpan(pause.holdMin * 60)} (${which}).`
     }
     const then = next ? `heating to ${degrees(next.tempC)}` : `chilling to ${degrees(chillC)}`

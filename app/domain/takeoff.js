@@ -17,6 +17,12 @@ export function takeoffWarning({ rateMlH, valves, valveTest }, temperatures) {
   return hasVapour(temperatures) === false ? 'A valve is open, but there is no vapour in the column yet.' : null
 }
 
+/** Why a timed minute would not measure the valve's full flow now, or null. */
+export function whyCannotTestValve({ valves }, temperatures) {
+  if (valves.takeoff || valves.heads) return 'Shut the take-off and heads valves first.'
+  return hasVapour(temperatures) === false ? 'There is no vapour in the column yet.' : null
+}
+
 /** Estimated % ABV in the boiler and of the vapour in the column, or null unless it is boiling. */
 export function estimateStrength({ powerPct }, { boiler, column }) {
   if (!(powerPct > 0 && boils(boiler) && boils(column))) return null

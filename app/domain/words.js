@@ -1,3 +1,5 @@
+import { outletOf } from '../../protocol/equipment.js'
+
 const lookup = (words, fallback) => {
   const known = new Map(Object.entries(words))
   return key => known.get(key) ?? fallback(key)
@@ -29,7 +31,10 @@ export const END_REASON_NAMES = {
   connection_lost: 'Cut short',
 }
 
-export const valveState = open => (open === null ? 'Unknown' : open ? 'Open' : 'Shut')
+export function describeValve(valve, open, settings) {
+  if (!open) return open === null ? 'Unknown' : 'Shut'
+  return valve === 'cooling' ? 'Open' : `Open, to outlet ${outletOf(valve, settings)}`
+}
 
 /** `label` fits a badge; `cause` and `advice` explain an offline state. */
 export const CONNECTIONS = {

@@ -1,0 +1,48 @@
+import { AtkinsonHyperlegible_400Regular } from '@expo-google-fonts/atkinson-hyperlegible/400Regular'
+import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperlegible/700Bold'
+import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular'
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import * as SystemUI from 'expo-system-ui'
+import { useEffect } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { ThemeProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import Shell from './app/components/shell/Shell'
+import ServicesProvider from './app/context/ServicesProvider'
+import useStartedServices from './app/hooks/useStartedServices'
+import { themeForPaper } from './app/style/themes'
+import { colors } from './app/style/tokens'
+
+SplashScreen.preventAutoHideAsync()
+SystemUI.setBackgroundColorAsync(colors.page)
+
+export default function App() {
+  const services = useStartedServices()
+  const [fontsLoaded, fontError] = useFonts({
+    AtkinsonHyperlegible_400Regular,
+    AtkinsonHyperlegible_700Bold,
+    EBGaramond_400Regular,
+    ...MaterialCommunityIcons.font,
+  })
+  // A missing font must not keep anyone from the stop button.
+  const ready = services !== null && (fontsLoaded || fontError !== null)
+
+  useEffect(() => {
+    if (ready) SplashScreen.hideAsync()
+  }, [ready])
+
+  if (!ready) return null
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider theme={themeForPaper}>
+          <ServicesProvider services={services}>
+            <Shell />
+          </ServicesProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native'
+import { CONNECTIONS } from '../../domain/words'
+import useLive from '../../hooks/useLive'
+import { colors, radii, space } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Row from '../core/Row'
+import Words from '../core/Words'
+
+const LOOKS = {
+  online: { icon: 'check-circle', color: colors.good, ground: colors.goodWash },
+  waiting: { icon: 'timer-sand', color: colors.ink, ground: colors.page },
+  offline: { icon: 'cloud-off-outline', color: colors.caution, ground: colors.cautionWash },
+}
+
+export default function ConnectionBadge({ controllerId }) {
+  const connection = useLive(controllerId, snapshot => snapshot.connection)
+  const { label, cause } = CONNECTIONS[connection]
+  const { icon, color, ground } = LOOKS[connection] ?? (cause ? LOOKS.offline : LOOKS.waiting)
+
+  return (
+    <Row style={[styles.badge, { backgroundColor: ground }]}>
+      <Icon name={icon} size={18} color={color} />
+      <Words kind='strong' color={color} testID='connection' maxFontSizeMultiplier={1.3}>
+        {label}
+      </Words>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: space.s, paddingVertical: space.xs, gap: space.xs, borderRadius: radii.button },
+})

@@ -1,0 +1,17 @@
+import { Children } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '../../style/tokens'
+
+/** Figures in even columns, so that one growing does not move the next. They wrap where they do not fit. */
+export default function Figures({ children }) {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
+  cell: { flexGrow: 1, minWidth: '33%', paddingRight: space.s },
+})

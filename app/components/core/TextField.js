@@ -1,0 +1,73 @@
+import { useId } from 'react'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { colors, fonts, radii, space, textSizes, TOUCH_SIZE } from '../../style/tokens'
+import Icon from './Icon'
+import Row from './Row'
+import Words from './Words'
+
+/** A labelled field with its problem beneath. `spoken` names it where the label alone would not; `action` sits beside it. */
+export default function TextField({
+  label,
+  spoken,
+  unit,
+  hint,
+  problem,
+  disabled,
+  action,
+  Input = TextInput,
+  style,
+  ...rest
+}) {
+  const remarkId = useId()
+  const remark = problem ?? hint
+  return (
+    <View style={[styles.field, style]}>
+      <Words kind='note'>{unit ? `${label} (${unit})` : label}</Words>
+      <Row>
+        <Input
+          aria-label={spoken ?? label}
+          aria-invalid={Boolean(problem)}
+          aria-describedby={remark ? remarkId : undefined}
+          aria-disabled={disabled}
+          accessibilityHint={problem ?? unit}
+          editable={!disabled}
+          autoCorrect={false}
+          autoComplete='off'
+          placeholderTextColor={colors.quiet}
+          style={[styles.input, problem && styles.wrong, disabled && styles.disabled]}
+          {...rest}
+        />
+        {action}
+      </Row>
+      {remark && (
+        <Row style={styles.remark} role={problem ? 'alert' : undefined}>
+          {problem && <Icon name='alert-circle-outline' size={18} color={colors.ember} />}
+          <Words id={remarkId} kind='note' color={problem ? colors.ember : colors.quiet} style={styles.fill}>
+            {remark}
+          </Words>
+        </Row>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+    borderWidth: 1,
+    borderColor: colors.quiet,
+    borderRadius: radii.button,
+    backgroundColor: colors.field,
+    color: colors.ink,
+    fontFamily: fonts.text,
+    fontSize: textSizes.heading,
+  },
+  wrong: { borderColor: colors.ember },
+  disabled: { backgroundColor: colors.card, borderColor: colors.rule, color: colors.quiet },
+  remark: { gap: space.xs, alignItems: 'flex-start' },
+  fill: { flex: 1 },
+})

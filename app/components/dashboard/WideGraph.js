@@ -1,0 +1,17 @@
+import { lazy, Suspense } from 'react'
+import useIsWide from '../../hooks/useIsWide'
+import FaultGuard from '../shell/FaultGuard'
+
+const LiveGraph = lazy(() => import('../data/LiveGraph'))
+
+/** The run's graph, where there is room for it beside the readouts. */
+export default function WideGraph({ controllerId }) {
+  if (!useIsWide()) return null
+  return (
+    <FaultGuard>
+      <Suspense>
+        <LiveGraph controllerId={controllerId} />
+      </Suspense>
+    </FaultGuard>
+  )
+}

@@ -1,0 +1,72 @@
+import { ScrollView, StyleSheet } from 'react-native'
+import { useServices } from '../../context/ServicesContext'
+import { describeAlarm } from '../../domain/words'
+import useFed from '../../hooks/useFed'
+import { space, widths } from '../../style/tokens'
+import ActionButton from '../core/ActionButton'
+import Note from '../core/Note'
+import SoundPrompt from '../watch/SoundPrompt'
+
+/** What holds on every screen, the gravest first. `alarms` are those that do not fill the screen. */
+export default function Banners({ alarms, onShowAlarm }) {
+  const { notices } = useServices()
+  const { announcements, network } = useFed(['notices'])
+  const waiting = useFed(['urgent'], urgent => urgent.filter(({ stopWaiting }) => stopWaiting))
+  const anyPaired = useFed(['controllers'], all => all.length > 0)
+
+  const banners = [
+    ...waiting.map(({ controllerId, name }) => (
+      <Note key={`stop/${controllerId}`} role='alert' tone='alarm' title={`${name}: stop not delivered yet`}>
+        The equipment may still be running. The app keeps trying; if you can, switch it off by hand.
+      </Note>
+    )),
+    ...alarms.map(alarm => (
+      <Note
+        key={`alarm/${alarm.controllerId}`}
+        tone='alarm'
+        title={`${alarm.name}: ${describeAlarm(alarm).title}`}
+        aside={<ActionButton label='Show' spoken='Show alarm' onPress={() => onShowAlarm(alarm)} />}
+      />
+    )),
+    !network && (
+      <Note key='network' role='alert' tone='caution' title='No network'>
+        Stored runs can still be viewed.
+      </Note>
+    ),
+    ...announcements.map(({ key, tone, title, body }) => (
+      <Note
+        key={key}
+        role='alert'
+        testID='announcement'
+        tone={tone}
+        title={title}
+        aside={<ActionButton kind='bare' iconOnly icon='close' label='Dismiss' onPress={() => notices.dismiss(key)} />}
+      >
+        {body}
+      </Note>
+    )),
+  ].filter(Boolean)
+
+  return (
+    <>
+      {banners.length > 0 && (
+        <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.list}>
+          {banners}
+        </ScrollView>
+      )}
+      {anyPaired && <SoundPrompt />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
+  list: {
+    width: '100%',
+    maxWidth: widths.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    gap: space.xs,
+  },
+})

@@ -1,0 +1,26 @@
+import { useState } from 'react'
+import useAlarms from './useAlarms'
+
+/** Which alarm fills the screen. A silenced one may be set aside to reach the controls; a sounding one comes first. */
+export default function useShownAlarm() {
+  const alarms = useAlarms()
+  const [aside, setAside] = useState([])
+  const [wanted, setWanted] = useState(null)
+
+  const stillAside = aside.filter(id => alarms.some(alarm => alarm.controllerId === id && alarm.silenced))
+  if (stillAside.length < aside.length) setAside(stillAside)
+  const candidates = alarms.filter(alarm => !stillAside.includes(alarm.controllerId))
+
+  return {
+    alarms,
+    shown:
+      candidates.find(alarm => !alarm.silenced) ??
+      candidates.find(alarm => alarm.controllerId === wanted) ??
+      candidates[0],
+    setAside: ({ controllerId }) => setAside([...stillAside, controllerId]),
+    bringBack({ controllerId }) {
+      setWanted(controllerId)
+      setAside(stillAside.filter(id => id !== controllerId))
+    },
+  }
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import ControllerMenu from '../components/controllers/ControllerMenu'
+import ControllerRow from '../components/controllers/ControllerRow'
+import ActionButton from '../components/core/ActionButton'
+import Page from '../components/core/Page'
+import Words from '../components/core/Words'
+import StillDrawing from '../components/still/StillDrawing'
+import useFed from '../hooks/useFed'
+import { colors, space } from '../style/tokens'
+
+export default function Controllers({ navigation }) {
+  const controllers = useFed(['controllers'])
+  const [menuId, setMenuId] = useState(null)
+  const inMenu = controllers.find(({ id }) => id === menuId)
+  const add = () => navigation.navigate('AddController')
+
+  return (
+    <Page bottom={<ActionButton kind='accent' icon='plus' label='Add controller' onPress={add} />}>
+      {controllers.length === 0 && (
+        <View style={styles.empty}>
+          <View style={styles.drawing}>
+            <StillDrawing />
+          </View>
+          <Words kind='heading'>No controllers yet</Words>
+          <Words color={colors.quiet} style={styles.centred}>
+            Switch your controller on and have its ID and pairing code at hand.
+          </Words>
+        </View>
+      )}
+      {controllers.map(controller => (
+        <ControllerRow
+          key={controller.id}
+          controller={controller}
+          onOpen={() => navigation.navigate('Dashboard', { controllerId: controller.id })}
+          onMenu={() => setMenuId(controller.id)}
+        />
+      ))}
+      {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', gap: space.s, padding: space.l },
+  drawing: { width: 140, height: 280, marginBottom: space.s },
+  centred: { textAlign: 'center' },
+})

@@ -1,0 +1,5 @@
+import './app/config/zod'
+import { registerRootComponent } from 'expo'
+import App from './App'
+
+registerRootComponent(App)
