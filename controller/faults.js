@@ -47,7 +47,7 @@ export const FAULTS = {
 
 export function faultNamed(name) {
   if (Object.hasOwn(FAULTS, name)) return FAULTS[name]
-  throw new Error(`There is no fault "${name}". The faults are: ${Object.keys(FAULTS).join(', ')}`)
+  throw new Error(`There is no fault "${name}"; there are ${Object.keys(FAULTS).join(', ')}`)
 }
 
 /** The value as the schema reads it, or an error in the schema's own words. */

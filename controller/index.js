@@ -11,14 +11,16 @@ import { createStandIn } from './standIn.js'
  */
 export async function startStandIn({ server, dataDir, ...options }) {
   const id = checked(controllerId, options.id)
+  const code = checked(pairingCode, options.code)
   const url = new URL(server)
   if (url.pathname === '/') url.pathname = SOCKET_PATH
 
-  return createStandIn({
-    ...options,
-    id,
-    code: checked(pairingCode, options.code),
-    storage: dataDir && openFiles(join(dataDir, 'stand-ins', id)),
-    openSocket: () => new WebSocket(url, { maxPayload: MAX_FRAME_BYTES }),
-  })
+  const folder = dataDir && join(dataDir, 'stand-ins', id)
+  const openSocket = () => new WebSocket(url, { maxPayload: MAX_FRAME_BYTES })
+
+  try {
+    return createStandIn({ ...options, id, code, openSocket, storage: folder && openFiles(folder) })
+  } catch (cause) {
+    throw new Error(`The stand-in cannot start${folder ? ` from ${folder}` : ''}. ${cause.message}`, { cause })
+  }
 }

@@ -4,11 +4,14 @@ import { commandMessage, readFrame, toController } from '../../protocol/messages
 import { extra } from '../../protocol/status.js'
 import { reconnectDelayMs } from '../../protocol/timing.js'
 
-export const PING_EVERY_MS = 5000
+const PING_EVERY_MS = 5000
 const PINGS_TO_MISS = 2
 
 /** The server's operator may release the ID, so a refused controller keeps asking, slowly. */
 const ID_TAKEN_RETRY_MS = 60000
+
+/** Two copies of one controller would otherwise put each other out several times a second. */
+const REPLACED_RETRY_MS = 4000
 
 /** A stop is obeyed whatever else is wrong with its frame. */
 const incoming = toController.or(
@@ -46,17 +49,14 @@ export function openLink({ openSocket, hello, onWelcome, onMessage, onRefused, s
     if (welcomed) socket.ping()
   }
 
-  function handleError({ reason, detail, retryAfterS }) {
-    if (reason === 'id_taken') {
-      onRefused(
-        new Error(
-          `The server knows ID ${hello.id} under another controller's key. Use another ID, or the data folder that ` +
-            'this ID was first used with, or have the operator of the server release the ID.',
-        ),
-      )
-      retry('the ID is taken', ID_TAKEN_RETRY_MS)
-    } else if (welcomed) say(`The server refused a message: ${detail ?? reason}`)
-    else retry(detail ?? reason, retryAfterS ? retryAfterS * 1000 : undefined)
+  function handleError({ reason, detail = reason, retryAfterS }) {
+    if (reason === 'bad_message' && welcomed) return say(`The server refused a message: ${detail}`)
+    if (reason === 'replaced') return retry('another controller with this ID and key has joined', REPLACED_RETRY_MS)
+    if (reason !== 'id_taken') return retry(detail, retryAfterS ? retryAfterS * 1000 : undefined)
+
+    const advice = 'Use another ID, or the data folder that this ID was first used with, or have the ID released.'
+    onRefused(new Error(`The server knows ID ${hello.id} under another controller's key. ${advice}`))
+    retry('the ID is taken', ID_TAKEN_RETRY_MS)
   }
 
   function receive(data) {

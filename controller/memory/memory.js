@@ -2,6 +2,7 @@ const VERSION = 1
 
 /** Versioned records in `storage`, a Map of text. A write that fails is reported, and control goes on. */
 export function createMemory(storage, say) {
+  const mustWrite = (name, data) => storage.set(name, JSON.stringify({ version: VERSION, data }))
   let failing = false
 
   function attempt(write) {
@@ -24,11 +25,13 @@ export function createMemory(storage, say) {
         if (version !== VERSION) throw new Error(`its format is version ${version}, not ${VERSION}`)
         return data
       } catch (cause) {
-        throw new Error(`The stand-in's saved ${name}.json cannot be read: ${cause.message}`, { cause })
+        throw new Error(`The saved ${name}.json cannot be read: ${cause.message}`, { cause })
       }
     },
 
-    write: (name, data) => attempt(() => storage.set(name, JSON.stringify({ version: VERSION, data }))),
+    /** Throws where `write` would carry on. */
+    mustWrite,
+    write: (name, data) => attempt(() => mustWrite(name, data)),
     erase: name => attempt(() => storage.delete(name)),
   }
 }

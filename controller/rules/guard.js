@@ -6,7 +6,7 @@ const IN_THE_LIQUID = ['boiler', 'mash']
 const LOWEST_BOIL_C = 78
 
 /** Less than this may only be making up for losses. */
-const SUSTAINED_PCT = 20
+const SUSTAINED_PCT = 10
 
 /** Seconds' worth of full power that a reading may sit through without moving at all. */
 const FROZEN_AFTER_S = { warming: 180, boiling: 900 }
@@ -38,7 +38,7 @@ export function createGuard(probes, settings) {
       for (const sensor of SENSORS) {
         const rawC = probes.rawC(sensor)
         const heated = powerPct >= SUSTAINED_PCT && (mayBoil || IN_THE_LIQUID.includes(sensor))
-        if (rawC !== unmoved[sensor].rawC) unmoved[sensor] = { rawC, heatS: 0 }
+        if (rawC !== unmoved[sensor].rawC || powerPct === 0) unmoved[sensor] = { rawC, heatS: 0 }
         else if (heated) unmoved[sensor].heatS += (dtS * powerPct) / 100
       }
     },

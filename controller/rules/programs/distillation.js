@@ -2,8 +2,8 @@ import { vapourAbvAt } from '../../../protocol/equilibrium.js'
 import { latentHeatJPerMl } from '../../heat.js'
 import { createTrend } from '../trend.js'
 
-/** The share of the element's heat that ends up as distillate. */
-const USEFUL_HEAT = 0.85
+/** Roughly this much of the element's full power only keeps a boiling still hot. */
+const LOSSES_PCT = 13
 
 /** A pot still: whatever boils off is collected, until the boiler says that the alcohol has gone. */
 export function distillation({ endBoilerC, powerPct }, parts) {
@@ -13,7 +13,7 @@ export function distillation({ endBoilerC, powerPct }, parts) {
 
   // No valve meters a pot still, so its flow is worked out from the heat that goes in.
   function boilOffMlH() {
-    const watts = (USEFUL_HEAT * settings().heaterPowerW * heater.outputPct()) / 100
+    const watts = (settings().heaterPowerW * Math.max(0, heater.outputPct() - LOSSES_PCT)) / 100
     return hasVapour() ? (3600 * watts) / latentHeatJPerMl(vapourAbvAt(probes.tempC('boiler'))) : 0
   }
 
