@@ -2,7 +2,7 @@ import useCurrentRun from '../../hooks/runs/useCurrentRun'
 import { colors } from '../../style/tokens'
 import Card from '../core/Card'
 import Words from '../core/Words'
-import RunGraphs from './RunGraphs'
+import { RunGraphs } from './lazyParts'
 
 export default function LiveGraph({ controllerId }) {
   const run = useCurrentRun(controllerId)

@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext'
 import ActionButton from '../core/ActionButton'
 import ConfirmSheet from '../core/ConfirmSheet'
 import Row from '../core/Row'
+import { fetchHeavyParts } from './lazyParts'
 import { titleOf } from './runWords'
 
 /** Export and delete. `which` tells these buttons from another pair on the same screen. */
@@ -19,7 +20,7 @@ export default function RunActions({ controllerId, run, which }) {
   })
   const exporting = useMutation(
     action('exported', async () => {
-      const { default: exportRun } = await import('./exportRun')
+      const { exportRun } = await fetchHeavyParts()
       await exportRun(archive, controllerId, run.id)
     }),
   )

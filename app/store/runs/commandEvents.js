@@ -1,5 +1,5 @@
 import { EMERGENCY_STOP } from '../../../protocol/commands.js'
-import { describeFailure, SENSOR_NAMES, VALVE_NAMES, valveState } from '../../domain/words.js'
+import { describeFailure, SENSOR_NAMES, VALVE_NAMES } from '../../domain/words.js'
 
 const setpoint = (detail, value) => ({ type: 'setpoint', detail, value })
 const order = detail => () => ({ type: 'command', detail })
@@ -15,7 +15,7 @@ const CHANGES = {
     on ? setpoint(`PID on ${SENSOR_NAMES[sensor]}, °C`, targetC) : setpoint('PID off'),
   set_valve: ({ valve, open }) => ({
     type: 'valve',
-    detail: `${VALVE_NAMES[valve]} ${valveState(open).toLowerCase()}`,
+    detail: `${VALVE_NAMES[valve]} ${open ? 'opened' : 'shut'}`,
   }),
 }
 

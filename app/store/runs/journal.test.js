@@ -36,7 +36,7 @@ test('a change on a core-only controller is listed once, whether or not it repor
   await app.watch([coreStatus(0)])
   const [power, rate] = [commandOf('c1', 'set_power', { pct: 60 }), commandOf('c2', 'set_rate', { mlH: 75 })]
   for (const status of ['pending', 'acked']) app.recorder.command(power(status))
-  for (const _ of [1, 2]) app.recorder.event(event('setpoint', 'Power', 60))
+  for (const repeated of Array(2).fill(event('setpoint', 'Power', 60))) app.recorder.event(repeated)
   await clock.tickAsync(2000)
   for (const status of ['pending', 'acked']) app.recorder.command(rate(status))
   await clock.tickAsync(2000)
@@ -74,7 +74,7 @@ test('beside a controller that numbers its events, only failures and the connect
   const [power, rate] = [commandOf('c1', 'set_power', { pct: 60 }), commandOf('c2', 'set_rate', { mlH: 75 })]
   app.recorder.command(power('pending'))
   const logged = controller.note('setpoint', 'Heater power set')
-  for (const _ of [1, 2]) app.recorder.event(logged)
+  for (const repeated of [logged, logged]) app.recorder.event(repeated)
   app.recorder.command(power('acked'))
   await app.watch([controller.pass(5)])
   app.recorder.command(rate('pending'))
