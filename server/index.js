@@ -23,7 +23,11 @@ const LISTEN_ADVICE = {
   EADDRNOTAVAIL: 'this machine has no such address. Check HOST',
 }
 
-export const urlOf = (host, port) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`
+/** An address that this machine can open, which "every interface" is not. */
+function urlOf(host, port) {
+  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host
+  return `http://${isIPv6(name) ? `[${name}]` : name}:${port}`
+}
 
 /** Starts the relay and the web interface on one port. `limits` overrides some of `LIMITS`. */
 export async function startServer(settings) {
@@ -57,7 +61,7 @@ export async function startServer(settings) {
   server.on('error', error => log.error({ cause: error.message }, 'Could not accept a connection'))
 
   const url = urlOf(host, server.address().port)
-  log.info({ url, store: redisUrl ? 'redis' : dataDir }, 'Listening')
+  log.info({ url, host, store: redisUrl ? 'redis' : dataDir }, 'Listening')
   if (!isBuilt(webDir)) log.warn(NOT_BUILT)
   return { port: server.address().port, url, close: () => (closing ??= shutDown().then(() => log.info('Stopped'))) }
 }

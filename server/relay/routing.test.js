@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { relayInMemory } from '../testing/inMemory.js'
 import { command, error, hello, OTHER_ID, pair, presence, status, stop } from '../testing/samples.js'
 
