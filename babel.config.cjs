@@ -7,6 +7,9 @@ module.exports = api => {
     plugins: onWeb
       ? [['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }]]
       : [],
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      production: { plugins: ['react-native-paper/babel'] },
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
   }
 }

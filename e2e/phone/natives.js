@@ -54,3 +54,67 @@ export const ExponentAV = {
     return player
   },
 }
+
+export const keychain = new Map()
+
+export const ExpoSecureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getValueWithKeyAsync: async key => keychain.get(key) ?? null,
+  setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
+  deleteValueWithKeyAsync: async key => keychain.delete(key),
+}
+
+const files = new Map()
+
+class Place {
+  constructor(uri) {
+    this.uri = uri
+  }
+  validatePath() {}
+}
+
+export const ExpoFileSystem = {
+  cacheDirectory: 'file:///cache/',
+  FileSystemDirectory: Place,
+  FileSystemFile: class extends Place {
+    create({ overwrite } = {}) {
+      if (files.has(this.uri) && !overwrite) throw new Error('The file already exists')
+      files.set(this.uri, '')
+    }
+    write(text) {
+      files.set(this.uri, text)
+    }
+  },
+}
+
+/** What each share sheet so far was opened with. */
+export const shared = []
+
+export const ExpoSharing = {
+  shareAsync: async (uri, options) => shared.push({ uri, text: files.get(uri), ...options }),
+}
+
+// iOS does not say whether the internet is reachable, which is what makes netinfo ask Google.
+let network = { type: 'wifi', isConnected: true, details: {} }
+
+export const RNCNetInfo = {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => network,
+}
+
+export function setNetwork(isConnected) {
+  network = { type: isConnected ? 'wifi' : 'none', isConnected, details: {} }
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', network)
+}
+
+export const AppState = {
+  currentState: 'active',
+  addEventListener: (type, listener) => DeviceEventEmitter.addListener(`appState.${type}`, listener),
+}
+
+export function setAppState(state) {
+  AppState.currentState = state
+  DeviceEventEmitter.emit('appState.change', state)
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { afterEach, beforeEach, test } from 'node:test'
 import FakeTimers from '@sinonjs/fake-timers'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { keepLock, RETRY_MS } from './keepLock.js'
 
 let clock
