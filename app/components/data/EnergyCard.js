@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { formatDuration, formatEnergy } from '../../domain/format'
+import { space } from '../../style/tokens'
 import Card from '../core/Card'
 import Figure from '../core/Figure'
 import Row from '../core/Row'
@@ -7,7 +8,7 @@ import Row from '../core/Row'
 export default function EnergyCard({ run }) {
   return (
     <Card title='Energy'>
-      <Row wrap>
+      <Row wrap style={styles.figures}>
         <Figure label='Used' kind='readout' value={formatEnergy(run.energyKWh)} testID='energy' style={styles.figure} />
         <Figure
           label='Run time'
@@ -22,5 +23,6 @@ export default function EnergyCard({ run }) {
 }
 
 const styles = StyleSheet.create({
+  figures: { columnGap: space.xl },
   figure: { flexGrow: 1 },
 })

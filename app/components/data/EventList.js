@@ -7,8 +7,8 @@ import Card from '../core/Card'
 import Words from '../core/Words'
 import EventRow from './EventRow'
 
-const ROOM_A_ROW = 60
-const TALLEST = 400
+const ROOM_A_ROW = 56
+const TALLEST = 420
 
 // Left on, it would hold the old rows still and add each new one out of sight above them.
 const NEWEST_IN_VIEW = { disabled: true }
@@ -17,7 +17,16 @@ export default memo(function EventList({ controllerId, id, startedAt, eventCount
   const events = useRunPart('readEvents', { controllerId, id }, eventCount)
   const newestFirst = useMemo(() => [...(events ?? [])].reverse(), [events])
   return (
-    <Card title='Events'>
+    <Card
+      title='Events'
+      aside={
+        newestFirst.length > 1 && (
+          <Words kind='note' color={colors.quiet}>
+            {newestFirst.length}, newest first
+          </Words>
+        )
+      }
+    >
       {events?.length === 0 && <Words color={colors.quiet}>No events were recorded.</Words>}
       {newestFirst.length > 0 && (
         <View style={{ height: Math.min(TALLEST, newestFirst.length * ROOM_A_ROW) }}>

@@ -11,9 +11,9 @@ export default memo(function Legend({ keys }) {
   return (
     <Row wrap style={styles.legend}>
       {TEMPERATURES.filter(({ key }) => keys.includes(key)).map(({ key, name, look }) => (
-        <Row key={key}>
-          <Svg aria-hidden width={34} height={8}>
-            <Line x1={2} y1={4} x2={32} y2={4} {...look} />
+        <Row key={key} style={styles.entry}>
+          <Svg aria-hidden width={28} height={8}>
+            <Line x1={2} y1={4} x2={26} y2={4} {...look} />
           </Svg>
           <Words kind='note'>{name}</Words>
         </Row>
@@ -23,5 +23,6 @@ export default memo(function Legend({ keys }) {
 })
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.l, rowGap: space.xs },
+  legend: { columnGap: space.m, rowGap: space.xs },
+  entry: { gap: space.xs },
 })

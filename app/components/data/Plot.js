@@ -2,7 +2,8 @@ import { View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve'
 import { colors } from '../../style/tokens'
-import PlotAxis, { MARGINS } from './PlotAxis'
+import { MARGINS } from './axes'
+import PlotAxis from './PlotAxis'
 
 const GAP = { _x: 0, _y: null }
 

@@ -2,9 +2,7 @@ import { memo } from 'react'
 import { VictoryAxis } from 'victory-native/lib/components/victory-axis'
 import { formatDuration } from '../../domain/format'
 import { colors, fonts, textSizes } from '../../style/tokens'
-import { ticksOf } from './axes'
-
-export const MARGINS = { left: 36, right: 16, top: 8, bottom: 24 }
+import { MARGINS, ticksOf } from './axes'
 
 const hoursAndMinutes = seconds => formatDuration(seconds).slice(0, -3)
 

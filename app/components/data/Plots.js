@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { formatDuration, formatPower, formatTemperature } from '../../domain/format'
-import { colors } from '../../style/tokens'
+import { colors, space } from '../../style/tokens'
 import Words from '../core/Words'
 import { degreeAxis, extentOf, PERCENT_AXIS, timeAxis } from './axes'
 import Legend from './Legend'
@@ -28,7 +28,7 @@ export default memo(function Plots({ graph, width }) {
   const shared = { lines, width, x: timeAxis(fromS, toS, Math.min(8, width / TICK_ROOM)) }
   return (
     <>
-      <Words kind='note'>Temperatures, °C</Words>
+      <Words kind='strong'>Temperatures, °C</Words>
       <Plot
         {...shared}
         label={`Temperatures ${period}: ${describe(temperatures, formatTemperature)}`}
@@ -37,7 +37,9 @@ export default memo(function Plots({ graph, width }) {
         height={Math.round(Math.min(320, Math.max(210, width * 0.6)))}
       />
       <Legend keys={temperatures.map(({ key }) => key).join()} />
-      <Words kind='note'>Heater power, %</Words>
+      <Words kind='strong' style={styles.second}>
+        Heater power, %
+      </Words>
       <Plot
         {...shared}
         label={`Power ${period}: ${describe(power, formatPower)}`}
@@ -53,5 +55,6 @@ export default memo(function Plots({ graph, width }) {
 })
 
 const styles = StyleSheet.create({
+  second: { marginTop: space.s },
   axisName: { textAlign: 'center' },
 })

@@ -11,7 +11,9 @@ import { titleOf } from './runWords'
 export default function RunLimitNotice({ controllerId }) {
   const { archive } = useServices()
   const runs = useRunList(controllerId).data?.runs ?? []
-  const oldest = nextToGo([...runs].reverse())
+  // At the limit this would stand over every run from then on, so it waits for the run to end.
+  const canWait = runs.length === RUNS_KEPT && !runs[0].endReason
+  const oldest = canWait ? undefined : nextToGo([...runs].reverse())
   const shownId = useIsFocused() ? oldest?.id : undefined
   useEffect(() => {
     if (shownId) archive.markWarned(controllerId, shownId)

@@ -1,3 +1,6 @@
+/** The room round a plot for its axes' labels. */
+export const MARGINS = { left: 36, right: 16, top: 8, bottom: 24 }
+
 const TIME_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 180, 240, 360, 720].map(minutes => minutes * 60)
 const DEGREE_STEPS = [0.5, 1, 2, 5, 10, 20, 25, 50]
 const SHORTEST_AXIS_S = 120

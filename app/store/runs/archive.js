@@ -20,6 +20,9 @@ export function createArchive({ bulk, newId, onProblem }) {
   const announcedEnds = new Set()
   const changedRuns = new Map()
 
+  /** The run that the controller's last status showed, or null. */
+  const presentRunId = controllerId => presentIds.get(controllerId) ?? null
+
   const subscribeTo = topic => listener => {
     emitter.on(topic, listener)
     return () => emitter.off(topic, listener)
@@ -55,6 +58,7 @@ export function createArchive({ bulk, newId, onProblem }) {
       listed,
       saved: (saved, changes) => announceSaved(controllerId, saved, changes),
       present(runId) {
+        if (runId === presentRunId(controllerId)) return
         presentIds.set(controllerId, runId)
         listed()
       },
@@ -71,14 +75,12 @@ export function createArchive({ bulk, newId, onProblem }) {
     ...views,
     recorder,
     listRuns,
+    presentRunId,
     countRuns: controllerId =>
       listRuns(controllerId).then(
         runs => runs.length,
         () => 0,
       ),
-
-    /** The run that the controller's last status showed, or null. */
-    presentRunId: controllerId => presentIds.get(controllerId) ?? null,
 
     /** Resolves to false, deleting nothing, for a run that has not ended. */
     async deleteRun(controllerId, runId) {

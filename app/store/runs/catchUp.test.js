@@ -35,6 +35,15 @@ test('field case: a 10 min outage in a run is filled from the controller', async
   assert.equal((await app.archive.readGraph(ID, 'a', 'all')).lines.boiler.length, 1)
 })
 
+test("the log's last reading does not replace the one that showed the leak", async t => {
+  const { app, controller } = await watchStart(t)
+  app.hear(controller.pass(600))
+  controller.end('emergency', 'leak')
+  await app.watch([{ ...controller.status(), leak: true }])
+  const { readings } = await app.whole()
+  assert.deepEqual([timesOf(readings), readings.at(-1).leak], [beats(0, 610), 1])
+})
+
 test('a failed request is tried again later, and not with every status', async t => {
   const { app, controller } = await watchStart(t)
   controller.deaf = true

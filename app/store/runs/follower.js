@@ -36,7 +36,8 @@ export function createFollower(known, save) {
     const { state } = status
 
     const change = { elapsedS: atS, loggedEvents, program: status.run?.program, place: { state, clock } }
-    if (closing || (!endReason && isDue(atS))) change.readings = [{ ...readingOf(atS, status, settings), closing }]
+    if (closing || (!endReason && isDue(atS)))
+      change.readings = [{ ...readingOf(atS, status, settings), closing, showsEnd: closing }]
     if (loggedEvents === undefined && state !== run.state) {
       change.events = [eventOf({ type: 'stage_change', detail: state }, atS)]
     }

@@ -20,6 +20,7 @@ export function createJournal({ writer, presentRun }) {
   let early = []
   let start = null
   let latest = {}
+  let link = null
 
   /** The present run, if it is going on or has only just ended. */
   function liveRun(now) {
@@ -64,6 +65,7 @@ export function createJournal({ writer, presentRun }) {
   function afterStatus(now) {
     const recent = early.filter(held => now - held.now <= SAME_MOMENT_MS)
     early = []
+    fileConnection()
     for (const { message } of recent) fileEvent(message, now)
   }
 
@@ -97,7 +99,9 @@ export function createJournal({ writer, presentRun }) {
     if (name === 'start_run' && status !== 'acked')
       start = (reason ?? 'no_answer') === 'no_answer' ? { args, now } : null
     if (status === 'pending') {
-      sent.set(id, { heard: new Set(), runThen: liveRun(now) })
+      // One that a newer command replaced is never settled.
+      for (const [oldId, old] of sent) if (now - old.now > OFFLINE_AFTER_MS) sent.delete(oldId)
+      sent.set(id, { heard: new Set(), runThen: liveRun(now), now })
       return
     }
     const { heard = new Set(), runThen } = sent.get(id) ?? {}
@@ -116,18 +120,24 @@ export function createJournal({ writer, presentRun }) {
     return asked
   }
 
-  function connection(detail) {
-    const run = presentRun()
-    if (run && !run.endReason) file(run, { type: 'connection', detail })
+  function fileConnection() {
+    if (!link) return
+    const { run, detail, timer } = link
+    clearTimeout(timer)
+    link = null
+    if (run === presentRun() && !run.endReason) file(run, { type: 'connection', detail })
   }
 
-  return {
-    event,
-    afterStatus,
-    alarm,
-    command,
-    startAsked,
-    connection,
-    settle: () => [...awaited.keys()].forEach(settle),
+  /** News of a connection comes just ahead of the status that tells how far the run has got meanwhile. */
+  function connection(detail) {
+    fileConnection()
+    if (presentRun()) link = { run: presentRun(), detail, timer: setTimeout(fileConnection, SAME_MOMENT_MS) }
   }
+
+  function settleAll() {
+    for (const id of [...awaited.keys()]) settle(id)
+    fileConnection()
+  }
+
+  return { event, afterStatus, alarm, command, startAsked, connection, settleAll }
 }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createLoggingController } from './testing/loggingController.js'
-import { createRig, linesOf, START } from './testing/rig.js'
-import { coreStatus, IDLE } from './testing/statuses.js'
+import { createRig, linesOf, START, timesOf } from './testing/rig.js'
+import { coreStatus, IDLE, runStatus } from './testing/statuses.js'
 
 const commandOf = (id, name, args) => (status, reason) => ({ id, name, args, sentAt: START, status, reason })
 const event = (type, detail, value = null) => ({ op: 'event', type, detail, value })
@@ -64,6 +64,17 @@ test('a core-only run that goes straight to idle after a stop was stopped, not c
   for (const status of ['pending', 'acked']) app.recorder.command(commandOf('c1', 'stop_run', {})(status))
   await app.watch([coreStatus(5, IDLE)])
   assert.deepEqual([app.endings[0].run.endReason, app.endings[0].missed], ['user_stop', false])
+})
+
+test('a restored connection is listed at the time of the status that came with it', async t => {
+  const { openApp, clock } = createRig(t)
+  const app = openApp()
+  await app.watch([runStatus('a', 0), runStatus('a', 5)])
+  app.recorder.connection('Connection lost')
+  await clock.tickAsync(600000)
+  app.recorder.connection('Connection restored')
+  await app.watch([runStatus('a', 610)])
+  assert.deepEqual(timesOf((await app.whole()).events), [0, 5, 610])
 })
 
 test('beside a controller that numbers its events, only failures and the connection are added', async t => {

@@ -38,12 +38,11 @@ async function rebuildHead(tx, controllerId, entry) {
   const readings = await readAllReadings(tx, keys)
   const blocks = await numbersUnder(tx, keys.blocks)
   const { events } = await readBlocks(tx, keys, blocks)
-  const { openIds } = await loadProgress(tx, controllerId)
   const elapsedS = readings.at(-1)?.atS ?? 0
   const head = {
     ...newHead(entry),
     elapsedS,
-    endReason: openIds.includes(entry.id) ? null : (entry.endReason ?? 'connection_lost'),
+    endReason: entry.endReason,
     pausesReachedS: pausesReached({}, events),
     energyMilliJ: energyMilliJ(readings),
     readingCount: readings.length,

@@ -41,15 +41,18 @@ export const packReadings = readings =>
 export const readChunks = async (tx, keys, numbers) =>
   (await tx.getMany(numbers.map(keys.chunk))).flatMap(text => unpack(text ?? '', STEPS).map(fromRow))
 
-/** Adds those of `fresh` that are not there yet. A run's `closing` reading always goes in, since it shows why it ended. */
+/**
+ * Adds those of `fresh` that are not there yet. A run's `closing` reading goes in however near the one before it is, and
+ * one that `showsEnd` (it came with the ending status) takes the place of another from the same instant.
+ */
 export function mergeReadings(stored, fresh) {
   const merged = []
   let next = 0
   for (const reading of [...fresh].sort(byTime)) {
     while (stored[next]?.atS <= reading.atS) merged.push(stored[next++])
-    const isSame = neighbour => Math.abs(neighbour?.atS - reading.atS) <= SAME_WITHIN_S
-    if (reading.closing && merged.at(-1)?.atS === reading.atS) merged.pop()
-    if (reading.closing || !(isSame(merged.at(-1)) || isSame(stored[next]))) merged.push(reading)
+    const isSame = neighbour => Math.abs(neighbour?.atS - reading.atS) <= (reading.closing ? 0 : SAME_WITHIN_S)
+    if (reading.showsEnd && isSame(merged.at(-1))) merged.pop()
+    if (!isSame(merged.at(-1)) && !isSame(stored[next])) merged.push(reading)
   }
   return merged.concat(stored.slice(next))
 }

@@ -3,9 +3,9 @@ import { OFFLINE_AFTER_MS } from '../../../protocol/timing.js'
 import { firstMissing } from './coverage.js'
 import { createFollower } from './follower.js'
 import { createJournal } from './journal.js'
-import { changeProgress, loadHead } from './load.js'
+import { loadHead } from './load.js'
 import { createLogReader } from './logReader.js'
-import { beginRun } from './runList.js'
+import { beginRun, openRecords } from './runList.js'
 import { claimUnnamedRun } from './unnamedRuns.js'
 import { createWriter } from './writer.js'
 
@@ -57,14 +57,14 @@ export function createRecorder({ controllerId, transact, newId, requestHistory, 
 
   async function changeRun(status, now, keepsLog) {
     await writer.flush()
-    leftOpenIds ??= (await transact(tx => changeProgress(tx, controllerId, () => ({})))).openIds
+    leftOpenIds ??= (await transact(tx => openRecords(tx, controllerId))).openIds
     const known = await findRun(status, now)
     const previous = presentRun()
     const open = [...leftOpenIds.map(id => ({ id })), ...(previous && !previous.endReason ? [previous] : [])]
     for (const run of open.filter(({ id }) => id !== known?.id)) lose(run, keepsLog)
     leftOpenIds = []
     follower = known && createFollower(known, change => writer.add(known.id, change))
-    if (previous?.id !== known?.id) tell.present(presentId())
+    tell.present(presentId())
   }
 
   async function takeStatus(status, settings, now) {
@@ -94,7 +94,7 @@ export function createRecorder({ controllerId, transact, newId, requestHistory, 
       if (!closed) queue = queue.then(() => take(...parts, now)).catch(() => {})
     }
 
-  const flush = () => queue.then(journal.settle).then(writer.flush)
+  const flush = () => queue.then(journal.settleAll).then(writer.flush)
 
   return {
     status: inOrder(takeStatus),

@@ -18,6 +18,14 @@ async function changeList(tx, controllerId, change) {
 const closeRun = (tx, controllerId, runId) =>
   changeProgress(tx, controllerId, ({ openIds }) => ({ openIds: openIds.filter(id => id !== runId) }))
 
+/** Resolves to the controller's progress. The first time it writes that, and an empty list, so neither looks lost. */
+export async function openRecords(tx, controllerId) {
+  const stored = await tx.get(controllerKeys(controllerId).progress)
+  if (stored) return stored
+  const { runs } = await changeList(tx, controllerId, () => ({}))
+  return changeProgress(tx, controllerId, () => ({ openIds: runs.filter(run => !run.endReason).map(({ id }) => id) }))
+}
+
 /** The run that the limit will take next, once there are that many. */
 export const nextToGo = runs => (runs.length >= RUNS_KEPT ? runs.find(run => run.endReason) : undefined)
 

@@ -3,6 +3,7 @@ import { cover } from './coverage.js'
 import { chunkOf, runKeys } from './keys.js'
 import { extendLines, packLines } from './lines.js'
 import { loadHead, loadOverview } from './load.js'
+import { quantise } from './packing.js'
 import { energyMilliJ, mergeReadings, packReadings, readChunks } from './readings.js'
 import { relist } from './runList.js'
 import { saveTimeline } from './timeline.js'
@@ -31,16 +32,14 @@ async function saveReadings(tx, keys, head, fresh) {
   }
 }
 
-function applyFacts(head, { program, startedAt, loggedEvents = 0, elapsedS = 0, place, endReason, alarm, alarmProbe }) {
-  const next = { ...head, program: head.program ?? program ?? null }
-  next.loggedEvents = Math.max(head.loggedEvents, loggedEvents)
+function applyFacts(head, change) {
+  const { program = null, startedAt, loggedEvents = 0, place, endReason = null, alarm, alarmProbe = null } = change
+  const elapsedS = quantise(change.elapsedS ?? 0, 1000)
+  const next = { ...head, program: head.program ?? program, loggedEvents: Math.max(head.loggedEvents, loggedEvents) }
   if (startedAt !== undefined && !head.dated) Object.assign(next, { startedAt, dated: true })
-  if (!head.endReason) {
-    Object.assign(next, { elapsedS: Math.max(head.elapsedS, elapsedS), endReason: endReason ?? null })
-    if (place && elapsedS >= head.elapsedS) next.place = place
-  }
-  if (next.endReason === 'emergency' && alarm && !head.alarm)
-    Object.assign(next, { alarm, alarmProbe: alarmProbe ?? null })
+  if (!head.endReason) Object.assign(next, { endReason, elapsedS: Math.max(head.elapsedS, elapsedS) })
+  if (!head.endReason && place && elapsedS >= head.elapsedS) next.place = place
+  if (next.endReason === 'emergency' && alarm && !head.alarm) Object.assign(next, { alarm, alarmProbe })
   return next
 }
 

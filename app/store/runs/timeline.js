@@ -3,6 +3,9 @@ import { blockOf } from './keys.js'
 
 // A run's events and commands, in blocks by run time. Each has an `id` that every tab would give it, so none is doubled.
 
+// Over one a second. It keeps a record small whatever a faulty controller sends.
+const MOST_A_BLOCK = 2000
+
 const inOrder = (a, b) => a.atS - b.atS || (a.seq ?? Infinity) - (b.seq ?? Infinity) || 0
 
 /** A message from the controller as it is stored. One without `seq` is known by its time and content. */
@@ -35,7 +38,7 @@ export async function saveTimeline(tx, keys, head, events, commands) {
   for (const number of numbers) {
     const stored = await readBlocks(tx, keys, [number])
     const here = ({ atS }) => blockOf(atS) === number
-    const merged = mergeById(stored.events, events.filter(here)).sort(inOrder)
+    const merged = mergeById(stored.events, events.filter(here)).slice(0, MOST_A_BLOCK).sort(inOrder)
     tx.put(keys.block(number), { events: merged, commands: mergeById(stored.commands, commands.filter(here)) })
     eventCount += merged.length - stored.events.length
   }
