@@ -43,8 +43,6 @@ test('a ten-hour watch does not grow', async ({ app, page, context, standIn }) =
 
   const early = await sizeAtHour(2)
   const late = await sizeAtHour(10)
-  test.info().annotations.push({ type: 'sizes', description: JSON.stringify({ early, late }) })
-  console.log(early, late)
   expect(late.nodes).toBeLessThanOrEqual(early.nodes)
   expect(late.jsEventListeners).toBeLessThanOrEqual(early.jsEventListeners)
   // The allowance is for code that the browser compiles as it warms up.

@@ -35,7 +35,8 @@ export default function ScreenKeeper({ routeName, controllerId, onDarkChange, ch
         <View collapsable={false} style={styles.fill} aria-hidden={dark} inert={dark}>
           {children}
         </View>
-        {dark && <DarkView controllerId={controllerId} onWake={wake} />}
+        {/* In a fragment it is removed after the screens stop being inert, so it can hand the focus back. */}
+        <>{dark && <DarkView controllerId={controllerId} onWake={wake} />}</>
       </View>
     </WatchContext>
   )
