@@ -4,13 +4,18 @@ import ipaddr from 'ipaddr.js'
 
 export const lanOption = () => new Option('--lan', 'open it to the home network, and print the address for a phone')
 
-/** This machine's addresses on private networks, as lines for the terminal. */
-export function lanLines(port) {
-  const lines = Object.values(os.networkInterfaces())
+const NOT_PRIVATE = ' (not a private address, so the app will not pair over plain http)'
+
+/** This machine's addresses for a phone, as lines for the terminal. */
+export function lanLines(port, interfaces = os.networkInterfaces()) {
+  const addresses = Object.values(interfaces)
     .flat()
-    .filter(({ family, address }) => family === 'IPv4' && ipaddr.parse(address).range() === 'private')
-    .map(({ address }) => `On a phone:    http://${address}:${port}`)
-  return lines.length > 0 ? lines : ['This machine has no address on a home network.']
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address)
+  const atHome = addresses.filter(address => ipaddr.parse(address).range() === 'private')
+  const line = address => `On a phone:    http://${address}:${port}`
+  if (addresses.length === 0) return ['This machine is on no network that a phone could reach.']
+  return atHome.length > 0 ? atHome.map(line) : addresses.map(address => line(address) + NOT_PRIVATE)
 }
 
 /** Stops cleanly on a signal. `npm run` may deliver one twice, so a repeat changes nothing. */

@@ -1,18 +1,22 @@
-import { WebSocket, WebSocketServer } from 'ws'
+import { Sender, WebSocket, WebSocketServer } from 'ws'
 import { MAX_FRAME_BYTES, SOCKET_PATH } from '../../protocol/messages.js'
+import { withSharedRead } from './sharedRead.js'
 
 const CLOSE_WAIT_MS = 2000
-const AS_TEXT = { binary: false }
+const WHOLE_TEXT = { fin: true, opcode: 1 }
 
 /** Gives the relay the WebSockets that open on `server`. */
 export function acceptSockets(server, { relay, addressOf, limits, log }) {
   // A subclass with shared listeners: a wrapper and closures for each socket would be a good part of its memory.
   class Connection extends WebSocket {
+    tcp = null
     session = null
 
     send(frame) {
-      super.send(frame, AS_TEXT)
-      if (this.bufferedAmount <= limits.unsentBytes || this.readyState !== WebSocket.OPEN) return
+      if (this.readyState !== WebSocket.OPEN) return
+      // One plain write, where ws would cork the socket and write the header and the frame apart.
+      this.tcp.write(Buffer.concat(Sender.frame(frame, WHOLE_TEXT)))
+      if (this.tcp.writableLength <= limits.unsentBytes) return
       log.info({ id: this.session.room?.id }, 'Closed a socket that does not keep up')
       this.terminate()
     }
@@ -27,12 +31,15 @@ export function acceptSockets(server, { relay, addressOf, limits, log }) {
     WebSocket: Connection,
   })
 
-  server.on('upgrade', (request, socket, head) =>
-    sockets.handleUpgrade(request, socket, head, connection => {
+  server.on('upgrade', (request, accepted, head) => {
+    const address = addressOf(request)
+    const tcp = withSharedRead(accepted)
+    sockets.handleUpgrade(request, tcp, head, connection => {
       connection.on('message', onMessage).on('ping', onSign).on('pong', onSign).on('error', onEnd).on('close', onEnd)
-      connection.session = relay.accept(connection, addressOf(request))
-    }),
-  )
+      connection.tcp = tcp
+      connection.session = relay.accept(connection, address)
+    })
+  })
 }
 
 function onMessage(frame, isBinary) {

@@ -3,16 +3,18 @@ import { authMessage, commandMessage, CONTROLLER_REPORTS, helloMessage, pairMess
 
 const REPORT_OPS = CONTROLLER_REPORTS.map(report => report.shape.op.value)
 
-const oneOf = (messages, error) => z.discriminatedUnion('op', messages, { error })
+const oneOf = (messages, error) => z.compile(z.discriminatedUnion('op', messages, { error }))
 
 export const fromStranger = oneOf([pairMessage, authMessage, helloMessage], 'Begin with a pair, auth or hello object')
 export const fromPhone = oneOf([commandMessage], 'A phone that has joined sends only cmd objects')
 
 // Only the `op`, so that a controller cannot speak as the server. Phones check the rest, and make the best of a
 // half-broken alarm that a stricter relay would have thrown away.
-export const fromController = z.object({
-  op: z.enum(REPORT_OPS, `A controller that has joined sends only ${REPORT_OPS.join(', ')}`),
-})
+export const fromController = z.compile(
+  z.object({
+    op: z.enum(REPORT_OPS, `A controller that has joined sends only ${REPORT_OPS.join(', ')}`),
+  }),
+)
 
 const STATUS_OPENING = '{"op":"status",'
 
