@@ -17,6 +17,13 @@ export function takeoffWarning({ rateMlH, valves, valveTest }, temperatures) {
   return hasVapour(temperatures) === false ? 'A valve is open, but there is no vapour in the column yet.' : null
 }
 
+/** Nothing opens the water for the user in manual mode. A mash needs none. */
+export const lacksCooling = ({ status, temperatures, pid }) =>
+  status?.valves.cooling === false &&
+  status.powerPct > 0 &&
+  temperatures.boiler >= COOLING_FROM_C &&
+  !(pid.on && pid.sensor === 'mash')
+
 /** Why a timed minute would not measure the valve's full flow now, or null. */
 export function whyCannotTestValve({ valves }, temperatures) {
   if (valves.takeoff || valves.heads) return 'Shut the take-off and heads valves first.'

@@ -36,6 +36,17 @@ export function appOn(page) {
       await expect(page.getByTestId('connection')).toHaveText('Online')
     },
 
+    /** From the Dashboard to a manual run with vapour in the column. */
+    async boilManually(standIn) {
+      await press('Manual')
+      await expect(button('Up 10 %')).toBeEnabled()
+      await named('switch')('Cooling water').click()
+      for (let tap = 0; tap < 7; tap++) await press('Up 10 %')
+      await expect(page.getByTestId('power')).toHaveText('70%')
+      standIn.fastForward(90 * 60)
+      await expect(page.getByTestId('temp-column')).toHaveText(/^78/)
+    },
+
     /** From the Dashboard and back to it. `mode` is its button's name. */
     async startRun(mode, values = {}) {
       await press('Start run')

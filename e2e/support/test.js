@@ -6,6 +6,7 @@ import path from 'node:path'
 import { startStandIn } from '../../controller/index.js'
 import { startServer } from '../../server/index.js'
 import { appOn } from './app.js'
+import { startWire } from './wire.js'
 
 export { expect }
 
@@ -45,6 +46,13 @@ export const test = base.extend({
   },
 
   standIn: async ({ standIns }, use) => use(await standIns()),
+
+  /** A way to the server that the test can cut or stall: pair through `wire.url`. */
+  async wire({ server }, use) {
+    const wire = await startWire(server.url)
+    await use(wire)
+    wire.close()
+  },
 
   /** `await apps(page)` drives any page; with no page it opens another device. */
   async apps({ browser, baseURL, viewport }, use) {

@@ -13,5 +13,5 @@ export default function Figures({ children }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
-  cell: { flexGrow: 1, minWidth: '33%', paddingRight: space.s },
+  cell: { minWidth: '33%', paddingRight: space.s },
 })

@@ -1,5 +1,5 @@
 import { pauseNumberOf } from '../../../protocol/states'
-import { formatDuration, formatSpan, NO_VALUE } from '../../domain/format'
+import { formatDuration, formatSpan } from '../../domain/format'
 import { outlookOf } from '../../domain/outlook'
 import { modeName } from '../../domain/words'
 import useCurrentRun from '../../hooks/runs/useCurrentRun'
@@ -9,6 +9,7 @@ import Card from '../core/Card'
 import Row from '../core/Row'
 import Words from '../core/Words'
 import DoneButton from './DoneButton'
+import Outputs from './Outputs'
 import StateBadge from './StateBadge'
 
 function timeLeft({ state, run }) {
@@ -37,9 +38,11 @@ export default function RunCard({ controllerId }) {
         <Words kind='heading' color={color} testID='mode'>
           {status ? modeName(status.mode) : 'No status yet'}
         </Words>
-        <Words kind='figure' color={color} testID='elapsed'>
-          {run ? formatDuration(run.elapsedS) : NO_VALUE}
-        </Words>
+        {run && (
+          <Words kind='figure' color={color} testID='elapsed'>
+            {formatDuration(run.elapsedS)}
+          </Words>
+        )}
       </Row>
       {(left || outlook) && (
         <Words color={color} testID='outlook'>
@@ -47,6 +50,7 @@ export default function RunCard({ controllerId }) {
           {outlook}
         </Words>
       )}
+      <Outputs controllerId={controllerId} />
       <DoneButton controllerId={controllerId} />
     </Card>
   )

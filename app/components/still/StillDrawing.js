@@ -28,6 +28,8 @@ const valve = (x, y, turn, color) => (
 /** The still above the mash tun. With `probes`, a line leads from each probe to the right edge. */
 function StillDrawing({ valves = SHUT, outlets = { heads: 'A', takeoff: 'B' }, heating, mashing, probes }) {
   const flow = name => (valves[name] ? colors.accent : undefined)
+  // The two share a stretch of pipe, where the flowing one must lie on top.
+  const branches = Object.entries(BRANCH_X).sort(([a], [b]) => Boolean(valves[a]) - Boolean(valves[b]))
   const water = valves.cooling ? colors.water : undefined
   const element = on => ({
     ...outline,
@@ -44,7 +46,7 @@ function StillDrawing({ valves = SHUT, outlets = { heads: 'A', takeoff: 'B' }, h
         water
       </Text>
 
-      {Object.entries(BRANCH_X).map(([name, x]) => (
+      {branches.map(([name, x]) => (
         <G key={name}>
           {pipe(`M106 96H${x}V132L${JAR_X[outlets[name]]} 148V158`, flow(name))}
           {valve(x, 118, 0, flow(name))}

@@ -1,10 +1,8 @@
 import { formatEnergy, formatPower, formatRate, NO_VALUE } from '../../domain/format'
 import useCurrentRun from '../../hooks/runs/useCurrentRun'
 import useLive from '../../hooks/useLive'
-import Card from '../core/Card'
 import Figure from '../core/Figure'
 import Figures from '../core/Figures'
-import Collected from '../still/Collected'
 
 const outputsOf = ({ status, settings, live }) => ({
   power: formatPower(status?.powerPct),
@@ -12,17 +10,14 @@ const outputsOf = ({ status, settings, live }) => ({
   old: !live,
 })
 
-export default function OutputsCard({ controllerId }) {
+export default function Outputs({ controllerId }) {
   const { power, rate, old } = useLive(controllerId, outputsOf)
   const run = useCurrentRun(controllerId)
   return (
-    <Card>
-      <Figures>
-        <Figure label='Heater' value={power} old={old} testID='power' />
-        <Figure label='Take-off rate' value={rate} old={old} testID='rate' />
-        <Figure label='Energy' value={run ? formatEnergy(run.energyKWh) : NO_VALUE} old={old} testID='energy' />
-      </Figures>
-      <Collected controllerId={controllerId} />
-    </Card>
+    <Figures>
+      <Figure label='Heater' value={power} old={old} testID='power' />
+      <Figure label='Take-off rate' value={rate} old={old} testID='rate' />
+      <Figure label='Energy' value={run ? formatEnergy(run.energyKWh) : NO_VALUE} old={old} testID='energy' />
+    </Figures>
   )
 }

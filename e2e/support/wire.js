@@ -1,0 +1,47 @@
+import { once } from 'node:events'
+import net from 'node:net'
+
+/** A TCP relay in front of the server, standing for one device's network. */
+export async function startWire(serverUrl) {
+  const sockets = new Set()
+  let state = 'up'
+
+  function join(from, to) {
+    sockets.add(from)
+    from.on('data', bytes => to.write(bytes))
+    from.on('error', () => {})
+    from.on('close', () => {
+      sockets.delete(from)
+      to.end()
+    })
+    if (state === 'stalled') from.pause()
+  }
+
+  const listener = net.createServer(client => {
+    if (state === 'cut') return client.destroy()
+    const server = net.connect(new URL(serverUrl).port, '127.0.0.1')
+    join(client, server)
+    return join(server, client)
+  })
+  await once(listener.listen(0, '127.0.0.1'), 'listening')
+
+  function become(next, action) {
+    state = next
+    sockets.forEach(action)
+  }
+
+  const cut = () => become('cut', socket => socket.destroy())
+  return {
+    url: `http://127.0.0.1:${listener.address().port}`,
+    cut,
+    /** Holds every byte, and tells neither end. */
+    stall: () => become('stalled', socket => socket.pause()),
+    /** Leaves the present connections dead but open, as a change of network does, and lets new ones through. */
+    strand: () => become('up', socket => socket.pause()),
+    restore: () => become('up', socket => socket.resume()),
+    close() {
+      cut()
+      listener.close()
+    },
+  }
+}
