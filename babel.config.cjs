@@ -8,7 +8,9 @@ module.exports = api => {
       ? [['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }]]
       : [],
     env: {
-      production: { plugins: ['react-native-paper/babel'] },
+      production: {
+        plugins: [['react-native-paper/babel', { mappings: require.resolve('./scripts/paperMappings.cjs') }]],
+      },
       test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
     },
   }

@@ -6,12 +6,22 @@ const iconSubset = require('./scripts/iconSubset.cjs')
 // A name imported from one of them would be undefined there.
 const UNUSED_ON_WEB = [
   /zod\/v4\/locales\/index/,
-  /zod\/v4\/(core\/(compile|serialize|json-schema-generator)|classic\/(from-json-schema|deserialize))\./,
+  /zod\/v4\/(core\/(compile|serialize|json-schema-generator)|classic\/(from-json-schema|deserialize|deep-partial|in-out))\./,
   /gesture-handler\/lib\/module\/web_hammer\//,
-  /gesture-handler\/lib\/module\/components\/(DrawerLayout|Pressable|Swipeable|touchables)\b/,
+  /gesture-handler\/lib\/module\/components\/(?!GestureHandlerRootView)/,
+  /gesture-handler\/lib\/module\/web\/(detectors\/|handlers\/(Fling|Hover|Manual|Pan|Pinch|Rotation|Tap)Gesture)/,
+  // The shell draws its own header.
+  /elements\/lib\/module\/(Badge|Button|PlatformPressable|Header\/Header(BackButton|Button|SearchBar)?)\./,
+  /uuid\/dist\/[\w-]+\/v[13567]/,
+  /reanimated\/lib\/module\/animation\/decay\//,
   /reanimated\/lib\/module\/(jestUtils|screenTransition|component\/PerformanceMonitor)\b/,
   /reanimated\/lib\/module\/layoutReanimation\/default(Animations|Transitions)\//,
+  /reanimated\/lib\/module\/layoutReanimation\/web\/(animation\/|transition\/|config\.)/,
+  /reanimated\/lib\/module\/component\/FlatList\./,
   /reanimated\/scripts\/validate-worklets-version/,
+  /react-native-web\/dist\/exports\/(CheckBox|Picker|ProgressBar|SectionList)\//,
+  // FlatList cannot draw without this. Its class stays, because gesture-handler tests views against it.
+  /react-native-web\/dist\/vendor\/react-native\/VirtualizedList\/index/,
   /react-native-svg\/lib\/module\/utils\/fetchData/,
   /expo-av\/build\/Audio\/Recording\./,
 ]

@@ -20,6 +20,7 @@ const SOURCES = [
   'protocol',
   'public',
   'scripts/iconSubset.cjs',
+  'scripts/paperMappings.cjs',
   'scripts/webExport.js',
 ]
 const STAMP = '.sources'

@@ -18,7 +18,9 @@ function launch(args, DATA_DIR) {
     stop: () => (child.kill(), closed),
     printed: pattern =>
       new Promise((resolve, reject) => {
-        child.stdout.on('data', () => pattern.test(output) && resolve(pattern.exec(output)))
+        const look = () => pattern.test(output) && resolve(pattern.exec(output))
+        look()
+        child.stdout.on('data', look)
         closed.then(() => reject(new Error(`It ended without printing ${pattern}:\n${output}`)))
       }),
   }
@@ -37,6 +39,7 @@ export async function startRig() {
   return {
     address,
     type: standIn.type,
+    printed: standIn.printed,
     async stop() {
       await Promise.all([standIn.stop(), server.stop()])
       rmSync(folder, { recursive: true, force: true })

@@ -8,7 +8,7 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => mockNa
 jest.unmock('expo-file-system')
 jest.mock('expo-sharing/build/ExpoSharing', () => mockNative('ExpoSharing'))
 jest.mock('expo-av/build/ExponentAV', () => mockNative('ExponentAV'))
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => mockNative('RNCNetInfo'))
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () => mockNative('RNCNetInfo'))
 jest.mock('react-native/Libraries/AppState/AppState', () => mockNative('AppState'))
 
 jest.mock('@react-native-async-storage/async-storage', () =>
