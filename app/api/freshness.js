@@ -1,28 +1,37 @@
 // Lets the two clocks run this far apart without statuses seeming late.
 const DRIFT = 0.001
 
+// A stall delivers its statuses in a bunch. When they keep coming this late, evenly, it is the uptime that stalled.
+const SLIP = { lateMs: 10000, evenWithinMs: 2000, forMs: 20000 }
+
 /** Knows how old the last status is, counting time that it spent stuck on the way, and the controller's uptime. */
 export function createFreshness(clock) {
   let last = null
-  let quickestTrip = null
+  let quickestTrip = 0
+  let lateSince = null
+
+  function hasSlipped(trip, steady) {
+    if (trip - quickestTrip < SLIP.lateMs) lateSince = null
+    else if (!lateSince || Math.abs(trip - lateSince.trip) > SLIP.evenWithinMs) lateSince = { trip, steady }
+    return lateSince !== null && steady - lateSince.steady >= SLIP.forMs
+  }
+
+  function latenessOf({ upMs, bootId }, steady) {
+    if (upMs === undefined) return 0
+    const sameBoot = last !== null && bootId === last.bootId && upMs >= last.upMs
+    if (sameBoot && upMs === last.upMs) return last.lateMs
+    // Not a real duration, as the clocks share no zero, but its excess over the quickest trip is one.
+    const trip = steady - upMs
+    if (!sameBoot || hasSlipped(trip, steady)) quickestTrip = trip
+    else quickestTrip = Math.min(trip, quickestTrip + (steady - last.steady) * DRIFT)
+    return trip - quickestTrip
+  }
 
   return {
-    record({ upMs, bootId }) {
+    record(status) {
       const steady = clock.steady()
-      let lateMs = 0
-      if (upMs !== undefined) {
-        // Not a real duration, as the clocks share no zero, but its excess over the quickest trip is one.
-        const trip = steady - upMs
-        const comparable = quickestTrip !== null && bootId === last.bootId && upMs > last.upMs
-        quickestTrip = comparable ? Math.min(trip, quickestTrip + (steady - last.steady) * DRIFT) : trip
-        lateMs = trip - quickestTrip
-      }
-      last = { upMs, bootId, steady, madeAt: clock.now() - lateMs }
-    },
-
-    /** For a new socket, so that a controller whose uptime once stalled is not taken as late for ever. */
-    forgetTrips() {
-      quickestTrip = null
+      const lateMs = latenessOf(status, steady)
+      last = { upMs: status.upMs, bootId: status.bootId, steady, lateMs, madeAt: clock.now() - lateMs }
     },
 
     ageMs: () => (last ? clock.now() - last.madeAt : Infinity),

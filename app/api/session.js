@@ -87,7 +87,6 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
 
   function onPhase(phase) {
     if (phase === 'up') {
-      freshness.forgetTrips()
       stopQueue.flush()
       delivery.resume()
     } else history.abandon()
