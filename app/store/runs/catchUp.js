@@ -1,4 +1,5 @@
 import { READING_COLUMNS } from '../../../protocol/history.js'
+import { STATUS_EVERY_S } from '../../../protocol/timing.js'
 import { firstMissing, NOTHING_COVERED } from './coverage.js'
 import { changeProgress, loadHead, loadList, loadProgress } from './load.js'
 import { readingOf } from './readings.js'
@@ -10,7 +11,9 @@ const loggedSpans = (toS, nextSeq) => ({
   events: [NOTHING_COVERED.events[0][0], nextSeq - 1],
 })
 
-const wholeOf = head => loggedSpans(head.elapsedS, head.loggedEvents)
+// The log of a run that is going on reaches only to its last beat.
+const wholeOf = ({ elapsedS, endReason, loggedEvents }) =>
+  loggedSpans(endReason ? elapsedS : elapsedS - (elapsedS % STATUS_EVERY_S), loggedEvents)
 
 function changeFromPage(page, head) {
   const readings = page.readings.map(row => {

@@ -29,6 +29,12 @@ async function saveReadings(tx, keys, head, fresh) {
     energyMilliJ: head.energyMilliJ + energyMilliJ(merged) - energyMilliJ(stored),
     readingCount: head.readingCount + merged.length - stored.length,
     newestChunk: Math.max(head.newestChunk, ...written),
+    // From what is kept, since a reading that was dropped as another's double closes no gap.
+    covered: cover(
+      head.covered,
+      merged.map(({ atS }) => [atS, atS]),
+      [],
+    ),
   }
 }
 
@@ -60,7 +66,7 @@ export async function saveRun(tx, controllerId, runId, changes) {
   if (events.length + commands.length > 0) Object.assign(after, await saveTimeline(tx, keys, after, events, commands))
   after.covered = cover(
     after.covered,
-    [...readings.map(({ atS }) => [atS, atS]), ...logged.map(spans => spans.readings)],
+    logged.map(spans => spans.readings),
     [...events.flatMap(({ seq }) => (seq === undefined ? [] : [[seq, seq]])), ...logged.map(spans => spans.events)],
   )
   tx.put(keys.head, after)
