@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import { TOUCH_SIZE } from '../app/style/tokens.js'
 import { expect, test } from './support/test.js'
 

@@ -36,11 +36,13 @@ export function announceSession({ id, session, stores, notices }) {
     },
     command(command) {
       if (command.status === 'failed') notices.toast(describeFailure(command))
+      // Whoever clears a run has seen how it ended.
+      if (command.status === 'acked' && command.name === 'clear_run') dismiss('ending')
     },
     lost(status) {
       if (!isRunning(status.state)) return
-      const body = 'The run goes on, but its alarms cannot reach you.'
-      announce('offline', 'contact lost during a run', { tone: 'caution', body })
+      const body = 'It may still be running, and its alarms cannot reach you.'
+      announce('offline', 'contact lost', { tone: 'caution', body })
     },
     regained: () => dismiss('offline'),
     unreadable(problem) {

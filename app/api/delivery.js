@@ -34,8 +34,8 @@ export function createDelivery({ link, clock, freshness, stamp, obstacle, onChan
 
   /** Sends the try that is due, if the socket allows. Timers fire late after sleep, so the clock has the last word. */
   function transmit(command) {
-    if (clock.now() - command.askedAt >= LIFETIME_MS) fail(command, 'no_answer')
-    else if (command.due && link.send(command.frame)) command.due = false
+    const inTime = clock.now() - command.askedAt < LIFETIME_MS
+    if (command.due && inTime && link.send(command.frame)) command.due = false
   }
 
   function attempt(command, triesLeft) {

@@ -54,9 +54,10 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
     /** The controllers that have an alarm or an undelivered stop, which every screen must show. */
     urgent: () =>
       stores.controllers.all().flatMap(({ id, name }) => {
-        const { alarm, stopWaiting, status } = snapshot(id)
+        const { alarm, stopWaiting, status, connection } = snapshot(id)
         const latched = status?.state === 'emergency'
-        return alarm || stopWaiting ? [{ controllerId: id, name, alarm, latched, stopWaiting }] : []
+        const revoked = connection === 'revoked'
+        return alarm || stopWaiting ? [{ controllerId: id, name, alarm, latched, stopWaiting, revoked }] : []
       }),
 
     /** Resolves to `{}` once the controller is saved, or to the `{reason}` why nothing was. */

@@ -48,12 +48,12 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
   const settings = () => status?.settings ?? knownSettings()
   const freshness = createFreshness(clock)
   const columnTrend = createColumnTrend()
-  const link = createLink({
-    ...{ WebSocket, server, id, clock, random, onPhase, onMessage },
-    onUnreadable: problem => events.emit('unreadable', problem),
-  })
+  const onUnreadable = problem => events.emit('unreadable', problem)
+  const link = createLink({ WebSocket, server, id, clock, random, onPhase, onMessage, onUnreadable })
   const reachability = createReachability({
-    ...{ clock, freshness, onChange: changed },
+    clock,
+    freshness,
+    onChange: changed,
     onLost: () => events.emit('lost', status),
     onRegained: () => events.emit('regained'),
   })
@@ -105,24 +105,40 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     events.emit('status', next)
   }
 
+  function onPresence({ op, online }) {
+    if (op === 'presence' && online) stopQueue.flush()
+    reachability.learn({ present: online })
+  }
+
+  function onAck(message) {
+    const stop = stopQueue.acknowledge(message.id)
+    if (stop) onCommand(stop)
+    else delivery.answer(message)
+  }
+
+  function onNack(message) {
+    history.answer(message)
+    delivery.answer(message)
+  }
+
+  function onAlarm(message) {
+    alarms.alarm(message)
+    events.emit('alarm', message)
+    changed()
+  }
+
   function onMessage(message) {
-    const { op } = message
-    if (op === 'status') onStatus(message)
-    else if (op === 'authed' || op === 'presence') {
-      if (op === 'presence' && message.online) stopQueue.flush()
-      reachability.learn({ present: message.online })
-    } else if (op === 'ack' || op === 'nack') {
-      if (op === 'nack') history.answer(message)
-      if (op === 'ack' && stopQueue.acknowledge(message.id)) {
-        onCommand({ id: message.id, name: 'emergency_stop', args: {}, sentAt: Date.now(), status: 'acked' })
-      } else delivery.answer(message)
-    } else if (op === 'history') history.answer(message)
-    else if (op === 'event') events.emit('event', message)
-    else if (op === 'alarm') {
-      alarms.alarm(message)
-      events.emit('alarm', message)
-      changed()
+    const handlers = {
+      status: onStatus,
+      authed: onPresence,
+      presence: onPresence,
+      ack: onAck,
+      nack: onNack,
+      alarm: onAlarm,
+      history: history.answer,
+      event: () => events.emit('event', message),
     }
+    handlers[message.op]?.(message)
   }
 
   return {
@@ -172,7 +188,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
       events.all.clear()
       delivery.cancelAll()
       history.abandon()
-      ;[link, stopQueue, reachability].forEach(part => part.close())
+      for (const part of [link, stopQueue, reachability]) part.close()
     },
   }
 }

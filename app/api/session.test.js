@@ -51,6 +51,9 @@ test('a retry whose timer fires after the phone has slept is not sent', async t 
   const outcome = session.send('set_power', { pct: 100 })
   sleep(600000)
   timers.tick(5000)
+  // The calendar may only have jumped, in which case the first try can still act.
+  assert.ok(session.snapshot().asked.heater)
+  timers.tick(5000)
   assert.deepEqual(await outcome, { status: 'failed', reason: 'no_answer' })
   assert.equal(commands().length, 1)
 })

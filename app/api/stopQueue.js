@@ -42,18 +42,19 @@ export function createStopQueue({ controllerId, stops, link, stamp, onChange }) 
       const earlier = waiting()
       // Each press has its own id: the controller would answer an id that it has seen without acting on it.
       const frame = { op: 'cmd', ...stamp(), name: EMERGENCY_STOP, args: {}, priority: 'top' }
-      stops.put(frame.id, { controllerId, frame }).then(stored => {
+      stops.put(frame.id, { controllerId, frame, sentAt: Date.now() }).then(stored => {
         if (stored) earlier.forEach(stop => stops.remove(stop.frame.id))
       })
       if (!link.isUp()) link.nudge(ACK_WAIT_MS)
       return frame
     },
 
-    /** Whether the ack was for a stop. */
+    /** The stop that this ack settles, as a command, or null if it is for none. */
     acknowledge(id) {
-      const isStop = known.includes(id)
-      if (isStop) stops.remove(id)
-      return isStop
+      if (!known.includes(id)) return null
+      const { frame, sentAt } = stops.get(id)
+      stops.remove(id)
+      return { id, name: frame.name, args: frame.args, sentAt, status: 'acked' }
     },
 
     close() {

@@ -12,6 +12,8 @@ export function describePairingFailure({ reason, retryAfterS }) {
       return { title: NO_ANSWER, advice: 'The server could not be reached. Check the network and its address.' }
     case 'too_many_tries':
       return { title: 'Too many tries', advice: `Try again in ${formatSpan(retryAfterS ?? 60)}.` }
+    case 'unavailable':
+      return { title: 'The server is not ready', advice: 'It cannot reach its records. Try again shortly.' }
     case 'not_saved':
       return { title: 'The pairing could not be saved', advice: 'This device’s secure storage is full or locked.' }
     default:

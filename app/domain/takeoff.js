@@ -6,15 +6,16 @@ const BOILING_C = { min: 77, max: 101.5 }
 
 const boils = celsius => celsius !== null && celsius >= BOILING_C.min && celsius <= BOILING_C.max
 
-/** Null when the column's probe gives no reading. */
-export const hasVapour = ({ column }) => (column === null ? null : column >= VAPOUR_C)
+/** A column stays hot for a while after the heater stops. With no reading from it, nothing is claimed. */
+export const lacksVapour = ({ powerPct }, { column }) => powerPct === 0 || (column !== null && column < VAPOUR_C)
 
 /** What is odd about the way that the rate and the valves are set, or null. */
-export function takeoffWarning({ rateMlH, valves, valveTest }, temperatures) {
+export function takeoffWarning(status, temperatures) {
+  const { rateMlH, valves, valveTest } = status
   const open = valves.takeoff || valves.heads
   if (!open) return rateMlH > 0 ? 'A rate is set, but no valve is open, so nothing is being taken off.' : null
   if (rateMlH === 0 && valveTest?.done !== false) return 'A valve is open, but the rate is 0, so nothing flows.'
-  return hasVapour(temperatures) === false ? 'A valve is open, but there is no vapour in the column yet.' : null
+  return lacksVapour(status, temperatures) ? 'A valve is open, but there is no vapour in the column.' : null
 }
 
 /** Nothing opens the water for the user in manual mode. A mash needs none. */
@@ -25,9 +26,9 @@ export const lacksCooling = ({ status, temperatures, pid }) =>
   !(pid.on && pid.sensor === 'mash')
 
 /** Why a timed minute would not measure the valve's full flow now, or null. */
-export function whyCannotTestValve({ valves }, temperatures) {
-  if (valves.takeoff || valves.heads) return 'Shut the take-off and heads valves first.'
-  return hasVapour(temperatures) === false ? 'There is no vapour in the column yet.' : null
+export function whyCannotTestValve(status, temperatures) {
+  if (status.valves.takeoff || status.valves.heads) return 'Shut the take-off and heads valves first.'
+  return lacksVapour(status, temperatures) ? 'There is no vapour in the column.' : null
 }
 
 /** Estimated % ABV in the boiler and of the vapour in the column, or null unless it is boiling. */

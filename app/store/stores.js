@@ -36,7 +36,7 @@ const STORED = {
       .partial(),
   },
   // Keyed by the command's id, so that one tab's ack cannot clear another tab's newer stop.
-  stops: { kind: 'stop', schema: z.object({ controllerId, frame: commandMessage }) },
+  stops: { kind: 'stop', schema: z.object({ controllerId, frame: commandMessage, sentAt: z.number() }) },
   prefs: {
     kind: 'prefs',
     schema: z.object({ keepScreenOn: z.boolean(), graphWindow: z.enum(['15m', '1h', 'all']) }).partial(),

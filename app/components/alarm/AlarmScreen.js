@@ -5,16 +5,18 @@ import { useServices } from '../../context/ServicesContext'
 import { describeAlarm } from '../../domain/words'
 import useCommand from '../../hooks/useCommand'
 import useDialog from '../../hooks/useDialog'
+import useIsShort from '../../hooks/useIsShort'
 import { colors, space, widths } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Icon from '../core/Icon'
+import Loop from '../core/Loop'
 import Words from '../core/Words'
-import AlarmFlash from './AlarmFlash'
 import AlarmReadings from './AlarmReadings'
 
 export default function AlarmScreen({ alarm, onSetAside }) {
   const { fleet } = useServices()
   const { top } = useSafeAreaInsets()
+  const short = useIsShort()
   const reset = useCommand(alarm.controllerId, 'reset_alarm')
   const dialog = useDialog(() => alarm.silenced && onSetAside())
   const { title, advice } = describeAlarm(alarm)
@@ -23,19 +25,28 @@ export default function AlarmScreen({ alarm, onSetAside }) {
 
   return (
     <View role='alertdialog' aria-label={`${alarm.name}: ${title}`} testID='alarm' style={styles.screen} {...dialog}>
-      {!alarm.silenced && <AlarmFlash />}
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.message, { paddingTop: top + space.l }]}>
-        <Icon name='alert-octagon' size={56} color={colors.onAlarm} />
+      {!alarm.silenced && <Loop motion='flash' testID='alarm-flash' style={styles.flash} />}
+      <ScrollView
+        role='main'
+        tabIndex={0}
+        contentContainerStyle={[styles.column, styles.message, { paddingTop: top + space.l }]}
+      >
+        {!short && <Icon name='alert-octagon' size={56} color={colors.onAlarm} />}
         <Words kind='title' color={colors.onAlarm} style={styles.centred}>
           {alarm.name}
         </Words>
-        <Words kind='display' color={colors.onAlarm} style={styles.centred} maxFontSizeMultiplier={1.2}>
+        <Words
+          kind={short ? 'readout' : 'display'}
+          color={colors.onAlarm}
+          style={styles.centred}
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </Words>
+        <AlarmReadings alarm={alarm} />
         <Words color={colors.onAlarm} style={styles.centred}>
           {advice}
         </Words>
-        <AlarmReadings alarm={alarm} />
       </ScrollView>
       {/* Reset keeps its own place, so that a second tap on Silence cannot land on it. */}
       <View style={[styles.column, styles.actions]}>
@@ -65,6 +76,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  flash: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.alarm, pointerEvents: 'none' },
   column: { width: '100%', maxWidth: widths.column, alignSelf: 'center', padding: space.m, gap: space.m },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   actions: { gap: space.s },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { CONNECTIONS } from '../../domain/words'
 import useAge from '../../hooks/useAge'
+import useIsShort from '../../hooks/useIsShort'
 import useLive from '../../hooks/useLive'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
@@ -13,6 +14,7 @@ export default function OfflineNote({ controllerId, brief }) {
     connection: snapshot.connection,
     heardAt: snapshot.live ? null : snapshot.heardAt,
   }))
+  const roomy = !useIsShort() && !brief
   const age = useAge(heardAt)
   const { label, cause, advice } = CONNECTIONS[connection]
   if (live || !(cause || age)) return null
@@ -23,9 +25,9 @@ export default function OfflineNote({ controllerId, brief }) {
       tone='caution'
       testID='offline'
       title={cause ?? label}
-      action={connection === 'revoked' && !brief && <ActionButton label='Pair again' onPress={pairAgain} />}
+      action={connection === 'revoked' && <ActionButton label='Pair again' onPress={pairAgain} />}
     >
-      {[age && `These values are ${age} old.`, !brief && advice].filter(Boolean).join(' ') || undefined}
+      {[age && `These values are ${age} old.`, roomy && advice].filter(Boolean).join(' ') || undefined}
     </Note>
   )
 }

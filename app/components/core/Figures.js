@@ -13,5 +13,5 @@ export default function Figures({ children }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
-  cell: { minWidth: '33%', paddingRight: space.s },
+  cell: { minWidth: '31%', paddingRight: space.s },
 })

@@ -1,12 +1,13 @@
-import { useEffect } from 'react'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect, useState } from 'react'
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import useDialog from '../../hooks/useDialog'
 import { colors, radii, space, widths } from '../../style/tokens'
 import ActionButton from './ActionButton'
 import Row from './Row'
 import Words from './Words'
+
+const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }
 
 /**
  * A card that slides up for a short choice; render it only while it is open. It is no native modal, which would cover
@@ -14,15 +15,14 @@ import Words from './Words'
  */
 export default function Sheet({ title, onClose, children }) {
   const dialog = useDialog(onClose)
-  const drop = useSharedValue(80)
-  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop])
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }))
+  const [drop] = useState(() => new Animated.Value(80))
+  useEffect(() => Animated.timing(drop, RISE).start(), [drop])
 
   return (
     <Portal>
       <View style={styles.layer}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-        <Animated.View style={[styles.card, slide]}>
+        <Animated.View style={[styles.card, { transform: [{ translateY: drop }] }]}>
           <View role='dialog' aria-label={title} style={styles.dialog} {...dialog}>
             <Row style={styles.head}>
               <Words kind='heading' style={styles.title}>

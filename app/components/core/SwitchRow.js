@@ -34,7 +34,7 @@ export default function SwitchRow({ label, detail, value, busy, disabled, onChan
       </Toggleable>
       {busy && (
         <Row style={styles.waiting}>
-          <Spinner label={`Waiting for ${label.toLowerCase()}`} />
+          <Spinner />
         </Row>
       )}
     </View>

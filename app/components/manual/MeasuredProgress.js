@@ -1,5 +1,5 @@
 import { formatSpan, formatVolume } from '../../domain/format'
-import { hasVapour } from '../../domain/takeoff'
+import { lacksVapour } from '../../domain/takeoff'
 import { VALVE_NAMES } from '../../domain/words'
 import useLive from '../../hooks/useLive'
 import { colors } from '../../style/tokens'
@@ -13,7 +13,7 @@ function progressOf({ status, temperatures, live }) {
   const { valve, targetMl, takenMl, done } = status.measured
   // Two open valves share the rate.
   const mlH = status.rateMlH / (status.valves.heads && status.valves.takeoff ? 2 : 1)
-  const flows = mlH > 0 && hasVapour(temperatures) !== false
+  const flows = mlH > 0 && !lacksVapour(status, temperatures)
   const left = flows ? `${formatSpan(((targetMl - takenMl) / mlH) * 3600)} left` : 'nothing is flowing'
   return {
     valve,

@@ -15,9 +15,9 @@ export default function Banners({ alarms, onShowAlarm }) {
   const anyPaired = useFed(['controllers'], all => all.length > 0)
 
   const banners = [
-    ...waiting.map(({ controllerId, name }) => (
+    ...waiting.map(({ controllerId, name, revoked }) => (
       <Note key={`stop/${controllerId}`} role='alert' tone='alarm' title={`${name}: stop not delivered yet`}>
-        The equipment may still be running. The app keeps trying; if you can, switch it off by hand.
+        {`The equipment may still be running. Switch it off by hand if you can. ${revoked ? 'Pair again to send the stop.' : 'The app keeps trying.'}`}
       </Note>
     )),
     ...alarms.map(alarm => (

@@ -18,5 +18,5 @@ export default function FootBar({ controllerId, ground, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { maxHeight: '50%' },
+  bar: { maxHeight: '40%' },
 })

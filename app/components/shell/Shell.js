@@ -11,6 +11,7 @@ import Screens from '../../navigation/Screens'
 import { themeForNavigator } from '../../style/themes'
 import { colors } from '../../style/tokens'
 import AlarmScreen from '../alarm/AlarmScreen'
+import { fetchLoop } from '../core/Loop'
 import ScreenKeeper from '../watch/ScreenKeeper'
 import Siren from '../watch/Siren'
 import Banners from './Banners'
@@ -33,7 +34,7 @@ export default function Shell() {
   const followRoute = () => setRoute(navigation.getCurrentRoute())
   const onReady = () => {
     followRoute()
-    setTimeout(fetchLaterScreens, FETCH_AFTER_MS)
+    setTimeout(() => [fetchLaterScreens(), fetchLoop()], FETCH_AFTER_MS)
   }
 
   // Another controller's alarm must not take the button from under a finger, unless that one has not stopped itself.
@@ -44,7 +45,8 @@ export default function Shell() {
     <KeyboardRoom>
       <StatusBar style={ground === colors.card ? 'dark' : 'light'} />
       <View style={styles.fill}>
-        <View style={styles.fill} aria-hidden={shown !== undefined} inert={shown !== undefined}>
+        {/* Not collapsable, or hiding it would move the native screens to a new parent view. */}
+        <View collapsable={false} style={styles.fill} aria-hidden={shown !== undefined} inert={shown !== undefined}>
           <ScreenKeeper routeName={controller && route.name} controllerId={controller?.id} onDarkChange={setDark}>
             <Portal.Host>
               <NavigationContainer
@@ -60,7 +62,8 @@ export default function Shell() {
             </Portal.Host>
           </ScreenKeeper>
         </View>
-        {shown && <AlarmScreen key={shown.controllerId} alarm={shown} onSetAside={() => setAside(shown)} />}
+        {/* In a fragment it is removed after the screens stop being inert, so it can hand the focus back. */}
+        <>{shown && <AlarmScreen key={shown.controllerId} alarm={shown} onSetAside={() => setAside(shown)} />}</>
         <Toast />
       </View>
       <FootBar controllerId={stopId} ground={ground}>
