@@ -195,6 +195,7 @@ test('the column is shown against a pinned reference, with strength only while b
   await expect(app.shown('strength')).toHaveText(/^Estimate.*vapour 96% ABV, boiler \d+% ABV/)
   standIn.pin('column', 78.75)
   await expect(app.shown('column-drift')).toHaveText('+0.50 °C')
+  await expect(app.shown('drift-in-view')).toContainText('+0.50 °C')
   await expect(app.shown('column-trend')).toContainText('Rising')
   await app.page.reload()
   await expect(app.shown('column-reference')).toHaveText('78.3 °C')

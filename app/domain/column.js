@@ -5,7 +5,7 @@ import { estimateStrength } from './takeoff.js'
 const STEADY_C_PER_MIN = 0.01
 
 function describeTrend(slope) {
-  if (slope === null) return 'The trend shows after a minute of readings.'
+  if (slope === null) return 'No trend yet'
   if (Math.abs(slope) < STEADY_C_PER_MIN) return 'Steady'
   return `${slope > 0 ? 'Rising' : 'Falling'} ${Math.abs(slope).toFixed(2)} °C a minute`
 }

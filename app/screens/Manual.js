@@ -1,19 +1,17 @@
 import { FEATURES } from '../../protocol/status'
-import OfflineNote from '../components/controllers/OfflineNote'
 import ActionButton from '../components/core/ActionButton'
 import Card from '../components/core/Card'
 import Columns from '../components/core/Columns'
 import Hint from '../components/core/Hint'
 import Page from '../components/core/Page'
-import DoneButton from '../components/dashboard/DoneButton'
 import StopRunButton from '../components/dashboard/StopRunButton'
 import ColumnCard from '../components/manual/ColumnCard'
 import HeaterControl from '../components/manual/HeaterControl'
 import MeasuredTakeoff from '../components/manual/MeasuredTakeoff'
 import PidControl from '../components/manual/PidControl'
 import RateControl from '../components/manual/RateControl'
-import TemperatureStrip from '../components/manual/TemperatureStrip'
 import ValvesCard from '../components/manual/ValvesCard'
+import Vitals from '../components/manual/Vitals'
 import StillCard from '../components/still/StillCard'
 import useLive from '../hooks/useLive'
 
@@ -25,16 +23,7 @@ export default function Manual({ navigation, route }) {
   }))
 
   return (
-    <Page
-      wide
-      top={
-        <>
-          <TemperatureStrip {...its} />
-          <OfflineNote brief {...its} />
-        </>
-      }
-    >
-      <DoneButton {...its} />
+    <Page wide top={<Vitals {...its} />}>
       <Columns
         first={
           <>
@@ -61,6 +50,7 @@ export default function Manual({ navigation, route }) {
               />
             )}
             <StopRunButton {...its} />
+            <Hint>The screen is kept on only on the Dashboard and on Data. Asleep, this device sounds no alarm.</Hint>
           </>
         }
       />

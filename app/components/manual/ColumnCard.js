@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import { describeColumn } from '../../domain/column'
-import useFed from '../../hooks/useFed'
-import useLive from '../../hooks/useLive'
+import { NO_VALUE } from '../../domain/format'
+import useColumn from '../../hooks/useColumn'
 import { colors } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Card from '../core/Card'
@@ -15,10 +14,7 @@ import Words from '../core/Words'
 /** Cuts are made on how far the column has drifted from where it settled. */
 export default function ColumnCard({ controllerId }) {
   const { stores, fleet } = useServices()
-  const pinned = useFed(['habits', controllerId], habits => habits.reference ?? null)
-  const { now, reference, drift, trend, strength, canPin, old } = useLive(controllerId, snapshot =>
-    describeColumn(snapshot, pinned),
-  )
+  const { now, reference, drift, trend, strength, canPin, old } = useColumn(controllerId)
   const keep = next => stores.habits.update(controllerId, { reference: next })
 
   // Raw, so that a later change of offset does not look like drift.
@@ -31,7 +27,7 @@ export default function ColumnCard({ controllerId }) {
     <Card title='Column'>
       <Figures>
         <Figure label='Now' value={now} old={old} />
-        <Figure label='Reference' value={reference ?? '—'} old={old} testID='column-reference' />
+        <Figure label='Reference' value={reference ?? NO_VALUE} old={old} testID='column-reference' />
         <Figure label='Drift' value={drift} old={old} testID='column-drift' />
       </Figures>
       <Words color={old ? colors.quiet : colors.ink} testID='column-trend'>

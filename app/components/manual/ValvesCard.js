@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { VALVES } from '../../../protocol/equipment'
 import { whyUnavailable } from '../../domain/availability'
-import { lacksCooling, takeoffWarning } from '../../domain/takeoff'
+import { takeoffWarning } from '../../domain/takeoff'
 import useLive from '../../hooks/useLive'
 import Card from '../core/Card'
 import Hint from '../core/Hint'
@@ -12,7 +12,6 @@ import ValveSwitch from './ValveSwitch'
 export default function ValvesCard({ controllerId }) {
   const reason = useLive(controllerId, snapshot => whyUnavailable(snapshot, 'valve'))
   const warning = useLive(controllerId, ({ status, temperatures }) => status && takeoffWarning(status, temperatures))
-  const uncooled = useLive(controllerId, lacksCooling)
 
   return (
     <Card title='Valves'>
@@ -22,11 +21,6 @@ export default function ValvesCard({ controllerId }) {
         ))}
       </View>
       <Hint>{reason}</Hint>
-      {!reason && uncooled && (
-        <Note role='alert' tone='caution' testID='cooling-warning'>
-          The boiler is hot and the cooling water is shut. Open it before vapour reaches the condenser.
-        </Note>
-      )}
       {!reason && warning && (
         <Note tone='caution' testID='takeoff-warning'>
           {warning}
