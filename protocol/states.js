@@ -1,7 +1,5 @@
 export const PROGRAM_MODES = ['distillation', 'rectification', 'mashing']
-export const MODES = ['idle', ...PROGRAM_MODES, 'manual']
 export const END_REASONS = ['completed', 'user_stop', 'emergency', 'connection_lost']
-export const ALARM_KINDS = ['leak', 'boiler', 'vent', 'sensor', 'manual']
 export const EVENT_TYPES = ['stage_change', 'setpoint', 'valve', 'alarm', 'command', 'connection']
 
 const END_REASON_BY_STATE = new Map([

@@ -12,6 +12,12 @@ export default function Figures({ children }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
-  cell: { minWidth: '31%', paddingRight: space.s },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.s,
+    columnGap: space.l,
+  },
+  cell: { minWidth: '25%' },
 })

@@ -3,10 +3,9 @@ import { RANGES } from '../../../protocol/ranges'
 import { RATE_UNITS } from '../../../protocol/settings'
 import { RATE_UNIT } from '../../domain/format'
 import { SENSOR_NAMES } from '../../domain/words'
-import Card from '../core/Card'
-import Hint from '../core/Hint'
 import FormChoice from '../forms/FormChoice'
 import FormField from '../forms/FormField'
+import Section from './Section'
 
 const UNIT_OPTIONS = RATE_UNITS.map(value => ({ value, label: RATE_UNIT[value].label }))
 const OUTLET_OPTIONS = OUTLETS.map(value => ({ value, label: `Valve ${value}` }))
@@ -14,17 +13,15 @@ const OUTLET_OPTIONS = OUTLETS.map(value => ({ value, label: `Valve ${value}` })
 export default function SettingsFields({ control }) {
   return (
     <>
-      <Card title='Take-off'>
+      <Section title='Take-off' hint='If both go the same way, you change the jar between them.'>
         <FormChoice control={control} name='rateUnit' label='Rate unit' options={UNIT_OPTIONS} />
         <FormChoice control={control} name='headsValve' label='Heads direction' options={OUTLET_OPTIONS} />
         <FormChoice control={control} name='bodyValve' label='Body direction' options={OUTLET_OPTIONS} />
-        <Hint>If both go the same way, you change the jar between them.</Hint>
-      </Card>
-      <Card title='Electricity'>
+      </Section>
+      <Section title='Electricity'>
         <FormField control={control} name='heaterPowerW' label='Heating element power' range={RANGES.heaterPowerW} />
-      </Card>
-      <Card title='Probe calibration'>
-        <Hint>Each offset is added to what its probe reads.</Hint>
+      </Section>
+      <Section title='Probe calibration' hint='Each offset is added to what its probe reads.'>
         {SENSORS.map(sensor => (
           <FormField
             key={sensor}
@@ -34,12 +31,11 @@ export default function SettingsFields({ control }) {
             range={RANGES.offsetC}
           />
         ))}
-      </Card>
-      <Card title='Alarm limits'>
-        <Hint>Above either one, the controller cuts the heater and shuts the take-off.</Hint>
+      </Section>
+      <Section title='Alarm limits' hint='Above either one, the controller cuts the heater and shuts the take-off.'>
         <FormField control={control} name='boilerMaxC' label='Boiler maximum' range={RANGES.boilerMaxC} />
         <FormField control={control} name='ventMaxC' label='Vent condenser maximum' range={RANGES.ventMaxC} />
-      </Card>
+      </Section>
     </>
   )
 }
