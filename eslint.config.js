@@ -13,6 +13,7 @@ export default defineConfig([
   {
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/named': 'error',
       'import/no-restricted-paths': [
         'error',
         {

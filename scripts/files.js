@@ -19,7 +19,7 @@ export function digestOf(parts) {
 
 export const holds = (file, text) => existsSync(file) && readFileSync(file, 'utf8') === text
 
-const remove = entry => rmSync(entry, { recursive: true, force: true })
+export const remove = entry => rmSync(entry, { recursive: true, force: true })
 
 /** Lends `work` an empty folder, and removes it afterwards. */
 export async function inTemporaryFolder(work, parent = os.tmpdir()) {
