@@ -20,9 +20,9 @@ export default function HeaterControl({ controllerId, testID = 'power' }) {
     byPid: snapshot.status?.pid?.on,
     live: snapshot.live,
   }))
-  const [dragged, setDragged] = useState(null)
+  // The slider moves its own thumb in a drag, and a new `value` would pull it from under the finger.
+  const [drag, setDrag] = useState(null)
   const setPower = pct => send('set_power', { pct: clampTo(RANGES.powerPct, Math.round(pct)) }, { debounced: true })
-  const shown = dragged ?? wanted
 
   return (
     <View style={styles.control}>
@@ -36,26 +36,26 @@ export default function HeaterControl({ controllerId, testID = 'power' }) {
         aria-label='Heater power'
         aria-valuemin={RANGES.powerPct.min}
         aria-valuemax={RANGES.powerPct.max}
-        aria-valuenow={shown}
+        aria-valuenow={drag?.at ?? wanted}
         aria-disabled={disabled}
         minimumValue={RANGES.powerPct.min}
         maximumValue={RANGES.powerPct.max}
         step={1}
-        value={shown}
+        value={drag?.from ?? wanted}
         disabled={disabled}
         thumbSize={28}
         trackHeight={8}
         thumbTintColor={disabled ? colors.rule : colors.ember}
         minimumTrackTintColor={disabled ? colors.rule : colors.accent}
         maximumTrackTintColor={disabled ? colors.rule : colors.quiet}
-        onSlidingStart={setDragged}
+        onSlidingStart={() => setDrag({ from: wanted, at: wanted })}
         onValueChange={pct => {
-          if (dragged !== null) setDragged(pct)
+          setDrag(held => held && { ...held, at: pct })
           setPower(pct)
         }}
         onSlidingComplete={pct => {
-          if (pct !== dragged || pct !== wantedPct(latest())) setPower(pct)
-          setDragged(null)
+          if (pct !== wantedPct(latest())) setPower(pct)
+          setDrag(null)
         }}
         style={styles.slider}
       />
