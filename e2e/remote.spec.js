@@ -141,6 +141,17 @@ test('a device that was away learns of an alarm that another has reset', async (
   await expect(app.shown('announcement')).toContainText(/ended in an emergency.*Water leak/)
 })
 
+test('news of a finished run goes when another device clears it', async ({ app, apps, standIn }) => {
+  const other = await apps()
+  await other.pair(standIn)
+  await app.pair(standIn)
+  await app.startRun('Distillation')
+  standIn.fastForward(3 * 3600)
+  await expect(other.shown('announcement')).toContainText('is complete')
+  await app.press('Done')
+  await expect(other.shown('announcement')).toHaveCount(0)
+})
+
 test('two starts at once make one run, and the loser is told why', async ({ app, apps, standIn, wire }) => {
   const other = await apps()
   await app.pair(standIn, undefined, wire.url)

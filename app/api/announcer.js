@@ -32,6 +32,7 @@ export function announceSession({ id, session, stores, notices }) {
     status(status) {
       announceTakeoff(status)
       if (status.state !== state) announceJar(status)
+      if (state === 'finished' && status.state !== state) dismiss('ending/completed')
       state = status.state
     },
     command(command) {
@@ -61,7 +62,11 @@ export function announceEnding({ controllerId, run, missed }, { stores, notices 
   if (!controller) return
   const subject = `${controller.name}: the ${modeName(run.mode).toLowerCase()} run`
   const announce = (ending, rest) =>
-    notices.announce({ key: `${controllerId}/ending/${run.id}`, title: `${subject} ${ending}`, ...rest })
+    notices.announce({
+      key: `${controllerId}/ending/${run.endReason}/${run.id}`,
+      title: `${subject} ${ending}`,
+      ...rest,
+    })
   const body = missed ? 'This happened while the app was away.' : undefined
 
   if (run.endReason === 'connection_lost') {
