@@ -2,9 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import ScreenFrame from '../components/shell/ScreenFrame'
 import Controllers from '../screens/Controllers'
 import Dashboard from '../screens/Dashboard'
-import { laterScreens } from './laterScreens'
+import { later } from './laterScreens'
 
 const Stack = createNativeStackNavigator()
+
+const AddController = later('AddController')
+const StartRun = later('StartRun')
+const Manual = later('Manual')
+const Calibration = later('Calibration')
+const Data = later('Data')
+const Settings = later('Settings')
 
 const pushed = title => ({ title, animation: 'slide_from_right' })
 // Forms rise like modal screens, but are not native modals, which would cover Emergency stop and the alarm.
@@ -14,13 +21,13 @@ export default function Screens() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={frame}>
       <Stack.Screen name='Controllers' component={Controllers} options={pushed('Controllers')} />
-      <Stack.Screen name='AddController' component={laterScreens.AddController} options={form('Add controller')} />
+      <Stack.Screen name='AddController' component={AddController} options={form('Add controller')} />
       <Stack.Screen name='Dashboard' component={Dashboard} options={pushed(undefined)} getId={byController} />
-      <Stack.Screen name='StartRun' component={laterScreens.StartRun} options={form('Start run')} />
-      <Stack.Screen name='Manual' component={laterScreens.Manual} options={pushed('Manual')} />
-      <Stack.Screen name='Calibration' component={laterScreens.Calibration} options={form('Calibrate valve')} />
-      <Stack.Screen name='Data' component={laterScreens.Data} options={pushed('Data')} />
-      <Stack.Screen name='Settings' component={laterScreens.Settings} options={form('Settings')} />
+      <Stack.Screen name='StartRun' component={StartRun} options={form('Start run')} />
+      <Stack.Screen name='Manual' component={Manual} options={pushed('Manual')} />
+      <Stack.Screen name='Calibration' component={Calibration} options={form('Calibrate valve')} />
+      <Stack.Screen name='Data' component={Data} options={pushed('Data')} />
+      <Stack.Screen name='Settings' component={Settings} options={form('Settings')} />
     </Stack.Navigator>
   )
 }

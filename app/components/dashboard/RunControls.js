@@ -1,18 +1,18 @@
-import { useState } from 'react'
+import { Suspense, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { isRunning, PROGRAM_MODES } from '../../../protocol/states'
 import { isAdjustable, whyUnreachable } from '../../domain/availability'
 import useCommand from '../../hooks/useCommand'
 import useLive from '../../hooks/useLive'
+import { later } from '../../navigation/laterScreens'
 import ActionButton from '../core/ActionButton'
 import Card from '../core/Card'
 import ConfirmSheet from '../core/ConfirmSheet'
 import Hint from '../core/Hint'
 import Row from '../core/Row'
-import Sheet from '../core/Sheet'
-import HeaterControl from '../manual/HeaterControl'
-import RateControl from '../manual/RateControl'
 import StopRunButton from './StopRunButton'
+
+const SetpointSheet = later('SetpointSheet')
 
 const stageOf = ({ status }) => (status && isRunning(status.state) ? { mode: status.mode, state: status.state } : null)
 
@@ -44,15 +44,10 @@ export default function RunControls({ controllerId }) {
       </Row>
       <Hint>{unreachable}</Hint>
 
-      {sheet?.name === 'power' && (
-        <Sheet title='Heater power for this stage' onClose={close}>
-          <HeaterControl controllerId={controllerId} testID='stage-power' />
-        </Sheet>
-      )}
-      {sheet?.name === 'rate' && (
-        <Sheet title='Rate for this stage' onClose={close}>
-          <RateControl controllerId={controllerId} testID='stage-rate' />
-        </Sheet>
+      {sheet && sheet.name !== 'skip' && (
+        <Suspense>
+          <SetpointSheet controllerId={controllerId} setpoint={sheet.name} onClose={close} />
+        </Suspense>
       )}
       {sheet?.name === 'skip' && sheet.from === stage.state && (
         <ConfirmSheet
