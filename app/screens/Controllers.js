@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ControllerMenu from '../components/controllers/ControllerMenu'
 import ControllerRow from '../components/controllers/ControllerRow'
@@ -9,8 +9,12 @@ import StillDrawing from '../components/still/StillDrawing'
 import useFed from '../hooks/useFed'
 import { colors, space } from '../style/tokens'
 
+// About a phone's screenful. The rest are drawn just after the first frame.
+const FIRST_ROWS = 6
+
 export default function Controllers({ navigation }) {
   const controllers = useFed(['controllers'])
+  const rowCount = useDeferredValue(Infinity, FIRST_ROWS)
   const [menuId, setMenuId] = useState(null)
   const inMenu = controllers.find(({ id }) => id === menuId)
   const add = () => navigation.navigate('AddController')
@@ -28,7 +32,7 @@ export default function Controllers({ navigation }) {
           </Words>
         </View>
       )}
-      {controllers.map(controller => (
+      {controllers.slice(0, rowCount).map(controller => (
         <ControllerRow
           key={controller.id}
           controller={controller}
