@@ -13,6 +13,8 @@ const UNBUILT = [
   'internmap',
   'robust-predicates',
   'uuid',
+  'p-limit',
+  'yocto-queue',
 ]
 
 const as = platform => ({

@@ -1,14 +1,18 @@
 import mitt from 'mitt'
+import { isRunning } from '../../protocol/states.js'
 import { announceEnding, announceSession } from './announcer.js'
 import { keepBooks, storedSettings } from './bookkeeping.js'
 import { createClock } from './clock.js'
+import { createLine } from './line.js'
 import { requestPairing } from './pairing.js'
 import { blankSnapshot, createSession } from './session.js'
 
 const tokenKey = id => `token.${id}`
 
 /** Keeps a live session for each paired controller. `subscribe` gives the id of the one that changed. */
-export function createFleet({ stores, secrets, archive, notices, newId, WebSocket, random, clock = createClock() }) {
+export function createFleet({ stores, secrets, archive, notices, newId, WebSocket, openingAtOnce, random }) {
+  const clock = createClock()
+  const joinLine = createLine(openingAtOnce)
   const members = new Map()
   const changes = mitt()
   let network = true
@@ -19,7 +23,7 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
   async function admit(controller) {
     const { id, pairedAt } = controller
     const knownSettings = () => storedSettings(stores, id)
-    const session = createSession({ controller, stores, knownSettings, clock, newId, WebSocket, random })
+    const session = createSession({ controller, stores, knownSettings, clock, newId, WebSocket, joinLine, random })
     members.set(id, { session, pairedAt, closeBooks: keepBooks({ id, session, stores, archive }) })
     announceSession({ id, session, stores, notices })
     session.events.on('change', () => changes.emit('change', id))
@@ -45,7 +49,12 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
 
   const unsubscribe = stores.controllers.subscribe(follow)
   archive.onRunEnded(ending => announceEnding(ending, { stores, notices }))
-  stores.controllers.all().forEach(admit)
+  // Sockets open in this order, and a running still is the likeliest to have an alarm.
+  const wasRunning = ({ id }) => isRunning(stores.sightings.get(id)?.state)
+  stores.controllers
+    .all()
+    .sort((a, b) => wasRunning(b) - wasRunning(a))
+    .forEach(admit)
 
   return {
     session: sessionOf,
@@ -54,10 +63,11 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
     /** The controllers that have an alarm or an undelivered stop, which every screen must show. */
     urgent: () =>
       stores.controllers.all().flatMap(({ id, name }) => {
+        if (!sessionOf(id)?.needsAttention()) return []
         const { alarm, stopWaiting, status, connection } = snapshot(id)
         const latched = status?.state === 'emergency'
         const revoked = connection === 'revoked'
-        return alarm || stopWaiting ? [{ controllerId: id, name, alarm, latched, stopWaiting, revoked }] : []
+        return { controllerId: id, name, alarm, latched, stopWaiting, revoked }
       }),
 
     /** Resolves to `{}` once the controller is saved, or to the `{reason}` why nothing was. */

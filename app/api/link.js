@@ -6,14 +6,27 @@ const OPEN_WAIT_MS = 8000
 /**
  * Keeps an authenticated socket to one controller's server. A page cannot ping, so silence is how a half-open socket
  * is found. `onPhase` gets `up`, `down`, `unknown` (a suspect socket is being replaced) and, for good, `revoked`.
+ * It waits in the line of links that are opening, unless `isUrgent`.
  */
-export function createLink({ WebSocket, server, id, clock, random, onPhase, onMessage, onUnreadable }) {
+export function createLink({
+  WebSocket,
+  server,
+  id,
+  clock,
+  random,
+  joinLine,
+  isUrgent,
+  onPhase,
+  onMessage,
+  onUnreadable,
+}) {
   let token = null
   let socket = null
   let isUp = false
   let failures = 0
   let heardAt = clock.now()
   let timer
+  let leaveLine
 
   function after(ms, action) {
     clearTimeout(timer)
@@ -22,12 +35,18 @@ export function createLink({ WebSocket, server, id, clock, random, onPhase, onMe
 
   function hangUp() {
     clearTimeout(timer)
+    leaveLine?.()
     socket?.close()
     socket = null
     isUp = false
   }
 
   function connect() {
+    if (isUrgent()) open()
+    else leaveLine = joinLine(open)
+  }
+
+  function open() {
     heardAt = clock.now()
     after(OPEN_WAIT_MS, fail)
     socket = openSocket({ WebSocket, server, onOpen: greet, onMessage: receive, onUnreadable, onClose: fail })
@@ -55,6 +74,7 @@ export function createLink({ WebSocket, server, id, clock, random, onPhase, onMe
   }
 
   function greet() {
+    leaveLine?.()
     isUp = true
     heard()
     socket.send({ op: 'auth', id, token })

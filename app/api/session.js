@@ -33,7 +33,7 @@ export const blankSnapshot = settings => ({
  * Everything live about one controller. `events` emits `change`, `status`, `event`, `alarm`, `command`, `unreadable`,
  * `lost` and `regained`; nothing is emitted before `start`.
  */
-export function createSession({ controller, stores, knownSettings, clock, newId, WebSocket, random }) {
+export function createSession({ controller, stores, knownSettings, clock, newId, WebSocket, joinLine, random }) {
   const { id, server } = controller
   const events = mitt()
   const changed = () => events.emit('change')
@@ -49,7 +49,19 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
   const freshness = createFreshness(clock)
   const columnTrend = createColumnTrend()
   const onUnreadable = problem => events.emit('unreadable', problem)
-  const link = createLink({ WebSocket, server, id, clock, random, onPhase, onMessage, onUnreadable })
+  const isUrgent = () => stopQueue.isWaiting()
+  const link = createLink({
+    WebSocket,
+    server,
+    id,
+    clock,
+    random,
+    joinLine,
+    isUrgent,
+    onPhase,
+    onMessage,
+    onUnreadable,
+  })
   const reachability = createReachability({
     clock,
     freshness,
@@ -147,10 +159,11 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     send: delivery.send,
     requestHistory: history.request,
     emergencyStop: stopQueue.press,
+    needsAttention: () => alarms.current() !== null || stopQueue.isWaiting(),
 
     start(token, network) {
-      link.start(token)
       stopQueue.start()
+      link.start(token)
       reachability.learn({ network })
     },
 

@@ -20,6 +20,11 @@ function rig(t) {
     send = text => sent.push(JSON.parse(text))
     close() {}
   }
+  const line = { isHeldUp: false }
+  function joinLine(onTurn) {
+    if (!line.isHeldUp) onTurn()
+    return () => {}
+  }
   const storage = memoryStorage()
   let ids = 0
   const session = createSession({
@@ -29,6 +34,7 @@ function rig(t) {
     clock: createClock(),
     newId: () => `id${ids++}`,
     WebSocket,
+    joinLine,
   })
   t.after(() => {
     session.close()
@@ -43,7 +49,7 @@ function rig(t) {
   const commands = () => sent.filter(({ op }) => op === 'cmd')
   // A sleeping phone's calendar runs on while its timers stand still.
   const sleep = ms => timers.setSystemTime(Date.now() + ms)
-  return { session, timers, sockets, storage, heard, say, commands, sleep }
+  return { session, timers, sockets, line, storage, heard, say, commands, sleep }
 }
 
 test('a retry whose timer fires after the phone has slept is not sent', async t => {
@@ -91,6 +97,16 @@ test('a stop goes out at once and is repeated, even with the disk full', t => {
     commands().map(({ name, priority }) => `${name} ${priority}`),
     Array(3).fill('emergency_stop top'),
   )
+})
+
+test('a stop does not wait behind other sockets that are opening', t => {
+  const { session, sockets, line, commands } = rig(t)
+  line.isHeldUp = true
+  session.setNetwork(true)
+  assert.equal(sockets.length, 1)
+  const stop = session.emergencyStop()
+  sockets[1].onopen()
+  assert.deepEqual(commands(), [stop])
 })
 
 test('stopping the run ends the retries of what could start another', async t => {

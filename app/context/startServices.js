@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { AppState } from 'react-native'
 import { createFleet } from '../api/fleet'
+import { OPENING_AT_ONCE } from '../config/sockets'
 import bulk from '../device/bulk'
 import { newId } from '../device/ids'
 import { watchNetwork } from '../device/network'
@@ -20,7 +21,7 @@ export default async function startServices() {
   const stores = createStores({ storage: AsyncStorage, onProblem })
   await stores.loadAll()
   const archive = createArchive({ bulk, newId, onProblem })
-  const fleet = createFleet({ stores, secrets, archive, notices, newId, WebSocket })
+  const fleet = createFleet({ stores, secrets, archive, notices, newId, WebSocket, openingAtOnce: OPENING_AT_ONCE })
   const services = {
     notices,
     stores,

@@ -14,7 +14,7 @@ export async function startPhone({ WebSocket, random, newId, onProblem, disk }) 
   await stores.loadAll()
   const notices = createNotices({ chime() {} })
   const archive = createArchive({ bulk: createMemoryBulk(runs), newId, onProblem })
-  const fleet = createFleet({ stores, secrets, archive, notices, newId, WebSocket, random })
+  const fleet = createFleet({ stores, secrets, archive, notices, newId, WebSocket, openingAtOnce: 1, random })
 
   return {
     fleet,
