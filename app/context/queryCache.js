@@ -27,8 +27,13 @@ const headline = ({ status, connection, alarm, asked, stopWaiting }) =>
 /** Feeds the stores' changes into the query cache. Only changes of readings wait for the next redraw. */
 export function feedQueries(services) {
   const { queryClient, stores, fleet, prefs, notices } = services
-  const publish = (name, ...ids) => queryClient.setQueryData([name, ...ids], READERS[name](services, ...ids))
   const feeds = new Map()
+
+  // A query that no screen has asked for yet will read the stores when one does.
+  function publish(name, ...ids) {
+    const key = [name, ...ids]
+    if (queryClient.getQueryState(key)) queryClient.setQueryData(key, READERS[name](services, ...ids))
+  }
 
   function publishLive(id) {
     if (!feeds.has(id)) {

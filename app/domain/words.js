@@ -24,6 +24,8 @@ export const modeName = lookup(
   asItComes,
 )
 
+export const describeActivity = ({ mode, state }) => (mode === state ? modeName(mode) : `${modeName(mode)} · ${state}`)
+
 export const END_REASON_NAMES = {
   completed: 'Completed',
   user_stop: 'Stopped',

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ControllerMenu from '../components/controllers/ControllerMenu'
 import ControllerRow from '../components/controllers/ControllerRow'
@@ -7,16 +7,18 @@ import Page from '../components/core/Page'
 import Words from '../components/core/Words'
 import StillDrawing from '../components/still/StillDrawing'
 import useFed from '../hooks/useFed'
+import useGrowingCount from '../hooks/useGrowingCount'
 import { colors, space } from '../style/tokens'
 
-// About a phone's screenful. The rest are drawn just after the first frame.
-const FIRST_ROWS = 6
+// A phone's screenful.
+const ROWS_A_FRAME = 7
 
 export default function Controllers({ navigation }) {
   const controllers = useFed(['controllers'])
-  const rowCount = useDeferredValue(Infinity, FIRST_ROWS)
+  const rowCount = useGrowingCount(controllers.length, ROWS_A_FRAME)
   const [menuId, setMenuId] = useState(null)
   const inMenu = controllers.find(({ id }) => id === menuId)
+  const open = useCallback(controllerId => navigation.navigate('Dashboard', { controllerId }), [navigation])
   const add = () => navigation.navigate('AddController')
 
   return (
@@ -33,12 +35,7 @@ export default function Controllers({ navigation }) {
         </View>
       )}
       {controllers.slice(0, rowCount).map(controller => (
-        <ControllerRow
-          key={controller.id}
-          controller={controller}
-          onOpen={() => navigation.navigate('Dashboard', { controllerId: controller.id })}
-          onMenu={() => setMenuId(controller.id)}
-        />
+        <ControllerRow key={controller.id} controller={controller} onOpen={open} onMenu={setMenuId} />
       ))}
       {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}
     </Page>

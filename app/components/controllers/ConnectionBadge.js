@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native'
 import { CONNECTIONS } from '../../domain/words'
-import useLive from '../../hooks/useLive'
 import { colors, radii, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Row from '../core/Row'
@@ -12,8 +11,7 @@ const LOOKS = {
   offline: { icon: 'cloud-off-outline', color: colors.caution, ground: colors.cautionWash },
 }
 
-export default function ConnectionBadge({ controllerId }) {
-  const connection = useLive(controllerId, snapshot => snapshot.connection)
+export default function ConnectionBadge({ connection }) {
   const { label, cause } = CONNECTIONS[connection]
   const { icon, color, ground } = LOOKS[connection] ?? (cause ? LOOKS.offline : LOOKS.waiting)
 

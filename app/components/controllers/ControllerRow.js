@@ -1,40 +1,39 @@
-import moment from 'moment'
-import { useRef } from 'react'
+import { memo, useMemo, useRef } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { CONNECTIONS, modeName } from '../../domain/words'
-import useFed from '../../hooks/useFed'
+import { CONNECTIONS, describeActivity } from '../../domain/words'
 import useLive from '../../hooks/useLive'
 import { colors, radii, space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Row from '../core/Row'
 import Words from '../core/Words'
 import ConnectionBadge from './ConnectionBadge'
+import LastSeen from './LastSeen'
 
-const activity = ({ mode, state }) => (mode === state ? modeName(mode) : `${modeName(mode)} · ${state}`)
+const summary = ({ connection, live, status }) => ({ connection, doing: live ? describeActivity(status) : null })
 
-export default function ControllerRow({ controller, onOpen, onMenu }) {
+/** `onOpen` and `onMenu` get the controller's id. */
+export default memo(function ControllerRow({ controller, onOpen, onMenu }) {
   const { id, name } = controller
-  const doing = useLive(id, ({ live, status }) => (live ? activity(status) : null))
-  const cause = useLive(id, ({ connection }) => CONNECTIONS[connection].cause ?? null)
-  const lastSeen = useFed(['sighting', id], sighting =>
-    doing || !sighting.lastSeenAt
-      ? null
-      : `Last seen ${moment(sighting.lastSeenAt).format('D MMM, HH:mm')}: ${activity(sighting)}`,
-  )
+  const { connection, doing } = useLive(id, summary)
+  const detail = doing ?? CONNECTIONS[connection].cause
 
   // On the web the release of a long press is also a click.
   const held = useRef(false)
-  const longPress = Gesture.LongPress()
-    .runOnJS(true)
-    .withTestId(`hold-${id}`)
-    .onBegin(() => (held.current = false))
-    .onStart(() => {
-      held.current = true
-      onMenu()
-    })
+  const longPress = useMemo(
+    () =>
+      Gesture.LongPress()
+        .runOnJS(true)
+        .withTestId(`hold-${id}`)
+        .onBegin(() => (held.current = false))
+        .onStart(() => {
+          held.current = true
+          onMenu(id)
+        }),
+    [id, onMenu],
+  )
   const open = () => {
-    if (!held.current) onOpen()
+    if (!held.current) onOpen(id)
     held.current = false
   }
 
@@ -45,21 +44,18 @@ export default function ControllerRow({ controller, onOpen, onMenu }) {
           <Pressable role='button' onPress={open} style={({ pressed }) => [styles.body, pressed && styles.pressed]}>
             <Words kind='figure'>{name}</Words>
             <Row wrap>
-              <ConnectionBadge controllerId={id} />
-              <Words style={styles.shrink}>{doing ?? cause}</Words>
+              <ConnectionBadge connection={connection} />
+              {detail && <Words style={styles.shrink}>{detail}</Words>}
             </Row>
-            {lastSeen && (
-              <Words kind='note' color={colors.quiet}>
-                {lastSeen}
-              </Words>
-            )}
+            {/* Not while connecting, or each row would shrink under the finger as its controller answers. */}
+            {!doing && connection !== 'connecting' && <LastSeen controllerId={id} />}
           </Pressable>
         </View>
       </GestureDetector>
-      <ActionButton kind='bare' iconOnly icon='dots-vertical' label={`Menu for ${name}`} onPress={onMenu} />
+      <ActionButton kind='bare' iconOnly icon='dots-vertical' label={`Menu for ${name}`} onPress={() => onMenu(id)} />
     </Row>
   )
-}
+})
 
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.card, borderRadius: radii.card, paddingRight: space.xs, gap: 0 },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import useLive from '../../hooks/useLive'
 import { colors, space, widths } from '../../style/tokens'
 import ConnectionBadge from '../controllers/ConnectionBadge'
 import ActionButton from '../core/ActionButton'
@@ -8,6 +9,7 @@ import Words from '../core/Words'
 
 export default function TopBar({ title, subtitle, controllerId, isForm, onBack }) {
   const { top } = useSafeAreaInsets()
+  const connection = useLive(controllerId, snapshot => snapshot.connection)
   return (
     <View role='banner' style={[styles.bar, { paddingTop: top }]}>
       <Row style={[styles.row, !onBack && styles.indented]}>
@@ -24,7 +26,7 @@ export default function TopBar({ title, subtitle, controllerId, isForm, onBack }
             </Words>
           )}
         </View>
-        {controllerId && <ConnectionBadge controllerId={controllerId} />}
+        {controllerId && <ConnectionBadge connection={connection} />}
       </Row>
     </View>
   )
