@@ -7,6 +7,8 @@ import { createLine } from './line.js'
 import { requestPairing } from './pairing.js'
 import { blankSnapshot, createSession } from './session.js'
 
+const SHORT_LIST = 4
+
 const tokenKey = id => `token.${id}`
 
 /** Keeps a live session for each paired controller. `subscribe` gives the id of the one that changed. */
@@ -16,6 +18,7 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
   const members = new Map()
   const changes = mitt()
   let network = true
+  let closed = false
 
   const sessionOf = id => members.get(id)?.session
   const snapshot = id => sessionOf(id)?.snapshot() ?? blankSnapshot(storedSettings(stores, id))
@@ -41,7 +44,7 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
   /** Brings the session into line with the stored record, which another tab may have written. */
   function follow(id) {
     const controller = stores.controllers.get(id)
-    if (members.get(id)?.pairedAt === controller?.pairedAt) return
+    if (closed || members.get(id)?.pairedAt === controller?.pairedAt) return
     release(id)
     if (controller) admit(controller)
     changes.emit('change', id)
@@ -49,16 +52,26 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
 
   const unsubscribe = stores.controllers.subscribe(follow)
   archive.onRunEnded(ending => announceEnding(ending, { stores, notices }))
-  // Sockets open in this order, and a running still is the likeliest to have an alarm.
-  const wasRunning = ({ id }) => isRunning(stores.sightings.get(id)?.state)
-  stores.controllers
-    .all()
-    .sort((a, b) => wasRunning(b) - wasRunning(a))
-    .forEach(admit)
+
+  const hasStop = id => stores.stops.all().some(stop => stop.controllerId === id)
+  const wasRunning = id => isRunning(stores.sightings.get(id)?.state)
+  const ids = () => stores.controllers.all().map(({ id }) => id)
+  const startRest = () => ids().forEach(follow)
+  // Sockets open in this order. A running still is the likeliest to have an alarm.
+  const pressing = [...ids().filter(hasStop), ...ids().filter(wasRunning)]
+  pressing.forEach(follow)
+  if (ids().length <= SHORT_LIST) startRest()
 
   return {
-    session: sessionOf,
     snapshot,
+
+    session(id) {
+      follow(id)
+      return sessionOf(id)
+    },
+
+    /** Starts the idle controllers of a long list, which would have held up the first screen. */
+    startRest,
 
     /** The controllers that have an alarm or an undelivered stop, which every screen must show. */
     urgent: () =>
@@ -108,6 +121,7 @@ export function createFleet({ stores, secrets, archive, notices, newId, WebSocke
     },
 
     close() {
+      closed = true
       unsubscribe()
       for (const id of [...members.keys()]) release(id)
     },

@@ -7,7 +7,7 @@ import Page from '../components/core/Page'
 import Words from '../components/core/Words'
 import StillDrawing from '../components/still/StillDrawing'
 import useFed from '../hooks/useFed'
-import useGrowingCount from '../hooks/useGrowingCount'
+import useFramesDrawn from '../hooks/useFramesDrawn'
 import { colors, space } from '../style/tokens'
 
 // A phone's screenful.
@@ -15,7 +15,8 @@ const ROWS_A_FRAME = 7
 
 export default function Controllers({ navigation }) {
   const controllers = useFed(['controllers'])
-  const rowCount = useGrowingCount(controllers.length, ROWS_A_FRAME)
+  // The first frame has only what is in sight, and no gestures, which take long to attach.
+  const frames = useFramesDrawn(Math.ceil(controllers.length / ROWS_A_FRAME))
   const [menuId, setMenuId] = useState(null)
   const inMenu = controllers.find(({ id }) => id === menuId)
   const open = useCallback(controllerId => navigation.navigate('Dashboard', { controllerId }), [navigation])
@@ -34,8 +35,14 @@ export default function Controllers({ navigation }) {
           </Words>
         </View>
       )}
-      {controllers.slice(0, rowCount).map(controller => (
-        <ControllerRow key={controller.id} controller={controller} onOpen={open} onMenu={setMenuId} />
+      {controllers.slice(0, ROWS_A_FRAME * (frames + 1)).map(controller => (
+        <ControllerRow
+          key={controller.id}
+          controller={controller}
+          holdable={frames > 0}
+          onOpen={open}
+          onMenu={setMenuId}
+        />
       ))}
       {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}
     </Page>

@@ -10,10 +10,12 @@ import Words from '../core/Words'
 import ConnectionBadge from './ConnectionBadge'
 import LastSeen from './LastSeen'
 
+const NO_GESTURE = Gesture.Race()
+
 const summary = ({ connection, live, status }) => ({ connection, doing: live ? describeActivity(status) : null })
 
-/** `onOpen` and `onMenu` get the controller's id. */
-export default memo(function ControllerRow({ controller, onOpen, onMenu }) {
+/** `onOpen` and `onMenu` get the controller's id. A long press opens the menu once the row is `holdable`. */
+export default memo(function ControllerRow({ controller, holdable, onOpen, onMenu }) {
   const { id, name } = controller
   const { connection, doing } = useLive(id, summary)
   const detail = doing ?? CONNECTIONS[connection].cause
@@ -24,7 +26,6 @@ export default memo(function ControllerRow({ controller, onOpen, onMenu }) {
     () =>
       Gesture.LongPress()
         .runOnJS(true)
-        .withTestId(`hold-${id}`)
         .onBegin(() => (held.current = false))
         .onStart(() => {
           held.current = true
@@ -39,7 +40,7 @@ export default memo(function ControllerRow({ controller, onOpen, onMenu }) {
 
   return (
     <Row style={styles.card}>
-      <GestureDetector gesture={longPress} touchAction='pan-y'>
+      <GestureDetector gesture={holdable ? longPress : NO_GESTURE} touchAction='pan-y'>
         <View collapsable={false} style={styles.fill}>
           <Pressable role='button' onPress={open} style={({ pressed }) => [styles.body, pressed && styles.pressed]}>
             <Words kind='figure'>{name}</Words>

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
+import { useServices } from '../../context/ServicesContext'
 import useController from '../../hooks/useController'
 import useShownAlarm from '../../hooks/useShownAlarm'
 import { fetchLaterScreens } from '../../navigation/laterScreens'
@@ -25,6 +26,7 @@ const FETCH_AFTER_MS = 500
 
 /** What lies round every screen. Sheets and alarms cover only the space above the one Emergency stop. */
 export default function Shell() {
+  const { fleet } = useServices()
   const navigation = useNavigationContainerRef()
   const [route, setRoute] = useState(null)
   const [dark, setDark] = useState(false)
@@ -34,6 +36,7 @@ export default function Shell() {
   const followRoute = () => setRoute(navigation.getCurrentRoute())
   const onReady = () => {
     followRoute()
+    setTimeout(fleet.startRest)
     setTimeout(() => [fetchLaterScreens(), fetchLoop()], FETCH_AFTER_MS)
   }
 
