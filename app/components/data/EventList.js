@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
 import { View } from 'react-native'
 import useRunPart from '../../hooks/runs/useRunPart'
+import useFramesDrawn from '../../hooks/useFramesDrawn'
 import { colors } from '../../style/tokens'
 import Card from '../core/Card'
 import Words from '../core/Words'
@@ -16,6 +17,8 @@ const NEWEST_IN_VIEW = { disabled: true }
 export default memo(function EventList({ controllerId, id, startedAt, eventCount }) {
   const events = useRunPart('readEvents', { controllerId, id }, eventCount)
   const newestFirst = useMemo(() => [...(events ?? [])].reverse(), [events])
+  // The graph arrives with the events, and is drawn first.
+  const isDue = useFramesDrawn(events ? 1 : 0) > 0
   return (
     <Card
       title='Events'
@@ -30,18 +33,20 @@ export default memo(function EventList({ controllerId, id, startedAt, eventCount
       {events?.length === 0 && <Words color={colors.quiet}>No events were recorded.</Words>}
       {newestFirst.length > 0 && (
         <View style={{ height: Math.min(TALLEST, newestFirst.length * ROOM_A_ROW) }}>
-          <FlashList
-            key={id}
-            data={newestFirst}
-            keyExtractor={event => String(event.id)}
-            renderItem={({ item }) => <EventRow startedAt={startedAt} {...item} />}
-            maintainVisibleContentPosition={NEWEST_IN_VIEW}
-            nestedScrollEnabled
-            tabIndex={0}
-            role='group'
-            aria-label='Events, newest first'
-            testID='events'
-          />
+          {isDue && (
+            <FlashList
+              key={id}
+              data={newestFirst}
+              keyExtractor={event => String(event.id)}
+              renderItem={({ item }) => <EventRow startedAt={startedAt} {...item} />}
+              maintainVisibleContentPosition={NEWEST_IN_VIEW}
+              nestedScrollEnabled
+              tabIndex={0}
+              role='group'
+              aria-label='Events, newest first'
+              testID='events'
+            />
+          )}
         </View>
       )}
     </Card>
