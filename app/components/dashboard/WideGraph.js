@@ -1,8 +1,7 @@
-import { lazy, Suspense } from 'react'
+import { Suspense } from 'react'
 import useIsWide from '../../hooks/useIsWide'
+import { LiveGraph } from '../data/lazyParts'
 import FaultGuard from '../shell/FaultGuard'
-
-const LiveGraph = lazy(() => import('../data/LiveGraph'))
 
 /** The run's graph, where there is room for it beside the readouts. */
 export default function WideGraph({ controllerId }) {

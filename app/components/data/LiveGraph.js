@@ -2,7 +2,7 @@ import useCurrentRun from '../../hooks/runs/useCurrentRun'
 import { colors } from '../../style/tokens'
 import Card from '../core/Card'
 import Words from '../core/Words'
-import { RunGraphs } from './lazyParts'
+import RunGraphs from './RunGraphs'
 
 export default function LiveGraph({ controllerId }) {
   const run = useCurrentRun(controllerId)

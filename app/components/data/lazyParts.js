@@ -1,8 +1,7 @@
-import { lazy } from 'react'
+import lazyModule from '../core/lazyModule'
 
-export const fetchHeavyParts = () => import('./heavyParts')
+const heavyParts = lazyModule(() => import('./heavyParts'))
 
-const lazyPart = name => lazy(async () => ({ default: (await fetchHeavyParts())[name] }))
-
-export const RunDetails = lazyPart('RunDetails')
-export const RunGraphs = lazyPart('RunGraphs')
+export const fetchHeavyParts = heavyParts.fetch
+export const LiveGraph = heavyParts.part('LiveGraph')
+export const RunDetails = heavyParts.part('RunDetails')
