@@ -6,9 +6,9 @@ import Row from '../core/Row'
 import Words from '../core/Words'
 
 const LOOKS = {
-  online: { icon: 'check-circle', color: colors.good, ground: colors.goodWash },
-  waiting: { icon: 'timer-sand', color: colors.ink, ground: colors.page },
-  offline: { icon: 'cloud-off-outline', color: colors.caution, ground: colors.cautionWash },
+  online: { icon: 'check-circle', color: colors.good, ground: 'good' },
+  waiting: { icon: 'timer-sand', color: colors.ink, ground: 'plain' },
+  offline: { icon: 'cloud-off-outline', color: colors.caution, ground: 'caution' },
 }
 
 export default function ConnectionBadge({ connection }) {
@@ -16,7 +16,7 @@ export default function ConnectionBadge({ connection }) {
   const { icon, color, ground } = LOOKS[connection] ?? (cause ? LOOKS.offline : LOOKS.waiting)
 
   return (
-    <Row style={[styles.badge, { backgroundColor: ground }]}>
+    <Row style={[styles.badge, styles[ground]]}>
       <Icon name={icon} size={18} color={color} />
       <Words kind='strong' color={color} testID='connection' maxFontSizeMultiplier={1.3}>
         {label}
@@ -27,4 +27,7 @@ export default function ConnectionBadge({ connection }) {
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: space.s, paddingVertical: space.xs, gap: space.xs, borderRadius: radii.button },
+  good: { backgroundColor: colors.goodWash },
+  plain: { backgroundColor: colors.page },
+  caution: { backgroundColor: colors.cautionWash },
 })

@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { CONNECTIONS, describeActivity } from '../../domain/words'
 import useLive from '../../hooks/useLive'
@@ -41,17 +41,15 @@ export default memo(function ControllerRow({ controller, holdable, onOpen, onMen
   return (
     <Row style={styles.card}>
       <GestureDetector gesture={holdable ? longPress : NO_GESTURE} touchAction='pan-y'>
-        <View collapsable={false} style={styles.fill}>
-          <Pressable role='button' onPress={open} style={({ pressed }) => [styles.body, pressed && styles.pressed]}>
-            <Words kind='figure'>{name}</Words>
-            <Row wrap>
-              <ConnectionBadge connection={connection} />
-              {detail && <Words style={styles.shrink}>{detail}</Words>}
-            </Row>
-            {/* Not while connecting, or each row would shrink under the finger as its controller answers. */}
-            {!doing && connection !== 'connecting' && <LastSeen controllerId={id} />}
-          </Pressable>
-        </View>
+        <Pressable role='button' onPress={open} style={({ pressed }) => [styles.body, pressed && styles.pressed]}>
+          <Words kind='figure'>{name}</Words>
+          <Row wrap>
+            <ConnectionBadge connection={connection} />
+            {detail && <Words style={styles.shrink}>{detail}</Words>}
+          </Row>
+          {/* Not while connecting, or each row would shrink under the finger as its controller answers. */}
+          {!doing && connection !== 'connecting' && <LastSeen controllerId={id} />}
+        </Pressable>
       </GestureDetector>
       <ActionButton kind='bare' iconOnly icon='dots-vertical' label={`Menu for ${name}`} onPress={() => onMenu(id)} />
     </Row>
@@ -60,8 +58,7 @@ export default memo(function ControllerRow({ controller, holdable, onOpen, onMen
 
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.card, borderRadius: radii.card, paddingRight: space.xs, gap: 0 },
-  fill: { flex: 1 },
-  body: { padding: space.l, paddingRight: 0, gap: space.s },
+  body: { flex: 1, padding: space.l, paddingRight: 0, gap: space.s },
   shrink: { flexShrink: 1 },
   pressed: { opacity: 0.55 },
 })
