@@ -1,55 +1,34 @@
 import { memo } from 'react'
-import { Text } from 'react-native-svg'
-import { VictoryAxis } from 'victory-native/lib/components/victory-axis'
+import { G, Path, Text } from 'react-native-svg'
 import { formatDuration } from '../../domain/format'
 import { colors, fonts, textSizes } from '../../style/tokens'
-import { MARGINS, ticksOf } from './axes'
+import { areaOf, scaleOf, ticksOf } from './axes'
+
+const LABEL_GAP = 6
+const DIGIT_HEIGHT = 0.7 * textSizes.caption
 
 const hoursAndMinutes = seconds => formatDuration(seconds).slice(0, -3)
 
-// Victory's own label measures and lays out lines of text, which one short figure does not need.
-function TickLabel({ x, y, text, textAnchor, verticalAnchor }) {
-  const baseline = y + textSizes.caption * (verticalAnchor === 'middle' ? 0.355 : 0.855)
-  return (
-    <Text
-      x={x}
-      y={baseline}
-      textAnchor={textAnchor}
-      fill={colors.quiet}
-      fontFamily={fonts.text}
-      fontSize={textSizes.caption}
-    >
-      {text}
-    </Text>
-  )
-}
-
-/** Memoised, since an axis costs more to draw than all the lines. */
+/** An axis's grid lines and figures. Memoised, since most readings leave it as it is. */
 export default memo(function PlotAxis({ upright, from, to, step, width, height }) {
+  const area = areaOf(width, height)
+  const place = scaleOf({ from, to }, area, upright)
+  const ticks = ticksOf({ from, to, step })
+  const lineAt = value =>
+    upright ? `M${area.x} ${place(value)}h${area.width}` : `M${place(value)} ${area.y}v${area.height}`
+  const labelAt = value =>
+    upright
+      ? { x: area.x - LABEL_GAP, y: place(value) + DIGIT_HEIGHT / 2 }
+      : { x: place(value), y: area.y + area.height + 1.25 * LABEL_GAP + DIGIT_HEIGHT }
+
   return (
-    <VictoryAxis
-      standalone={false}
-      dependentAxis={upright}
-      crossAxis={false}
-      domain={{ [upright ? 'y' : 'x']: [from, to] }}
-      tickValues={ticksOf({ from, to, step })}
-      tickFormat={upright ? String : hoursAndMinutes}
-      width={width}
-      height={height}
-      padding={MARGINS}
-      theme={theme}
-      tickLabelComponent={<TickLabel />}
-    />
+    <G fill={colors.quiet} fontFamily={fonts.text} fontSize={textSizes.caption} textAnchor={upright ? 'end' : 'middle'}>
+      <Path d={[from, ...ticks].map(lineAt).join('')} stroke={colors.rule} strokeWidth={0.75} />
+      {ticks.map(value => (
+        <Text key={value} {...labelAt(value)}>
+          {upright ? String(value) : hoursAndMinutes(value)}
+        </Text>
+      ))}
+    </G>
   )
 })
-
-const theme = {
-  axis: {
-    style: {
-      axis: { stroke: colors.rule },
-      grid: { stroke: colors.rule, strokeWidth: 0.75 },
-      ticks: { size: 0, stroke: 'none' },
-      tickLabels: { padding: 6 },
-    },
-  },
-}

@@ -1,5 +1,5 @@
 /** The room round a plot for its axes' labels. */
-export const MARGINS = { left: 36, right: 16, top: 8, bottom: 24 }
+const MARGINS = { left: 36, right: 16, top: 8, bottom: 24 }
 
 const TIME_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 180, 240, 360, 720].map(minutes => minutes * 60)
 const DEGREE_STEPS = [0.5, 1, 2, 5, 10, 20, 25, 50]
@@ -23,6 +23,19 @@ export function degreeAxis(low, high) {
 }
 
 export const PERCENT_AXIS = { from: 0, to: 100, step: 50 }
+
+export const areaOf = (width, height) => ({
+  x: MARGINS.left,
+  y: MARGINS.top,
+  width: width - MARGINS.left - MARGINS.right,
+  height: height - MARGINS.top - MARGINS.bottom,
+})
+
+/** Where an axis's values fall in a plot's area, to a tenth of a pixel. */
+export function scaleOf({ from, to }, area, upright) {
+  const [start, length] = upright ? [area.y + area.height, -area.height] : [area.x, area.width]
+  return value => Math.round((start + (length * (value - from)) / (to - from)) * 10) / 10
+}
 
 export function ticksOf({ from, to, step }) {
   const first = Math.ceil(from / step)

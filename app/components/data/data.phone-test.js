@@ -19,8 +19,12 @@ test('a run is stored in AsyncStorage, drawn with its gap, shared as CSV and del
 
   render(<Plots graph={await archive.readGraph(ID, 'a', 'all')} width={320} />)
   expect(screen.getByRole('img', { name: 'Power from 0:00:00 to 1:10:00: Heater 50% to 50%' })).toBeTruthy()
-  const paths = screen.UNSAFE_root.findAll(node => node.type === 'RNSVGPath')
+  // The grid's paths have no round ends.
+  const paths = screen.UNSAFE_root.findAll(({ type, props }) => type === 'RNSVGPath' && props.strokeLinecap)
   expect(paths.map(({ props }) => props.d.match(/M/g).length)).toEqual([2, 2, 2, 2, 2, 2])
+
+  const figures = screen.UNSAFE_root.findAll(({ type }) => type === 'RNSVGTSpan').map(({ props }) => props.content)
+  expect(figures.slice(-8)).toEqual(['0:00', '0:15', '0:30', '0:45', '1:00', '0', '50', '100'])
 
   await exportRun(archive, ID, 'a')
   expect(shared).toMatchObject([{ uri: expect.stringMatching(/cache\/distillation-.*\.csv$/), mimeType: 'text/csv' }])
