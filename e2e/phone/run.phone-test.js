@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen } from '@testing-library/react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import App from '../../App'
 import { haptics, keychain, setNetwork, shared, speaker } from './natives'
-import { press, shows, soon, withPhone } from './phone'
+import { find, press, shows, soon, withPhone } from './phone'
 import { ID } from './rig'
 
 const phone = withPhone()
@@ -53,4 +54,11 @@ test('after a restart it is still paired, Emergency stop works with no siren, an
 
   setNetwork(false)
   await soon(() => screen.getByText('No network'))
+})
+
+test('a long press on a controller opens its menu', async () => {
+  await phone.pair()
+  await press('Back')
+  fireGestureHandler(await soon(() => getByGestureTestId(`hold-${ID}`)))
+  expect(await find('button', /Rename/)).toBeTruthy()
 })

@@ -26,6 +26,7 @@ export default memo(function ControllerRow({ controller, holdable, onOpen, onMen
     () =>
       Gesture.LongPress()
         .runOnJS(true)
+        .withTestId(`hold-${id}`)
         .onBegin(() => (held.current = false))
         .onStart(() => {
           held.current = true
