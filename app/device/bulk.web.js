@@ -19,6 +19,6 @@ export default {
         store.transaction.abort()
         throw error
       }
-      await promisifyRequest(store.transaction)
+      if (writes.length > 0) await promisifyRequest(store.transaction)
     }),
 }

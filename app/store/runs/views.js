@@ -25,8 +25,12 @@ async function readGraph(tx, keys, head, window) {
   const fromS = Math.max(0, toS - WINDOW_S[window])
   const isLong = toS - fromS > WINDOW_S['1h'] + 1
   const chunks = isLong ? [head.newestChunk] : range(chunkOf(fromS), chunkOf(toS + 1))
-  const readings = (await readChunks(tx, keys, chunks)).filter(({ atS }) => atS >= fromS)
-  const { lines } = extendLines(isLong ? await loadOverview(tx, keys, head) : NO_LINES, readings, toS - fromS)
+  const [stored, earlier] = await Promise.all([
+    readChunks(tx, keys, chunks),
+    isLong ? loadOverview(tx, keys, head) : NO_LINES,
+  ])
+  const readings = stored.filter(({ atS }) => atS >= fromS)
+  const { lines } = extendLines(earlier, readings, toS - fromS)
   return { fromS, toS, lines }
 }
 
