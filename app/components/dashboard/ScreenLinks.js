@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { Pressable, StyleSheet, View } from 'react-native'
+import useGraphAhead from '../../hooks/runs/useGraphAhead'
 import useLive from '../../hooks/useLive'
 import { colors, radii, space, TOUCH_SIZE } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -15,6 +16,12 @@ const LINKS = [
 export default function ScreenLinks({ controllerId }) {
   const navigation = useNavigation()
   const { live, idle } = useLive(controllerId, ({ live, status }) => ({ live, idle: status?.state === 'idle' }))
+  const readGraph = useGraphAhead(controllerId)
+
+  async function open(screen) {
+    if (screen === 'Data') await readGraph()
+    navigation.navigate(screen, { controllerId })
+  }
 
   return (
     <View role='navigation' style={styles.links}>
@@ -27,7 +34,7 @@ export default function ScreenLinks({ controllerId }) {
             role='button'
             aria-label={label}
             disabled={disabled}
-            onPress={() => navigation.navigate(screen, { controllerId })}
+            onPress={() => open(screen)}
             style={({ pressed }) => [styles.link, main && styles.main, (pressed || disabled) && styles.faded]}
           >
             <Icon name={icon} />

@@ -1,8 +1,8 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import useRunPart from '../../hooks/runs/useRunPart'
 import usePrefs from '../../hooks/usePrefs'
+import useWidth from '../../hooks/useWidth'
 import { graphEdition } from '../../store/runs/views'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'
@@ -18,7 +18,7 @@ const WINDOWS = [
 export default function RunGraphs({ run }) {
   const { prefs } = useServices()
   const { graphWindow } = usePrefs()
-  const [width, setWidth] = useState(0)
+  const [width, measuring] = useWidth()
   const graph = useRunPart('readGraph', run, graphEdition(run, graphWindow), graphWindow)
   return (
     <Card title='Graphs'>
@@ -29,11 +29,7 @@ export default function RunGraphs({ run }) {
         value={graphWindow}
         onChange={value => prefs.set({ graphWindow: value })}
       />
-      <View
-        testID='graphs'
-        style={[styles.plots, !(graph && width) && styles.waiting]}
-        onLayout={event => setWidth(Math.floor(event.nativeEvent.layout.width))}
-      >
+      <View testID='graphs' style={[styles.plots, !(graph && width) && styles.waiting]} {...measuring}>
         {graph && width > 0 && <Plots graph={graph} width={width} />}
       </View>
     </Card>
