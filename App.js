@@ -6,9 +6,9 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import * as SystemUI from 'expo-system-ui'
 import { useEffect } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import GestureRoot from './app/components/shell/GestureRoot'
 import Shell from './app/components/shell/Shell'
 import ServicesProvider from './app/context/ServicesProvider'
 import useStartedServices from './app/hooks/useStartedServices'
@@ -35,7 +35,7 @@ export default function App() {
 
   if (!ready) return null
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <ThemeProvider theme={themeForPaper}>
           <ServicesProvider services={services}>
@@ -43,6 +43,6 @@ export default function App() {
           </ServicesProvider>
         </ThemeProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

@@ -1,7 +1,7 @@
 import { expect, test } from './support/test.js'
 
 test('a screen whose code has been fetched opens without a spinner, the first time too', async ({ app, standIn }) => {
-  const graphCode = app.page.waitForResponse(/heavyParts/)
+  const graphCode = app.page.waitForResponse(/dataParts/)
   await app.pair(standIn)
   await (await graphCode).finished()
   await app.startRun('Distillation')

@@ -2,16 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import ScreenFrame from '../components/shell/ScreenFrame'
 import Controllers from '../screens/Controllers'
 import Dashboard from '../screens/Dashboard'
-import { later } from './laterScreens'
+import { controlPart, dataPart } from './lazyParts'
 
 const Stack = createNativeStackNavigator()
 
-const AddController = later('AddController')
-const StartRun = later('StartRun')
-const Manual = later('Manual')
-const Calibration = later('Calibration')
-const Data = later('Data')
-const Settings = later('Settings')
+const AddController = controlPart('AddController')
+const StartRun = controlPart('StartRun')
+const Manual = controlPart('Manual')
+const Calibration = controlPart('Calibration')
+const Data = dataPart('Data')
+const Settings = controlPart('Settings')
 
 const pushed = title => ({ title, animation: 'slide_from_right' })
 // Forms rise like modal screens, but are not native modals, which would cover Emergency stop and the alarm.

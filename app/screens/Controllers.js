@@ -15,8 +15,8 @@ const ROWS_A_FRAME = 7
 
 export default function Controllers({ navigation }) {
   const controllers = useFed(['controllers'])
-  // The first frame has only what is in sight, and no gestures, which take long to attach.
-  const frames = useFramesDrawn(Math.ceil(controllers.length / ROWS_A_FRAME))
+  // The first frame has only what is in sight.
+  const frames = useFramesDrawn(Math.ceil(controllers.length / ROWS_A_FRAME) - 1)
   const [menuId, setMenuId] = useState(null)
   const inMenu = controllers.find(({ id }) => id === menuId)
   const open = useCallback(controllerId => navigation.navigate('Dashboard', { controllerId }), [navigation])
@@ -36,13 +36,7 @@ export default function Controllers({ navigation }) {
         </View>
       )}
       {controllers.slice(0, ROWS_A_FRAME * (frames + 1)).map(controller => (
-        <ControllerRow
-          key={controller.id}
-          controller={controller}
-          holdable={frames > 0}
-          onOpen={open}
-          onMenu={setMenuId}
-        />
+        <ControllerRow key={controller.id} controller={controller} onOpen={open} onMenu={setMenuId} />
       ))}
       {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}
     </Page>

@@ -1,4 +1,4 @@
-import { Suspense, useState } from 'react'
+import { useState } from 'react'
 import ActionButton from '../components/core/ActionButton'
 import Card from '../components/core/Card'
 import Columns from '../components/core/Columns'
@@ -6,15 +6,12 @@ import Note from '../components/core/Note'
 import Page from '../components/core/Page'
 import Spinner from '../components/core/Spinner'
 import Words from '../components/core/Words'
-import { fetchHeavyParts, RunDetails } from '../components/data/lazyParts'
 import RunActions from '../components/data/RunActions'
+import RunDetails from '../components/data/RunDetails'
 import RunLimitNotice from '../components/data/RunLimitNotice'
 import RunPicker from '../components/data/RunPicker'
 import KeepScreenOnSwitch from '../components/watch/KeepScreenOnSwitch'
 import useRunList from '../hooks/runs/useRunList'
-
-// This screen is fetched ahead of need, so that it opens with no network; so must its graphs be.
-fetchHeavyParts().catch(() => {})
 
 export default function Data({ route }) {
   const { controllerId } = route.params
@@ -43,9 +40,7 @@ export default function Data({ route }) {
             first={<RunPicker runs={list.runs} chosen={shown} onChoose={setChosenId} />}
             second={<RunActions controllerId={controllerId} run={shown} />}
           />
-          <Suspense fallback={<Spinner label='Loading the graphs' />}>
-            <RunDetails controllerId={controllerId} runId={shown.id} />
-          </Suspense>
+          <RunDetails controllerId={controllerId} runId={shown.id} />
         </>
       )}
       <Card>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { WebSocket } from 'ws'
 import App from '../../App'
-import { fetchLaterScreens } from '../../app/navigation/laterScreens'
+import { fetchLazyParts } from '../../app/navigation/lazyParts'
 import { keychain, screenLock, setAppState, setNetwork } from './natives'
 import { CODE, ID, startRig } from './rig'
 
@@ -27,7 +27,7 @@ export function withPhone() {
   }
 
   // Babel compiles each screen as it is first loaded, which can block for longer than a controller stays live.
-  beforeAll(fetchLaterScreens)
+  beforeAll(fetchLazyParts)
   // The shell loads them too, shortly after it starts, and Jest forbids that once a file's tests are over.
   afterAll(() => new Promise(resolve => setTimeout(resolve, 600)))
 

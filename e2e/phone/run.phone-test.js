@@ -59,6 +59,6 @@ test('after a restart it is still paired, Emergency stop works with no siren, an
 test('a long press on a controller opens its menu', async () => {
   await phone.pair()
   await press('Back')
-  fireGestureHandler(await soon(() => getByGestureTestId(`hold-${ID}`)))
+  fireGestureHandler(await soon(() => getByGestureTestId('hold')))
   expect(await find('button', /Rename/)).toBeTruthy()
 })

@@ -1,18 +1,19 @@
-import { Suspense, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { isRunning, PROGRAM_MODES } from '../../../protocol/states'
 import { isAdjustable, whyUnreachable } from '../../domain/availability'
 import useCommand from '../../hooks/useCommand'
 import useLive from '../../hooks/useLive'
-import { later } from '../../navigation/laterScreens'
+import { controlPart } from '../../navigation/lazyParts'
 import ActionButton from '../core/ActionButton'
 import Card from '../core/Card'
 import ConfirmSheet from '../core/ConfirmSheet'
 import Hint from '../core/Hint'
 import Row from '../core/Row'
+import FaultGuard from '../shell/FaultGuard'
 import StopRunButton from './StopRunButton'
 
-const SetpointSheet = later('SetpointSheet')
+const SetpointSheet = controlPart('SetpointSheet')
 
 const stageOf = ({ status }) => (status && isRunning(status.state) ? { mode: status.mode, state: status.state } : null)
 
@@ -45,9 +46,9 @@ export default function RunControls({ controllerId }) {
       <Hint>{unreachable}</Hint>
 
       {sheet && sheet.name !== 'skip' && (
-        <Suspense>
+        <FaultGuard>
           <SetpointSheet controllerId={controllerId} setpoint={sheet.name} onClose={close} />
-        </Suspense>
+        </FaultGuard>
       )}
       {sheet?.name === 'skip' && sheet.from === stage.state && (
         <ConfirmSheet

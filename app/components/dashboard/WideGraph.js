@@ -1,16 +1,15 @@
-import { Suspense } from 'react'
 import useIsWide from '../../hooks/useIsWide'
-import { LiveGraph } from '../data/lazyParts'
+import { dataPart } from '../../navigation/lazyParts'
 import FaultGuard from '../shell/FaultGuard'
+
+const LiveGraph = dataPart('LiveGraph')
 
 /** The run's graph, where there is room for it beside the readouts. */
 export default function WideGraph({ controllerId }) {
   if (!useIsWide()) return null
   return (
     <FaultGuard>
-      <Suspense>
-        <LiveGraph controllerId={controllerId} />
-      </Suspense>
+      <LiveGraph controllerId={controllerId} />
     </FaultGuard>
   )
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext'
 import ActionButton from '../core/ActionButton'
 import ConfirmSheet from '../core/ConfirmSheet'
 import Row from '../core/Row'
-import { fetchHeavyParts } from './lazyParts'
+import exportRun from './exportRun'
 import { titleOf } from './runWords'
 
 /** Export and delete. `which` tells these buttons from another pair on the same screen. */
@@ -18,12 +18,7 @@ export default function RunActions({ controllerId, run, which }) {
     networkMode: 'always',
     gcTime: 0,
   })
-  const exporting = useMutation(
-    action('exported', async () => {
-      const { exportRun } = await fetchHeavyParts()
-      await exportRun(archive, controllerId, run.id)
-    }),
-  )
+  const exporting = useMutation(action('exported', () => exportRun(archive, controllerId, run.id)))
   const deleting = useMutation(action('deleted', runId => archive.deleteRun(controllerId, runId)))
 
   return (

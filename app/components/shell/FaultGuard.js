@@ -1,3 +1,4 @@
+import { Suspense } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import Note from '../core/Note'
 
@@ -7,7 +8,14 @@ const apology = (
   </Note>
 )
 
-/** Keeps a fault, or code that failed to download, from taking Emergency stop and the alarm down with it. */
-export default function FaultGuard({ children }) {
-  return <ErrorBoundary fallback={apology}>{children}</ErrorBoundary>
+/**
+ * Keeps a fault, or code that failed to download, from taking Emergency stop and the alarm down with it. `waiting`
+ * shows while the code is on its way. An `optional` part that fails is left out with no apology.
+ */
+export default function FaultGuard({ waiting, optional, children }) {
+  return (
+    <ErrorBoundary fallback={optional ? null : apology}>
+      <Suspense fallback={waiting}>{children}</Suspense>
+    </ErrorBoundary>
+  )
 }

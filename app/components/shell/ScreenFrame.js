@@ -1,4 +1,3 @@
-import { Suspense } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import useController from '../../hooks/useController'
@@ -38,9 +37,7 @@ export default function ScreenFrame({ route, options, navigation, children }) {
           </Note>
         </Page>
       ) : (
-        <FaultGuard>
-          <Suspense fallback={loading}>{children}</Suspense>
-        </FaultGuard>
+        <FaultGuard waiting={loading}>{children}</FaultGuard>
       )}
     </View>
   )

@@ -6,7 +6,7 @@ import { Portal } from 'react-native-paper'
 import { useServices } from '../../context/ServicesContext'
 import useController from '../../hooks/useController'
 import useShownAlarm from '../../hooks/useShownAlarm'
-import { fetchLaterScreens } from '../../navigation/laterScreens'
+import { fetchLazyParts } from '../../navigation/lazyParts'
 import linking from '../../navigation/linking'
 import Screens from '../../navigation/Screens'
 import { themeForNavigator } from '../../style/themes'
@@ -37,7 +37,7 @@ export default function Shell() {
   const onReady = () => {
     followRoute()
     setTimeout(fleet.startRest)
-    setTimeout(() => [fetchLaterScreens(), fetchLoop()], FETCH_AFTER_MS)
+    setTimeout(() => [fetchLazyParts(), fetchLoop()], FETCH_AFTER_MS)
   }
 
   // Another controller's alarm must not take the button from under a finger, unless that one has not stopped itself.
