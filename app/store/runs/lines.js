@@ -27,14 +27,21 @@ function joinStrokes(strokes, joinS) {
 }
 
 function thin(stroke, bucketS) {
-  const extremes = new Map()
-  for (const point of stroke) {
-    const bucket = Math.floor(point[0] / bucketS)
-    const [low, high] = extremes.get(bucket) ?? [point, point]
-    extremes.set(bucket, [point[1] < low[1] ? point : low, point[1] > high[1] ? point : high])
+  const kept = [stroke[0]]
+  const keep = index => stroke[index][0] > kept.at(-1)[0] && kept.push(stroke[index])
+  const bucketOf = index => Math.floor(stroke[index]?.[0] / bucketS)
+  let low = 0
+  let high = 0
+  for (let index = 0; index < stroke.length; index++) {
+    if (stroke[index][1] < stroke[low][1]) low = index
+    if (stroke[index][1] > stroke[high][1]) high = index
+    if (bucketOf(index + 1) === bucketOf(index)) continue
+    keep(Math.min(low, high))
+    keep(Math.max(low, high))
+    low = high = index + 1
   }
-  const kept = new Set([stroke[0], ...[...extremes.values()].flat(), stroke.at(-1)])
-  return stroke.filter(point => kept.has(point)).filter(([atS], index, all) => atS !== all[index - 1]?.[0])
+  keep(stroke.length - 1)
+  return kept
 }
 
 /** The graph with these readings added, thinned for a time axis of `spanS`. */
