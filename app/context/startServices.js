@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { AppState } from 'react-native'
 import { createFleet } from '../api/fleet'
 import { OPENING_AT_ONCE } from '../config/sockets'
@@ -8,6 +7,7 @@ import { watchNetwork } from '../device/network'
 import { onOtherTabWrite } from '../device/pageEvents'
 import secrets from '../device/secrets'
 import { chime } from '../device/sound'
+import storage from '../device/storage'
 import { createNotices } from '../store/notices'
 import { createPrefs } from '../store/prefs'
 import { createArchive } from '../store/runs/archive'
@@ -18,7 +18,7 @@ import { createQueryClient, feedQueries } from './queryCache'
 export default async function startServices() {
   const notices = createNotices({ chime })
   const onProblem = body => notices.announce({ key: `storage/${body}`, tone: 'caution', body, silent: true })
-  const stores = createStores({ storage: AsyncStorage, onProblem })
+  const stores = createStores({ storage, onProblem })
   await stores.loadAll()
   const archive = createArchive({ bulk, newId, onProblem })
   const fleet = createFleet({ stores, secrets, archive, notices, newId, WebSocket, openingAtOnce: OPENING_AT_ONCE })

@@ -1,11 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
+import storage from './storage'
 
 const reader = {
   async get(keys) {
-    const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : [])
+    const found = new Map(keys.length > 0 ? await storage.multiGet(keys) : [])
     return keys.map(key => found.get(key) ?? undefined)
   },
-  keys: async prefix => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix)),
+  keys: async prefix => (await storage.getAllKeys()).filter(key => key.startsWith(prefix)),
 }
 
 /**
@@ -17,7 +17,7 @@ export default {
     const writes = await work(reader)
     const removed = writes.filter(([, text]) => text === null).map(([key]) => key)
     const written = writes.filter(([, text]) => text !== null)
-    if (written.length > 0) await AsyncStorage.multiSet(written)
-    if (removed.length > 0) await AsyncStorage.multiRemove(removed)
+    if (written.length > 0) await storage.multiSet(written)
+    if (removed.length > 0) await storage.multiRemove(removed)
   },
 }

@@ -94,7 +94,7 @@ const actionOf = lookup(
   asItComes,
 )
 
-export const failureCause = lookup(
+const failureCause = lookup(
   {
     no_answer: 'the controller did not answer',
     offline: 'the controller is offline',

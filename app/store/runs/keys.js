@@ -1,8 +1,8 @@
 // The format's version leads every key, so that one version of the app never misreads or overwrites another's records.
 const FORMAT = 'runs1'
 
-export const CHUNK_S = 300
-export const BLOCK_S = 1800
+const CHUNK_S = 300
+const BLOCK_S = 1800
 
 export const chunkOf = atS => Math.floor(atS / CHUNK_S)
 export const blockOf = atS => Math.floor(atS / BLOCK_S)

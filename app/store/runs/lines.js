@@ -6,7 +6,7 @@ import { PER_UNIT } from './readings.js'
 // What a graph draws: `{bucketS, lines}`. A line is a list of unbroken strokes, and a stroke a list of `[atS, value]`.
 // Thinning keeps each bucket's lowest and highest point, so a spike survives, and adding a reading twice changes nothing.
 
-export const SERIES = [...SENSORS, 'powerPct']
+const SERIES = [...SENSORS, 'powerPct']
 
 const MOST_BUCKETS = 200
 const LONGEST_JOIN_S = 3 * STATUS_EVERY_S

@@ -1,0 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { inOwnFiles } from './inOwnFiles'
+
+export default inOwnFiles(AsyncStorage)
