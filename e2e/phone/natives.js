@@ -13,6 +13,8 @@ export const ExpoKeepAwake = {
   deactivate: async tag => screenLock.tags.delete(tag),
 }
 
+export const INSETS = { top: 47, bottom: 34, left: 0, right: 0 }
+
 /** The kind of each vibration so far. */
 export const haptics = []
 

@@ -14,7 +14,10 @@ jest.mock('react-native/Libraries/AppState/AppState', () => mockNative('AppState
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaInsets: () => require('./natives').INSETS,
+}))
 // It would look for a development server.
 jest.mock('@dev-plugins/react-query', () => ({ useReactQueryDevTools() {} }))
 
