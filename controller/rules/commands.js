@@ -48,14 +48,14 @@ export function createCommands(machine) {
     set_power: {
       refuse: () => unless(!hasEnded() && !machine.stage()?.unheated),
       act({ pct }) {
-        if (isManual() && heater.goal()) switchHeater(null, pct, 'PID off, heater power set', pct)
+        if (isManual() && heater.goal()) switchHeater(null, pct, 'PID off, heater power set, %', pct)
         else parts.setPower(pct)
       },
     },
     set_pid: {
       refuse: () => unless(isManual()),
       act({ on, targetC, sensor }) {
-        if (on) switchHeater({ targetC, sensor }, 100, `PID target set on the ${sensor} probe`, targetC)
+        if (on) switchHeater({ targetC, sensor }, 100, `PID target set on the ${sensor} probe, °C`, targetC)
         else if (heater.goal()) switchHeater(null, 0, 'PID and heater off')
       },
     },

@@ -17,7 +17,7 @@ export function createGuard(probes, settings) {
 
   function overLimit(kind, limitC, name) {
     const value = probes.tempC(kind)
-    return value > limitC ? { kind, detail: `${name} above its limit`, value } : null
+    return value > limitC ? { kind, detail: `${name} above its limit, °C`, value } : null
   }
 
   const hazard = () =>

@@ -23,12 +23,12 @@ test('every change is one event, and no change is none', t => {
   const bench = openBench(t)
   bench.do('set_power', { pct: 10 })
   const changes = [
-    [['set_power', { pct: 60 }], 'Heater power set', 60],
-    [['set_pid', { on: true, targetC: 65, sensor: 'mash' }], 'PID target set on the mash probe', 65],
-    [['set_power', { pct: 40 }], 'PID off, heater power set', 40],
-    [['set_pid', { on: true, targetC: 70, sensor: 'boiler' }], 'PID target set on the boiler probe', 70],
+    [['set_power', { pct: 60 }], 'Heater power set, %', 60],
+    [['set_pid', { on: true, targetC: 65, sensor: 'mash' }], 'PID target set on the mash probe, °C', 65],
+    [['set_power', { pct: 40 }], 'PID off, heater power set, %', 40],
+    [['set_pid', { on: true, targetC: 70, sensor: 'boiler' }], 'PID target set on the boiler probe, °C', 70],
     [['set_pid', { on: false }], 'PID and heater off', null],
-    [['set_rate', { mlH: 75 }], 'Take-off rate set', 75],
+    [['set_rate', { mlH: 75 }], 'Take-off rate set, ml/h', 75],
     [open('heads'), 'Heads valve opened to outlet A', null],
     [shut('heads'), 'Heads valve shut', null],
     [open('cooling'), 'Cooling water opened', null],

@@ -27,14 +27,14 @@ export function createParts({ hardware, settings, note, collect }) {
 
     setPower(pct) {
       if (pct !== heater.powerPct())
-        note('setpoint', heater.goal() ? 'Heater power limit set' : 'Heater power set', pct)
+        note('setpoint', heater.goal() ? 'Heater power limit set, %' : 'Heater power set, %', pct)
       heater.setPower(pct)
     },
 
     setRate(mlH) {
       const beforeMlH = takeoff.setRateMlH()
       takeoff.setRate(mlH)
-      if (takeoff.setRateMlH() !== beforeMlH) note('setpoint', 'Take-off rate set', takeoff.setRateMlH())
+      if (takeoff.setRateMlH() !== beforeMlH) note('setpoint', 'Take-off rate set, ml/h', takeoff.setRateMlH())
     },
 
     /** Accounts for the second just gone; the take-off valve's liquid counts as `fraction`. */

@@ -8,7 +8,7 @@ import { approach, ROOM_C, TAP_C } from './surroundings.js'
 export const SETUPS = {
   wash: { litres: 25, abv: 12, top: 'pot' },
   lowWines: { litres: 25, abv: 20, top: 'column' },
-  mash: { litres: 20, abv: 0, top: 'open' },
+  mash: { litres: 20, abv: 0, top: 'open', holdsMashProbe: true },
 }
 
 /** Condensate waits here for the valves' next pulse, and the overflow is the reflux. */
@@ -71,7 +71,7 @@ export function createApparatus(setup) {
       if (open) kettle.lose(vapourW / latentHeatJPerMl(0), 0)
       else distil(vapourW, waterFlows, valveMl)
       temperatures.boiler = kettle.tempC()
-      temperatures.mash = kettle.tempC()
+      if (setup.holdsMashProbe) temperatures.mash = kettle.tempC()
     },
   }
 }

@@ -22,7 +22,7 @@ export function bodyStage({ headsMl, bodyRateMlH, bodyDeltaC }, parts) {
     columnC = probes.tempC('column')
     if (vapourForS() < SETTLED_AFTER_S) return
     referenceC = columnC
-    note('setpoint', 'Column reference taken', referenceC)
+    note('setpoint', 'Column reference taken, °C', referenceC)
   }
 
   function followColumn() {

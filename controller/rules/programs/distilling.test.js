@@ -7,8 +7,9 @@ test('a distillation heats, collects and finishes, twice over, counting what rea
   for (const powerPct of [100, 50]) {
     bench.start('distillation', { powerPct })
     bench.until('finished', status => assert.equal(status.powerPct, powerPct))
-    const { run, boilerC, valves } = bench.status()
+    const { run, boilerC, mashC, valves } = bench.status()
     assertNear(boilerC, 98, 0.1)
+    assertNear(mashC, 20, 0.1)
     assertNear(run.collectedMl.body / bench.still.jars().takeoff.ml, 1, 0.1)
     assert.equal(run.endReason, 'completed')
     assert.deepEqual([bench.still.outputs().powerPct, valves.takeoff], [0, false])

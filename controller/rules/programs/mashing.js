@@ -22,7 +22,7 @@ export function mashing({ pauses, chillC }, { probes, heater, cooling, note, set
       begin() {
         if (index === 0) setPower(100)
         heater.hold({ targetC: tempC, sensor: 'mash' })
-        note('setpoint', `Target for pause ${index + 1}`, tempC)
+        note('setpoint', `Target for pause ${index + 1}, °C`, tempC)
         // The chiller brings the mash down to a pause that is cooler than it is.
         fromAbove = mashC() > tempC + NEAR_C
         cooling.set(fromAbove)
@@ -51,7 +51,7 @@ export function mashing({ pauses, chillC }, { probes, heater, cooling, note, set
     tick: () => chill.add(mashC()),
     isDone: () => isChilled() || hasStalled(),
     end() {
-      if (hasStalled() && !isChilled()) note('setpoint', 'The chiller can get the mash no cooler', mashC())
+      if (hasStalled() && !isChilled()) note('setpoint', 'The chiller can get the mash no cooler, °C', mashC())
     },
   }
 

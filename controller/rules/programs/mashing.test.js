@@ -81,7 +81,7 @@ test('a chill to below the tap water ends, and says so', t => {
   assert.equal(bench.ask('set_power', { pct: 50 }), 'not_now')
   bench.until('finished')
   assertNear(bench.status().mashC, 12.5, 0.5)
-  assert.equal(bench.details('setpoint').at(-1), 'The chiller can get the mash no cooler')
+  assert.equal(bench.details('setpoint').at(-1), 'The chiller can get the mash no cooler, °C')
 })
 
 test('power caps the PID, and the time left in a ramp is a fair estimate', t => {
