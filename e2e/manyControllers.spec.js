@@ -1,21 +1,17 @@
 import { OPENING_AT_ONCE } from '../app/config/sockets.web.js'
-import { pairedPhone } from '../server/testing/client.js'
-import { storePairings } from './support/storedPairings.js'
-import { expect, socketUrl, test as base } from './support/test.js'
+import { pairingOf, storePairings } from './support/storedPairings.js'
+import { expect, test as base } from './support/test.js'
 
 const COUNT = 20
 
 const test = base.extend({
   /** Paired through the wire, and named in the order of the list. */
-  async stills({ page, server, wire, standIns }, use) {
+  async stills({ page, wire, standIns }, use) {
     const stills = []
     for (let number = 1; number <= COUNT; number++) {
       const standIn = await standIns()
-      const phone = await pairedPhone({ after() {} }, server.url, { id: standIn.id, code: standIn.code })
-      phone.socket.terminate()
       const name = `Still ${String(number).padStart(2, '0')}`
-      const record = { id: standIn.id, name, server: socketUrl(wire.url), pairedAt: 1 }
-      stills.push({ ...standIn, record, token: phone.auth.token })
+      stills.push({ ...standIn, ...(await pairingOf(standIn, name, wire.url)) })
     }
     await storePairings(page, stills)
     await use(stills)

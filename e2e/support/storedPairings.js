@@ -1,4 +1,13 @@
+import { readServerAddress } from '../../app/api/serverAddress.js'
 import { createStores } from '../../app/store/stores.js'
+import { pairedPhone } from '../../server/testing/client.js'
+
+/** Pairs with a stand-in through the server at `url`, and gives what the app would have kept of it. */
+export async function pairingOf({ id, code }, name, url) {
+  const phone = await pairedPhone({ after() {} }, url, { id, code })
+  phone.socket.terminate()
+  return { record: { id, name, server: readServerAddress(url).url, pairedAt: 1 }, token: phone.auth.token }
+}
 
 /** Leaves a page's storage as pairing each `{record, token}` would, which is quicker than typing them in. */
 export async function storePairings(page, pairings) {

@@ -4,7 +4,8 @@ import Note from '../core/Note'
 
 const apology = (
   <Note tone='caution' title='This part of the app could not be shown'>
-    Emergency stop and alarms still work. Check the connection, then open the app again.
+    Emergency stop and alarms still work. Check the connection, then open this screen again. If that fails, restart the
+    app.
   </Note>
 )
 
