@@ -30,6 +30,7 @@ const VIEWS = [
   { name: '320 px', width: 320, height: 568 },
   { name: '390 px', width: 390, height: 844 },
   { name: '390 px with large text', width: 390, height: 844, textFactor: 1.4 },
+  { name: '844 px, a phone on its side', width: 844, height: 390 },
   { name: '1280 px', width: 1280, height: 800 },
 ]
 
@@ -113,6 +114,22 @@ for (const { name, width, height, textFactor } of VIEWS) {
     await check('menu')
   })
 }
+
+test('a short phone shows the temperatures that a run is judged by without scrolling', async ({ app, standIn }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 })
+  await app.pair(standIn)
+  await expect(app.shown('key-temperatures')).toHaveText('Boiler20.0 °CColumn20.0 °C')
+  await app.startRun('Mashing')
+  await expect(app.shown('key-temperatures')).toHaveText(/^Mash[\d.]+ °CBoiler/)
+  await expect(app.shown('key-temperatures')).toBeInViewport({ ratio: 1 })
+})
+
+test('a computer shows the whole temperature graph beside the readouts', async ({ app, standIn }) => {
+  await app.page.setViewportSize({ width: 1280, height: 850 })
+  await app.pair(standIn)
+  await app.startRun('Distillation')
+  await expect(app.page.getByRole('img', { name: /^Temperatures from/ })).toBeInViewport({ ratio: 1 })
+})
 
 test('a run can be paired, worked and stopped by keyboard alone', async ({ app, page, standIn }) => {
   async function reach(control, key) {

@@ -24,7 +24,7 @@ export function announceSession({ id, session, stores, notices }) {
     const { headsValve, bodyValve } = session.settings()
     const sharesOutlet = status.state === 'tails' || headsValve === bodyValve
     if (NEXT_FRACTION[state] !== status.state || !sharesOutlet) return dismiss('jar')
-    const body = `The ${status.state} will run from outlet ${bodyValve}, where the ${state} did.`
+    const body = `Outlet ${bodyValve} has gone from the ${state} to the ${status.state}.`
     return announce('jar', 'change the jar', { tone: 'caution', body })
   }
 

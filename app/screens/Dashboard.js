@@ -39,10 +39,10 @@ export default function Dashboard({ route }) {
         second={
           <>
             <RunControls {...its} />
+            <WideGraph {...its} />
             <Card>
               <KeepScreenOnSwitch />
             </Card>
-            <WideGraph {...its} />
           </>
         }
       />

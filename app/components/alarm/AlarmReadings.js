@@ -22,7 +22,7 @@ export default function AlarmReadings({ alarm }) {
       <Row wrap style={styles.row}>
         {readings.map(([label, value, testID]) => (
           <View key={testID} style={styles.reading}>
-            <Words color={colors.onAlarm}>{label}</Words>
+            <Words color={colors.onAlarm}>{live ? `${label} now` : label}</Words>
             <Words kind='readout' color={colors.onAlarm} testID={testID}>
               {value}
             </Words>

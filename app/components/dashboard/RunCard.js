@@ -9,6 +9,7 @@ import Card from '../core/Card'
 import Row from '../core/Row'
 import Words from '../core/Words'
 import DoneButton from './DoneButton'
+import KeyTemperatures from './KeyTemperatures'
 import Outputs from './Outputs'
 import StateBadge from './StateBadge'
 
@@ -44,6 +45,7 @@ export default function RunCard({ controllerId }) {
           </Words>
         )}
       </Row>
+      <KeyTemperatures controllerId={controllerId} />
       {(left || outlook) && (
         <Words color={color} testID='outlook'>
           {left && <Words kind='strong' color={color}>{`${left}. `}</Words>}

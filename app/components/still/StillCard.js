@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { outletOf } from '../../../protocol/equipment'
+import { isMashing } from '../../domain/keySensors'
 import useLive from '../../hooks/useLive'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'
@@ -12,7 +13,7 @@ const drawn = ({ status, settings }) => ({
   valves: status?.valves,
   outlets: { heads: outletOf('heads', settings), takeoff: outletOf('takeoff', settings) },
   heating: status?.powerPct > 0,
-  mashing: status?.mode === 'mashing' || (status?.pid?.on === true && status.pid.sensor === 'mash'),
+  mashing: isMashing(status ?? {}),
 })
 
 /** The drawing, with each temperature beside its probe. `echo` is for a screen that shows them elsewhere too. */

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { formatDegrees, formatPower, formatRate, formatSpan } from '../../domain/format'
+import { keySensors } from '../../domain/keySensors'
 import { CONNECTIONS, SENSOR_NAMES } from '../../domain/words'
 import useController from '../../hooks/useController'
 import useLive from '../../hooks/useLive'
@@ -8,11 +9,6 @@ import Words from '../core/Words'
 
 /** The room that a readout such as "100.0" and its label take, in multiples of its font size. */
 const READOUT = { width: 3, height: 1.35 }
-
-function keySensors({ mode, pid }) {
-  if (mode === 'mashing' || (pid?.on && pid.sensor === 'mash')) return ['mash', 'boiler']
-  return ['boiler', pid?.on && pid.sensor === 'takeoff' ? 'takeoff' : 'column', 'vent']
-}
 
 function summaryOf({ powerPct, rateMlH, run }, { rateUnit }) {
   const parts = [`Heater ${formatPower(powerPct)}`]
