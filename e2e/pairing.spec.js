@@ -64,6 +64,21 @@ test('a long press renames, and a name stays text', async ({ app, page, standIn 
   await expect(app.text('<b>Copper</b>')).toBeVisible()
 })
 
+test.describe(() => {
+  test.use({ hasTouch: true, isMobile: true })
+
+  test('a finger held on a controller opens its menu, which stays when the finger lifts', async ({ app, standIn }) => {
+    await app.pair(standIn)
+    await app.press('Back')
+    const { x, y } = await app.text('Shed still').boundingBox()
+    const tools = await app.page.context().newCDPSession(app.page)
+    await tools.send('Input.synthesizeTapGesture', { x, y, duration: 1200, gestureSourceType: 'touch' })
+    await app.button('Rename').tap()
+    await expect(app.field('Name')).toHaveValue('Shed still')
+    await expect(app.page).toHaveURL('/')
+  })
+})
+
 test('removing says what goes, and leaves nothing stored', async ({ app, page, standIn }) => {
   await app.pair(standIn)
   await app.startRun('Distillation')
