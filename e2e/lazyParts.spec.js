@@ -1,6 +1,16 @@
+import { gzipSync } from 'node:zlib'
 import { appOn } from './support/app.js'
 import { pairingOf, storePairings } from './support/storedPairings.js'
 import { expect, test } from './support/test.js'
+
+test('the first download is at most 425 KB of gzipped JavaScript', async ({ request }) => {
+  const html = await (await request.get('/')).text()
+  const sizes = []
+  for (const [, script] of html.matchAll(/<script src="(.+?)"/g)) {
+    sizes.push(gzipSync(await (await request.get(script)).body(), { level: 9 }).length)
+  }
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(425000)
+})
 
 test('a screen whose code has been fetched opens without a spinner, the first time too', async ({ app, standIn }) => {
   const graphCode = app.page.waitForResponse(/dataParts/)
