@@ -2,6 +2,7 @@
 import fs from 'node:fs'
 import { Command } from 'commander'
 import { SetupError } from '../server/setupError.js'
+import controller from './controller.js'
 import { runDemo } from './demo.js'
 import release from './release.js'
 import server from './server.js'
@@ -16,6 +17,7 @@ const program = new Command('distillation-controller')
   .version(version)
   .addOption(lanOption())
   .addCommand(server)
+  .addCommand(controller)
   .addCommand(standIn)
   .addCommand(release)
   .helpCommand(true)

@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict'
 import fs from 'node:fs'
 import path from 'node:path'
-import { PassThrough } from 'node:stream'
 import test from 'node:test'
 import { startStandIn } from '../controller/index.js'
-import { CODE, ID, openBench } from '../controller/testing/bench.js'
+import { CODE, ID } from '../controller/testing/standIn.js'
 import { DEFAULT_PROGRAMS } from '../protocol/programs.js'
 import { eventually, pairedPhone, socketUrl } from '../server/testing/client.js'
 import { cli, newFolder, serve } from '../server/testing/processes.js'
-import { attachTerminal } from './standIn.js'
 
 const WASH = { runId: 'wash', mode: 'distillation', program: DEFAULT_PROGRAMS.distillation }
 
@@ -88,28 +86,4 @@ test('it outlasts a restart of the server, and obeys a stop behind hundreds of c
   phone.send(command('emergency_stop'))
   await phone.next({ op: 'ack', id: 'emergency_stop' })
   assert.deepEqual([standIn.status().alarm, standIn.status().powerPct], ['manual', 0])
-})
-
-test('the terminal takes commands as people type them, and explains the rest', t => {
-  const bench = openBench(t)
-  const input = new PassThrough()
-  let printed
-  attachTerminal(bench, { input, print: text => (printed = text) })
-  const type = line => (input.emit('data', `${line}\n`), printed)
-
-  type('  PIN  Boiler 78,5 ')
-  type('probe vent')
-  type('valve 0,8')
-  assert.deepEqual([bench.status().boilerC, bench.status().ventC, bench.still.faults.valveFactor], [78.5, null, 0.8])
-  type('clear')
-  type('pin boiler')
-  assert.deepEqual([bench.status().boilerC, bench.status().ventC], [20, 20])
-
-  const { t: beforeMs } = bench.status()
-  type('forward 1.5')
-  assert.equal(JSON.parse(type('status')).t, beforeMs + 90000)
-  assert.match(type('help'), /stuck SENSOR +a probe keeps/)
-  assert.match(type('flood'), /no fault "flood"/)
-  assert.match(type('probe lid'), /Name a probe: boiler/)
-  assert.match(type('speed fast'), /A speed is a number from 1 to 10000/)
 })

@@ -8,7 +8,7 @@ const ANY_CONTROL = Symbol('any control')
 
 /**
  * Lets each command through to `carryOut(name, args, id)` at most once, and never late. The function that it returns
- * gives the reason for a command's refusal, or null.
+ * gives a command's refusal, or null.
  */
 export function createGate({ bootId, upMs, carryOut }) {
   // Stops have a memory of their own, so that no burst makes an old one act again after a reset.
@@ -33,14 +33,14 @@ export function createGate({ bootId, upMs, carryOut }) {
 
   function judge(command) {
     const { id, name, sender, seq } = command
-    if (!Object.hasOwn(COMMAND_ARGS, name)) return 'unknown_command'
-    if (upMs() > command.untilMs || (command.bootId ?? bootId) !== bootId) return 'expired'
+    if (!Object.hasOwn(COMMAND_ARGS, name)) return { reason: 'unknown_command' }
+    if (upMs() > command.untilMs || (command.bootId ?? bootId) !== bootId) return { reason: 'expired' }
     const { success, data: args } = COMMAND_ARGS[name].safeParse(command.args ?? {})
-    if (!success) return 'out_of_range'
+    if (!success) return { reason: 'out_of_range' }
     if (name === 'get_history') return carryOut(name, args, id)
 
     const control = controlOf(name, args)
-    if (seq < Math.max(latestSeq(sender, ANY_CONTROL), latestSeq(sender, control))) return 'expired'
+    if (seq < Math.max(latestSeq(sender, ANY_CONTROL), latestSeq(sender, control))) return { reason: 'expired' }
     remember(command, name === 'stop_run' ? ANY_CONTROL : control)
     return carryOut(name, args, id)
   }

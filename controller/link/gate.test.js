@@ -2,40 +2,40 @@ import assert from 'node:assert/strict'
 import test from 'node:test'
 import { DEFAULT_PROGRAMS } from '../../protocol/programs.js'
 import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
-import { openBench } from '../testing/bench.js'
+import { openStandIn } from '../testing/standIn.js'
 
 const mash = runId => ['start_run', { runId, mode: 'mashing', program: DEFAULT_PROGRAMS.mashing }]
 const power = pct => ['set_power', { pct }]
 const from = (sender, seq) => ({ sender, seq })
 
 test('the status that shows a command comes before its ack', t => {
-  const bench = openBench(t)
-  bench.do(...power(60))
-  const [status, ack] = bench.sent.slice(-2)
+  const standIn = openStandIn(t)
+  standIn.do(...power(60))
+  const [status, ack] = standIn.sent.slice(-2)
   assert.deepEqual([status.op, status.powerPct, ack.op], ['status', 60, 'ack'])
 })
 
 test('a repeated id repeats its answer, and does not act again', t => {
-  const bench = openBench(t)
-  assert.equal(bench.ask('stop_run', {}, { id: 'refused' }), 'not_now')
-  bench.do(...power(60), { id: 'first' })
-  bench.do(...power(20))
-  bench.do(...power(60), { id: 'first' })
-  assert.equal(bench.ask('stop_run', {}, { id: 'refused' }), 'not_now')
-  assert.equal(bench.status().powerPct, 20)
+  const standIn = openStandIn(t)
+  assert.equal(standIn.ask('stop_run', {}, { id: 'refused' }), 'not_now')
+  standIn.do(...power(60), { id: 'first' })
+  standIn.do(...power(20))
+  standIn.do(...power(60), { id: 'first' })
+  assert.equal(standIn.ask('stop_run', {}, { id: 'refused' }), 'not_now')
+  assert.equal(standIn.status().powerPct, 20)
 })
 
 test('a stop that is repeated after a reset and thousands of commands does not act again', t => {
-  const bench = openBench(t)
-  bench.do('emergency_stop', {}, { id: 'stop' })
-  bench.do('reset_alarm')
-  for (let count = 0; count < 5000; count++) bench.ask('stop_run')
-  bench.do('emergency_stop', {}, { id: 'stop' })
-  assert.equal(bench.status().state, 'idle')
+  const standIn = openStandIn(t)
+  standIn.do('emergency_stop', {}, { id: 'stop' })
+  standIn.do('reset_alarm')
+  for (let count = 0; count < 5000; count++) standIn.ask('stop_run')
+  standIn.do('emergency_stop', {}, { id: 'stop' })
+  assert.equal(standIn.status().state, 'idle')
 })
 
 test('a stop is obeyed whatever its fields', t => {
-  const bench = openBench(t)
+  const standIn = openStandIn(t)
   const envelopes = [
     { untilMs: -1, bootId: 'another', ...from('phone', -5) },
     { untilMs: 'soon', priority: 7, seq: 'x', args: null },
@@ -44,66 +44,66 @@ test('a stop is obeyed whatever its fields', t => {
     { id: 42 },
   ]
   for (const envelope of envelopes) {
-    bench.do(...power(50))
-    bench.do('set_rate', { mlH: 1 }, { id: 'used', ...from('phone', 9) })
-    bench.ask('emergency_stop', 'nonsense', envelope)
-    assert.deepEqual([bench.status().alarm, bench.status().powerPct], ['manual', 0])
-    bench.do('reset_alarm')
+    standIn.do(...power(50))
+    standIn.do('set_rate', { mlH: 1 }, { id: 'used', ...from('phone', 9) })
+    standIn.ask('emergency_stop', 'nonsense', envelope)
+    assert.deepEqual([standIn.status().alarm, standIn.status().powerPct], ['manual', 0])
+    standIn.do('reset_alarm')
   }
 })
 
 test('a command past its time, or from before a restart, is refused', t => {
-  const bench = openBench(t)
-  const { bootId } = bench.status()
-  bench.clock.tick(10000)
-  assert.equal(bench.ask(...power(50), { bootId, untilMs: 9999 }), 'expired')
-  bench.do('set_settings', { heaterPowerW: 2000 }, { bootId, untilMs: 10000 })
-  bench.cutPower()
-  assert.equal(bench.ask(...power(50), { bootId, untilMs: 20000 }), 'expired')
-  assert.equal(bench.status().state, 'idle')
+  const standIn = openStandIn(t)
+  const { bootId } = standIn.status()
+  standIn.clock.tick(10000)
+  assert.equal(standIn.ask(...power(50), { bootId, untilMs: 9999 }), 'expired')
+  standIn.do('set_settings', { heaterPowerW: 2000 }, { bootId, untilMs: 10000 })
+  standIn.cutPower()
+  assert.equal(standIn.ask(...power(50), { bootId, untilMs: 20000 }), 'expired')
+  assert.equal(standIn.status().state, 'idle')
 })
 
 test("a command that its sender's newer one overtook is refused, control by control", t => {
-  const bench = openBench(t)
-  bench.do(...power(20), from('phone', 5))
-  assert.equal(bench.ask(...power(90), from('phone', 4)), 'expired')
-  assert.equal(bench.ask('set_pid', { on: true, targetC: 65, sensor: 'mash' }, from('phone', 3)), 'expired')
-  bench.do('set_valve', { valve: 'heads', open: true }, from('phone', 2))
-  bench.do('set_valve', { valve: 'cooling', open: true }, from('phone', 1))
-  assert.equal(bench.status().powerPct, 20)
-  bench.do(...power(30), from('laptop', 1))
+  const standIn = openStandIn(t)
+  standIn.do(...power(20), from('phone', 5))
+  assert.equal(standIn.ask(...power(90), from('phone', 4)), 'expired')
+  assert.equal(standIn.ask('set_pid', { on: true, targetC: 65, sensor: 'mash' }, from('phone', 3)), 'expired')
+  standIn.do('set_valve', { valve: 'heads', open: true }, from('phone', 2))
+  standIn.do('set_valve', { valve: 'cooling', open: true }, from('phone', 1))
+  assert.equal(standIn.status().powerPct, 20)
+  standIn.do(...power(30), from('laptop', 1))
 })
 
 for (const [stop, clear] of Object.entries({ emergency_stop: 'reset_alarm', stop_run: 'clear_run' })) {
   test(`nothing sent before ${stop} acts after it, but history is still served`, t => {
-    const bench = openBench(t)
-    bench.do(...power(20), from('phone', 1))
-    bench.do(stop, {}, from('phone', 5))
-    bench.do(clear, {}, from('phone', 6))
-    assert.equal(bench.ask(...power(90), from('phone', 2)), 'expired')
-    assert.equal(bench.ask(...mash('late'), from('phone', 3)), 'expired')
-    bench.do('get_history', {}, from('phone', 4))
-    assert.equal(bench.status().state, 'idle')
+    const standIn = openStandIn(t)
+    standIn.do(...power(20), from('phone', 1))
+    standIn.do(stop, {}, from('phone', 5))
+    standIn.do(clear, {}, from('phone', 6))
+    assert.equal(standIn.ask(...power(90), from('phone', 2)), 'expired')
+    assert.equal(standIn.ask(...mash('late'), from('phone', 3)), 'expired')
+    standIn.do('get_history', {}, from('phone', 4))
+    assert.equal(standIn.status().state, 'idle')
   })
 }
 
 test('two starts at once make one run, and a run id is used once', t => {
-  const bench = openBench(t)
-  bench.do(...mash('one'))
-  assert.equal(bench.ask(...mash('two')), 'not_idle')
-  bench.do('stop_run')
-  assert.equal(bench.ask(...mash('two')), 'not_idle')
-  bench.do('clear_run')
-  assert.equal(bench.ask(...mash('one')), 'not_now')
+  const standIn = openStandIn(t)
+  standIn.do(...mash('one'))
+  assert.equal(standIn.ask(...mash('two')), 'not_idle')
+  standIn.do('stop_run')
+  assert.equal(standIn.ask(...mash('two')), 'not_idle')
+  standIn.do('clear_run')
+  assert.equal(standIn.ask(...mash('one')), 'not_now')
   assert.deepEqual(
-    bench.loggedRuns().map(({ id }) => id),
+    standIn.loggedRuns().map(({ id }) => id),
     ['one'],
   )
 })
 
 test('bad commands are refused and change nothing', t => {
-  const bench = openBench(t)
-  for (const name of ['make_tea', 'constructor', '__proto__']) assert.equal(bench.ask(name), 'unknown_command')
+  const standIn = openStandIn(t)
+  for (const name of ['make_tea', 'constructor', '__proto__']) assert.equal(standIn.ask(name), 'unknown_command')
   const bad = [
     power(101),
     power('60'),
@@ -114,8 +114,8 @@ test('bad commands are refused and change nothing', t => {
     ['set_settings', { heaterPowerW: 2000, boilerMaxC: 111 }],
     ['start_run', { runId: 'r', mode: 'mashing', program: { pauses: [], chillC: 22 } }],
   ]
-  for (const command of bad) assert.equal(bench.ask(...command), 'out_of_range')
-  for (const frame of ['', '{', 'null', '{"op":"cmd"}']) bench.sockets[0].emit('message', frame)
-  assert.equal(bench.status().state, 'idle')
-  assert.deepEqual(bench.status().settings, { ...DEFAULT_SETTINGS, valveFlowMlH: 6000 })
+  for (const command of bad) assert.equal(standIn.ask(...command), 'out_of_range')
+  for (const frame of ['', '{', 'null', '{"op":"cmd"}']) standIn.sockets[0].emit('message', frame)
+  assert.equal(standIn.status().state, 'idle')
+  assert.deepEqual(standIn.status().settings, { ...DEFAULT_SETTINGS, valveFlowMlH: 6000 })
 })

@@ -22,7 +22,7 @@ const incoming = toController.or(
  * Keeps a socket to the server: joins, finds a half-open socket by its pings going unanswered, and comes back.
  * `openSocket()` returns a socket like those of `ws`.
  */
-export function openLink({ openSocket, hello, onWelcome, onMessage, onRefused, say }) {
+export function openLink({ openSocket, hello, onWelcome, onMessage, onRefused, log }) {
   let socket = null
   let welcomed = false
   let failures = 0
@@ -38,7 +38,7 @@ export function openLink({ openSocket, hello, onWelcome, onMessage, onRefused, s
   }
 
   function retry(why, waitMs = reconnectDelayMs(failures)) {
-    if (failures++ === 0) say(`No link to the server (${why}). Running on, and trying again.`)
+    if (failures++ === 0) log(`No link to the server (${why}). Running on, and trying again.`)
     hangUp()
     timer = setTimeout(connect, waitMs)
   }
@@ -50,7 +50,7 @@ export function openLink({ openSocket, hello, onWelcome, onMessage, onRefused, s
   }
 
   function handleError({ reason, detail = reason, retryAfterS }) {
-    if (reason === 'bad_message' && welcomed) return say(`The server refused a message: ${detail}`)
+    if (reason === 'bad_message' && welcomed) return log(`The server refused a message: ${detail}`)
     if (reason === 'replaced') return retry('another controller with this ID and key has joined', REPLACED_RETRY_MS)
     if (reason !== 'id_taken') return retry(detail, retryAfterS ? retryAfterS * 1000 : undefined)
 
@@ -61,10 +61,10 @@ export function openLink({ openSocket, hello, onWelcome, onMessage, onRefused, s
 
   function receive(data) {
     const { message } = readFrame(String(data), incoming)
-    if (!message) return say('Ignored a frame from the server that does not fit the protocol.')
+    if (!message) return log('Ignored a frame from the server that does not fit the protocol.')
     if (message.op === 'error') return handleError(message)
     if (message.op !== 'welcome') return onMessage(message)
-    if (failures > 0) say('Linked to the server.')
+    if (failures > 0) log('Linked to the server.')
     welcomed = true
     failures = 0
     onWelcome()

@@ -10,11 +10,11 @@ const isForCooling = (name, args) => name === 'set_valve' && args.valve === 'coo
 
 /** Returns `carryOut(name, args, id)` for arguments that fit their schema. It gives a refusal's reason, or null. */
 export function createCommands(machine) {
-  const { kept, parts } = machine
+  const { saved, parts } = machine
   const { heater, takeoff, cooling, note } = parts
 
-  const isManual = () => ['idle', 'manual'].includes(kept.state)
-  const hasEnded = () => endReasonOf(kept.state) !== null
+  const isManual = () => ['idle', 'manual'].includes(saved.state)
+  const hasEnded = () => endReasonOf(saved.state) !== null
   const unless = (allowed, reason = 'not_now') => (allowed ? null : reason)
 
   function switchHeater(goal, pct, detail, value) {
@@ -29,19 +29,19 @@ export function createCommands(machine) {
       act: () => machine.raise({ kind: 'manual', detail: 'Emergency stop pressed' }),
     },
     reset_alarm: {
-      refuse: () => unless(kept.alarm) ?? unless(!machine.alarmPersists(), 'alarm_persists'),
+      refuse: () => unless(saved.alarm) ?? unless(!machine.alarmPersists(), 'alarm_persists'),
       act: machine.clear,
     },
     start_run: {
-      refuse: () => unless(kept.state === 'idle', 'not_idle'),
+      refuse: () => unless(saved.state === 'idle', 'not_idle'),
       act: ({ runId, mode, program }) => machine.start(runId, mode, program),
     },
     stop_run: { refuse: () => unless(machine.stage()), act: machine.stop },
     clear_run: { refuse: () => unless(hasEnded()), act: machine.clear },
     next_stage: {
-      refuse: ({ from = kept.state }) => unless(machine.stage() && !isManual() && from === kept.state),
+      refuse: ({ from = saved.state }) => unless(machine.stage() && !isManual() && from === saved.state),
       act() {
-        note('command', `Skipped the rest of ${kept.state}`)
+        note('command', `Skipped the rest of ${saved.state}`)
         machine.nextStage()
       },
     },
@@ -73,16 +73,16 @@ export function createCommands(machine) {
         if (valve !== 'cooling') {
           if (open && stopAfterMl) takeoff.measure(valve, stopAfterMl, id)
           else takeoff.set(valve, open)
-        } else if (open && hasEnded() && !kept.alarm) cooling.runOn()
+        } else if (open && hasEnded() && !saved.alarm) cooling.runOn()
         else cooling.set(open)
       },
     },
     test_valve: { refuse: () => unless(isManual()), act: ({ valve }, id) => takeoff.startTest(valve, id) },
     set_settings: {
       act(changes) {
-        const settings = { ...kept.settings, ...changes }
-        if (isDeepStrictEqual(settings, kept.settings)) return
-        kept.settings = settings
+        const settings = { ...saved.settings, ...changes }
+        if (isDeepStrictEqual(settings, saved.settings)) return
+        saved.settings = settings
         note('command', 'Settings changed')
         // A rate that a newly measured valve cannot pass must not come back with the next calibration.
         takeoff.setRate(takeoff.setRateMlH())
@@ -93,16 +93,16 @@ export function createCommands(machine) {
   function refusalOf(name, args) {
     const allowedInAlarm = [EMERGENCY_STOP, 'reset_alarm', 'set_settings'].includes(name) || isForCooling(name, args)
     return (
-      unless(!kept.alarm || allowedInAlarm, 'alarm_active') ??
+      unless(!saved.alarm || allowedInAlarm, 'alarm_active') ??
       COMMANDS[name].refuse?.(args) ??
-      unless(conflictsWithSettings(name, args, kept.settings).length === 0, 'out_of_range')
+      unless(conflictsWithSettings(name, args, saved.settings).length === 0, 'out_of_range')
     )
   }
 
   return function carryOut(name, args, id) {
     const refusal = refusalOf(name, args)
     if (refusal) return refusal
-    if (kept.state === 'idle' && MANUAL_COMMANDS.includes(name)) machine.start(randomUUID(), 'manual', null)
+    if (saved.state === 'idle' && MANUAL_COMMANDS.includes(name)) machine.start(randomUUID(), 'manual', null)
     COMMANDS[name].act(args, id)
     return null
   }

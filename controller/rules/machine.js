@@ -1,7 +1,9 @@
 import { DEFAULT_SETTINGS, DEFAULT_VALVE_FLOW_ML_H } from '../../protocol/settings.js'
+import { createCommands } from './commands.js'
 import { createGuard } from './guard.js'
 import { createParts } from './parts.js'
 import { stagesOf } from './programs/index.js'
+import { report } from './report.js'
 
 const LIMIT_PROBES = ['boiler', 'vent']
 
@@ -13,22 +15,23 @@ const factoryFresh = () => ({
 })
 
 /**
- * The run and its states. It sees only `hardware` (sensors and outputs) and the seconds that `step` is told of.
- * `kept` is everything that must outlast a power cut, and is plain JSON.
+ * The run and its states. It sees only the samples and seconds that `step` is given.
+ * `saved` is everything that must outlast a power cut, and is plain JSON.
  */
-export function createMachine(hardware, kept = factoryFresh()) {
+export function createMachine({ fitted, saved = factoryFresh() }) {
   const events = []
+  const warnings = new Map()
   // The present stage and those to come; empty unless a run is under way.
   let stages = []
   let stageS = 0
   let stageBegun = false
   let wasLeaking = false
 
-  const settings = () => kept.settings
-  const isRunning = () => kept.run?.endReason === null
+  const settings = () => saved.settings
+  const isRunning = () => saved.run?.endReason === null
 
   function note(type, detail, value = null) {
-    const { run } = kept
+    const { run } = saved
     events.push({
       type,
       detail,
@@ -38,15 +41,15 @@ export function createMachine(hardware, kept = factoryFresh()) {
   }
 
   function collect(fraction, ml) {
-    kept.run.collectedMl[fraction] += ml
+    saved.run.collectedMl[fraction] += ml
   }
 
-  const parts = createParts({ hardware, settings, note, collect })
+  const parts = createParts({ settings, note, collect })
   const { probes, heater, takeoff, cooling } = parts
   const guard = createGuard(probes, settings)
 
   function enter(state) {
-    kept.state = state
+    saved.state = state
     stageS = 0
     stageBegun = false
     note('stage_change', state)
@@ -57,7 +60,7 @@ export function createMachine(hardware, kept = factoryFresh()) {
     if (state !== 'emergency') cooling.windDown()
     stages = []
     enter(state)
-    if (isRunning()) kept.run.endReason = endReason
+    if (isRunning()) saved.run.endReason = endReason
   }
 
   function nextStage() {
@@ -67,8 +70,8 @@ export function createMachine(hardware, kept = factoryFresh()) {
   }
 
   function raise({ detail, value, ...alarm }) {
-    if (kept.alarm) return
-    kept.alarm = alarm
+    if (saved.alarm) return
+    saved.alarm = alarm
     note('alarm', detail, value)
     // Whatever water is running keeps running, with no time limit.
     cooling.set(cooling.isOpen() && !probes.leak())
@@ -98,51 +101,68 @@ export function createMachine(hardware, kept = factoryFresh()) {
     if (stages.length > 0) followProgram(0)
   }
 
-  probes.read(0)
   if (isRunning()) {
     note('connection', 'The controller lost power, which cut the run short')
     end('stopped', 'connection_lost')
   }
 
-  return {
-    kept,
+  const machine = {
+    saved,
     parts,
     raise,
     nextStage,
     stage: () => stages[0] ?? null,
     stageS: () => stageS,
-    alarmPersists: () => guard.persists(kept.alarm),
+    alarmPersists: () => guard.persists(saved.alarm),
     stop: () => end('stopped', 'user_stop'),
     takeEvents: () => events.splice(0),
 
     start(id, mode, program) {
       if (mode !== 'manual') cooling.set(false)
       const collectedMl = { heads: 0, body: 0, tails: 0 }
-      kept.run = { id, mode, program, elapsedS: 0, collectedMl, endReason: null, eventCount: 0 }
+      saved.run = { id, mode, program, elapsedS: 0, collectedMl, endReason: null, eventCount: 0 }
       stages = stagesOf(mode, program, parts)
       enter(stages[0].state)
     },
 
     clear() {
-      if (kept.alarm) cooling.windDown()
-      kept.alarm = null
-      kept.run = null
+      if (saved.alarm) cooling.windDown()
+      saved.alarm = null
+      saved.run = null
       takeoff.forget()
       enter('idle')
     },
 
     /** `dtS` is 1 when a second has passed, and 0 to bring the outputs up to date with a command or a sensor. */
-    step(dtS) {
+    step(dtS, sample) {
       if (dtS > 0 && isRunning()) {
-        kept.run.elapsedS += dtS
+        saved.run.elapsedS += dtS
         stageS += dtS
         parts.pass(stages[0].fraction())
       }
-      probes.read(dtS)
+      probes.read(dtS, sample)
       guard.watch(dtS, heater.outputPct())
       protect()
       if (isRunning()) followProgram(dtS)
       parts.drive(dtS)
     },
+
+    /** What to write to the driver for the coming second. */
+    outputs() {
+      const shares = { ...parts.outputs(), contactor: Number(isRunning()), buzzer: 0 }
+      return Object.fromEntries(Object.entries(shares).filter(([name]) => fitted.includes(name)))
+    },
+
+    /** Null, or the refusal. */
+    command(name, args, id) {
+      const reason = carryOut(name, args, id)
+      return reason && { reason }
+    },
+
+    warn: (code, figures) => warnings.set(code, figures),
+    unwarn: code => warnings.delete(code),
+    report: () => report(machine),
   }
+  const carryOut = createCommands(machine)
+  return machine
 }

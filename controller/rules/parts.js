@@ -1,11 +1,12 @@
+import { outletOf } from '../../protocol/equipment.js'
 import { createCooling } from './cooling.js'
 import { createHeater } from './heater.js'
 import { createProbes } from './probes.js'
 import { createTakeoff } from './takeoff.js'
 
 /** The sensors and outputs as programs and commands work them. `note(type, detail, value)` records an event. */
-export function createParts({ hardware, settings, note, collect }) {
-  const probes = createProbes(hardware, settings)
+export function createParts({ settings, note, collect }) {
+  const probes = createProbes(settings)
   const heater = createHeater(probes)
   const takeoff = createTakeoff(settings, note)
   const cooling = createCooling(probes, note)
@@ -48,13 +49,23 @@ export function createParts({ hardware, settings, note, collect }) {
     cutOut() {
       heater.hold(null)
       heater.setPower(0)
+      heater.step(0)
       takeoff.shutAll()
     },
 
     drive(dtS) {
       heater.step(dtS)
       cooling.step(dtS)
-      hardware.drive({ powerPct: heater.outputPct(), cooling: cooling.isOpen(), openS: takeoff.pulse() })
+    },
+
+    /** The share of the coming second for which each output is on. */
+    outputs() {
+      const shares = { heater: heater.outputPct() / 100, valveA: 0, valveB: 0, cooling: Number(cooling.isOpen()) }
+      for (const [valve, openS] of Object.entries(takeoff.pulse())) {
+        const output = `valve${outletOf(valve, settings())}`
+        shares[output] = Math.min(1, shares[output] + openS)
+      }
+      return shares
     },
   }
 }

@@ -10,7 +10,7 @@ function stageLeftS(machine) {
 }
 
 function reportRun(machine) {
-  const { id, elapsedS, program, collectedMl, endReason, eventCount } = machine.kept.run
+  const { id, elapsedS, program, collectedMl, endReason, eventCount } = machine.saved.run
   return {
     id,
     elapsedS,
@@ -28,7 +28,7 @@ function reportRun(machine) {
 
 /** The fields of a status that the rules know. */
 export function report(machine) {
-  const { state, run, alarm, settings } = machine.kept
+  const { state, run, alarm, settings } = machine.saved
   const { probes, heater, takeoff, cooling } = machine.parts
   const [goal, measured, test] = [heater.goal(), takeoff.measured(), takeoff.test()]
   const openValve = PRODUCT_VALVES.find(takeoff.isOpen)

@@ -6,7 +6,7 @@ const SHORTEST_BEAT_MS = 1000 / MAX_STATUSES_PER_S
 const LONGEST_CATCH_UP_MS = 2000
 
 /** Calls `advance(seconds)` so that `speed` whole seconds pass in a real one. Returns a function that stops it. */
-export function startPacer(speed, advance) {
+export function startClock(speed, advance) {
   let lastMs = performance.now()
   let owedS = 0
 

@@ -1,7 +1,7 @@
 const VERSION = 1
 
 /** Versioned records in `storage`, a Map of text. A write that fails is reported, and control goes on. */
-export function createMemory(storage, say) {
+export function createRecords(storage, log) {
   const mustWrite = (name, data) => storage.set(name, JSON.stringify({ version: VERSION, data }))
   let failing = false
 
@@ -10,7 +10,7 @@ export function createMemory(storage, say) {
       write()
       failing = false
     } catch (error) {
-      if (!failing) say(`Cannot save, so a restart will lose what happens from here on: ${error.message}`)
+      if (!failing) log(`Cannot save, so a restart will lose what happens from here on: ${error.message}`)
       failing = true
     }
   }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto'
+import { isRunning } from '../protocol/states.js'
 import { FEATURES } from '../protocol/status.js'
 import { STATUS_EVERY_S } from '../protocol/timing.js'
 import { createGate } from './link/gate.js'
-import { createRunLog } from './memory/runLog.js'
-import { createCommands } from './rules/commands.js'
+import { createRunLog } from './storage/runLog.js'
 import { createMachine } from './rules/machine.js'
-import { report } from './rules/report.js'
 
 /** Changes are saved before they are told. Between them, the run's progress is saved this often, in real time. */
 const SAVE_EVERY_MS = 1000
@@ -14,34 +13,34 @@ const SAVE_EVERY_MS = 1000
  * The controller from power-on to power-off: the rules, their log, and the messages in and out.
  * `calendarMs()` is only ever reported. `onRunStart(status)` comes before a new run first reads its sensors.
  */
-export function bootFirmware({ hardware, memory, calendarMs, send, say, onRunStart }) {
+export function bootController({ driver, records, calendarMs, send, log, onRunStart }) {
   const bootId = randomUUID()
   const bootedAtMs = performance.now()
   const upMs = () => Math.round(performance.now() - bootedAtMs)
 
-  const saved = memory.read('state')
-  const machine = createMachine(hardware, saved?.machine)
-  const log = createRunLog({ memory, say, kept: saved?.log })
-  const applyRules = createCommands(machine)
+  const saved = records.read('state')
+  const machine = createMachine({ fitted: driver.fitted, saved: saved?.machine })
+  const runLog = createRunLog({ records, log, kept: saved?.log })
   let savedAtMs = 0
   let sinceTimedS = 0
 
   const features = Object.values(FEATURES)
-  const status = () => ({ op: 'status', t: calendarMs(), ...report(machine), upMs: upMs(), bootId, features })
+  const status = () => ({ op: 'status', t: calendarMs(), ...machine.report(), upMs: upMs(), bootId, features })
   const sendStatus = () => send(status())
 
   function save() {
-    memory.write('state', { machine: machine.kept, log: log.kept })
+    records.write('state', { machine: machine.saved, log: runLog.kept })
     savedAtMs = upMs()
   }
 
   /** Steps the rules, then logs, saves and tells what changed. Returns whether anything did. */
   function step(dtS) {
-    machine.step(dtS)
-    const now = report(machine)
+    machine.step(dtS, driver.read())
+    driver.write(machine.outputs())
+    const now = machine.report()
     const events = machine.takeEvents()
-    log.record(now, events)
-    if (events.length > 0 || (machine.stage() && upMs() - savedAtMs >= SAVE_EVERY_MS)) save()
+    runLog.record(now, events)
+    if (events.length > 0 || (isRunning(now.state) && upMs() - savedAtMs >= SAVE_EVERY_MS)) save()
 
     for (const event of events) {
       if (event.type === 'alarm') send({ op: 'alarm', kind: now.alarm, probe: now.alarmProbe ?? undefined })
@@ -51,19 +50,19 @@ export function bootFirmware({ hardware, memory, calendarMs, send, say, onRunSta
   }
 
   function sendHistory(args, id) {
-    if (args.runId === undefined) send({ op: 'history', id, runs: log.runs() })
-    else if (log.has(args.runId)) send({ op: 'history', id, page: log.page(args, machine.kept.settings) })
-    else return 'not_now'
+    if (args.runId === undefined) send({ op: 'history', id, runs: runLog.runs() })
+    else if (runLog.has(args.runId)) send({ op: 'history', id, page: runLog.page(args, machine.report().settings) })
+    else return { reason: 'not_now' }
     return null
   }
 
   function carryOut(name, args, id) {
     if (name === 'get_history') return sendHistory(args, id)
-    const wasIdle = machine.kept.state === 'idle'
+    const wasIdle = machine.report().state === 'idle'
     // One id is one run, in the log and on every phone.
-    if (name === 'start_run' && wasIdle && log.has(args.runId)) return 'not_now'
-    const refusal = applyRules(name, args, id)
-    if (wasIdle && machine.stage()) {
+    if (name === 'start_run' && wasIdle && runLog.has(args.runId)) return { reason: 'not_now' }
+    const refusal = machine.command(name, args, id)
+    if (wasIdle && isRunning(machine.report().state)) {
       sinceTimedS = 0
       onRunStart(status())
     }
@@ -97,10 +96,10 @@ export function bootFirmware({ hardware, memory, calendarMs, send, say, onRunSta
     receive(message) {
       if (message.op === 'watch') return sendStatus()
       const { id, name } = message
-      const reason = admit(message)
+      const refusal = admit(message)
       // Status first, so that a control never shows its old value between the two.
       if (name !== 'get_history') sendStatus()
-      if (id !== undefined) send(reason ? { op: 'nack', id, reason } : { op: 'ack', id })
+      if (id !== undefined) send(refusal ? { op: 'nack', id, ...refusal } : { op: 'ack', id })
     },
   }
 }

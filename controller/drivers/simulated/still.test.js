@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
-import { assertNear } from '../testing/bench.js'
+import { assertNear } from '../../testing/standIn.js'
 import { SETUPS } from './apparatus.js'
 import { ALL_OFF, createStill } from './still.js'
 
 function stillWith(setup, outputs) {
   const still = createStill()
-  const drive = changes => still.hardware.drive({ ...ALL_OFF, powerPct: 100, cooling: true, ...changes })
+  const drive = changes => still.driver.write({ ...ALL_OFF, heater: 1, cooling: 1, ...changes })
   still.charge(setup)
   drive(outputs)
 
@@ -14,7 +14,7 @@ function stillWith(setup, outputs) {
     let seconds = 0
     for (; !isMet(still.temperatures(), seconds / 60); seconds++) {
       assert.ok(seconds < 86400, `Never came true: ${isMet}`)
-      still.tick()
+      still.driver.advance()
     }
     return seconds / 60
   }
@@ -61,15 +61,15 @@ test('the column stays cold until vapour comes, jumps within minutes, and sits n
 test('the column creeps up when take-off outruns it, and comes back with the valve shut', () => {
   const still = stillWith(SETUPS.lowWines)
   still.minutesUntil(({ column }) => column > 77)
-  still.drive({ powerPct: 65, openS: { takeoff: 0.1, heads: 0 } })
+  still.drive({ heater: 0.65, valveB: 0.1 })
   still.wait(30)
   assertNear(still.temperatures().column, 78.2, 0.1)
   assert.ok(abvOf(still.jars().takeoff) > 95)
 
-  still.drive({ powerPct: 65, openS: { takeoff: 0.5, heads: 0 } })
+  still.drive({ heater: 0.65, valveB: 0.5 })
   still.wait(15)
   assert.ok(still.temperatures().column > 80)
-  still.drive({ powerPct: 65 })
+  still.drive({ heater: 0.65 })
   assert.ok(still.minutesUntil(({ column }) => column < 78.3) < 20)
 })
 
@@ -83,9 +83,9 @@ test('the vent is near the coolant, and climbs fast without it', () => {
 
 test('the chiller takes 15 to 30 minutes for 20 l, and stops at the temperature of the tap', () => {
   for (const fromC of [70, 99.9]) {
-    const still = stillWith(SETUPS.mash, { cooling: false })
+    const still = stillWith(SETUPS.mash, { cooling: 0 })
     still.minutesUntil(({ mash }) => mash >= fromC)
-    still.drive({ powerPct: 0 })
+    still.drive({ heater: 0 })
     assertNear(
       still.minutesUntil(({ mash }) => mash <= 22),
       22.5,
@@ -99,8 +99,8 @@ test('the chiller takes 15 to 30 minutes for 20 l, and stops at the temperature 
 test('probes read in steps of 0.0625 °C, and −127 when gone', () => {
   const still = stillWith(SETUPS.wash)
   still.wait(7)
-  assert.equal(still.hardware.probeC('boiler') % 0.0625, 0)
-  assertNear(still.hardware.probeC('boiler'), still.temperatures().boiler, 0.1)
+  assert.equal(still.driver.read().boiler % 0.0625, 0)
+  assertNear(still.driver.read().boiler, still.temperatures().boiler, 0.1)
   still.faults.lost.add('boiler')
-  assert.equal(still.hardware.probeC('boiler'), -127)
+  assert.equal(still.driver.read().boiler, -127)
 })

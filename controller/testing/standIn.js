@@ -28,32 +28,32 @@ function fakeSocket(sent) {
  * A joined stand-in under fake timers, with the test as its server. Its clock moves by `fastForward`, or with real
  * time by `clock.tick`. Whatever it sent must reach a phone unchanged by the protocol's schemas.
  */
-export function openBench(t, options) {
+export function openStandIn(t, options) {
   const clock = FakeTimers.install({
     toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance'],
   })
   const sent = []
-  const said = []
+  const logged = []
   const sockets = []
   const openSocket = () => sockets[sockets.push(fakeSocket(sent)) - 1]
-  const standIn = createStandIn({ id: ID, code: CODE, openSocket, say: text => said.push(text), ...options })
+  const created = createStandIn({ id: ID, code: CODE, openSocket, log: text => logged.push(text), ...options })
   let commandCount = 0
 
   t.after(() => {
-    standIn.close()
+    created.close()
     clock.uninstall()
     for (const message of sent) if (message.op !== 'hello') assert.deepEqual(toPhone.parse(message), message)
   })
 
-  const bench = {
-    ...standIn,
+  const standIn = {
+    ...created,
     clock,
     sent,
-    said,
+    logged,
     sockets,
     sentOf: op => sent.filter(message => message.op === op),
     details: type => sent.filter(message => message.type === type).map(({ detail }) => detail),
-    trueC: sensor => standIn.still.temperatures()[sensor],
+    trueC: sensor => created.still.temperatures()[sensor],
 
     join() {
       sockets.at(-1).emit('open')
@@ -68,22 +68,22 @@ export function openBench(t, options) {
       return answer?.reason ?? answer?.op
     },
 
-    do: (name, args, envelope) => assert.equal(bench.ask(name, args, envelope), 'ack', name),
+    do: (name, args, envelope) => assert.equal(standIn.ask(name, args, envelope), 'ack', name),
 
     start(mode, changes, runId = `run-${commandCount}`) {
-      bench.do('start_run', { runId, mode, program: { ...DEFAULT_PROGRAMS[mode], ...changes } })
+      standIn.do('start_run', { runId, mode, program: { ...DEFAULT_PROGRAMS[mode], ...changes } })
     },
 
     /** Runs until the state has this name, or the status passes this check, and returns the seconds that it took. */
     until(goal, eachSecond = () => {}) {
       const isMet = typeof goal === 'string' ? ({ state }) => state === goal : goal
       let seconds = 0
-      for (let status = standIn.status(); !isMet(status); status = standIn.status()) {
+      for (let status = created.status(); !isMet(status); status = created.status()) {
         assert.equal(status.alarm, null, `An alarm came before ${goal}`)
         assert.ok(seconds++ < 48 * 3600, `Never came to ${goal}`)
         eachSecond(status)
         const from = sent.length
-        standIn.fastForward(1)
+        created.fastForward(1)
         // A status for every second of a day is more than a test needs to keep.
         if (sent.length === from + 1 && seconds % 60 !== 0) sent.pop()
       }
@@ -92,35 +92,35 @@ export function openBench(t, options) {
 
     /** A manual run with the column boiling under total reflux. */
     boil() {
-      bench.do('set_valve', { valve: 'cooling', open: true })
-      bench.do('set_power', { pct: 100 })
-      bench.until(({ columnC }) => columnC > 77)
-      bench.do('set_power', { pct: 65 })
-      standIn.fastForward(300)
+      standIn.do('set_valve', { valve: 'cooling', open: true })
+      standIn.do('set_power', { pct: 100 })
+      standIn.until(({ columnC }) => columnC > 77)
+      standIn.do('set_power', { pct: 65 })
+      created.fastForward(300)
     },
 
     cutPower() {
-      standIn.cause('power')
-      standIn.clear('power')
-      bench.join()
+      created.cause('power')
+      created.clear('power')
+      standIn.join()
     },
 
     /** Every page of a run's history, as a phone would fetch them. */
     pages(runId, from = {}) {
       const pages = []
       for (let next = from; next; next = pages.at(-1).next) {
-        bench.do('get_history', { runId, ...next })
+        standIn.do('get_history', { runId, ...next })
         pages.push(sent.at(-2).page)
       }
       return pages
     },
 
     loggedRuns() {
-      bench.do('get_history')
+      standIn.do('get_history')
       return sent.at(-2).runs
     },
   }
 
-  bench.join()
-  return bench
+  standIn.join()
+  return standIn
 }

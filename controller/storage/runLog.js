@@ -15,12 +15,12 @@ function readingOf(status) {
 
 /**
  * The controller's own record of its runs, in sheets that each fit a page of history. A full sheet is written to
- * `memory` once; the open one and the index are `kept`, which is saved with the rest of the controller's state.
+ * `records` once; the open one and the index are `kept`, which is saved with the rest of the controller's state.
  */
-export function createRunLog({ memory, say, kept = { runs: [], open: null, nextSheet: 0 } }) {
+export function createRunLog({ records, log, kept = { runs: [], open: null, nextSheet: 0 } }) {
   const startedAtMs = new WeakMap()
   const find = id => kept.runs.find(run => run.summary.id === id)
-  const erase = ({ number }) => memory.erase(sheetName(number))
+  const erase = ({ number }) => records.erase(sheetName(number))
 
   function prune() {
     const { minRuns, maxRuns, sheets } = LOG_LIMITS
@@ -29,7 +29,7 @@ export function createRunLog({ memory, say, kept = { runs: [], open: null, nextS
   }
 
   function closeSheet() {
-    if (kept.open) memory.write(sheetName(kept.nextSheet - 1), kept.open)
+    if (kept.open) records.write(sheetName(kept.nextSheet - 1), kept.open)
     kept.open = null
   }
 
@@ -57,9 +57,9 @@ export function createRunLog({ memory, say, kept = { runs: [], open: null, nextS
   function load({ number }) {
     if (kept.open && number === kept.nextSheet - 1) return kept.open
     try {
-      return memory.read(sheetName(number)) ?? null
+      return records.read(sheetName(number)) ?? null
     } catch (error) {
-      say(error.message)
+      log(error.message)
       return null
     }
   }

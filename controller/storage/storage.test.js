@@ -2,37 +2,37 @@ import assert from 'node:assert/strict'
 import test from 'node:test'
 import { MAX_FRAME_BYTES } from '../../protocol/messages.js'
 import { createStandIn } from '../standIn.js'
-import { openBench } from '../testing/bench.js'
+import { openStandIn } from '../testing/standIn.js'
 import { LOG_LIMITS } from './runLog.js'
 
 const timesOf = pages => pages.flatMap(({ readings }) => readings.map(([atS]) => atS))
 const eventsOf = pages => pages.flatMap(({ events }) => events)
 const everyFive = (fromS, toS) => Array.from({ length: (toS - fromS) / 5 + 1 }, (_, index) => fromS + 5 * index)
 
-function runFor(bench, seconds) {
-  bench.do('set_power', { pct: 5 })
-  const { id } = bench.status().run
-  bench.fastForward(seconds)
-  bench.do('stop_run')
-  bench.do('clear_run')
+function runFor(standIn, seconds) {
+  standIn.do('set_power', { pct: 5 })
+  const { id } = standIn.status().run
+  standIn.fastForward(seconds)
+  standIn.do('stop_run')
+  standIn.do('clear_run')
   return id
 }
 
 test('the log holds a reading every 5 s and one at the end, and the events as they were sent', t => {
-  const bench = openBench(t)
-  bench.start('distillation', {}, 'wash')
-  bench.clock.tick(2000)
-  bench.fastForward(3001)
-  bench.cause('leak')
-  const live = bench.sentOf('event').map(({ op, ...event }) => event)
-  const pages = bench.pages('wash')
+  const standIn = openStandIn(t)
+  standIn.start('distillation', {}, 'wash')
+  standIn.clock.tick(2000)
+  standIn.fastForward(3001)
+  standIn.cause('leak')
+  const live = standIn.sentOf('event').map(({ op, ...event }) => event)
+  const pages = standIn.pages('wash')
 
   assert.deepEqual(timesOf(pages), [...everyFive(0, 3000), 3003])
   assert.deepEqual(pages[0].readings[0], [0, 20, 20, 20, 20, 20, 100, 0, false])
   assert.deepEqual(pages.at(-1).readings.at(-1).slice(6), [0, 0, true])
   assert.deepEqual(eventsOf(pages), live)
   assert.deepEqual([live[0].detail, live.at(-1).detail], ['heating', 'emergency'])
-  assert.deepEqual(bench.loggedRuns(), [
+  assert.deepEqual(standIn.loggedRuns(), [
     {
       id: 'wash',
       mode: 'distillation',
@@ -48,31 +48,31 @@ test('the log holds a reading every 5 s and one at the end, and the events as th
 })
 
 test('history comes before its ack with no status, again for a repeat, and not for an unknown run', t => {
-  const bench = openBench(t)
-  const runId = runFor(bench, 10)
-  bench.sent.length = 0
-  bench.do('get_history', { runId }, { id: 'same' })
-  bench.do('get_history', { runId }, { id: 'same' })
-  assert.equal(bench.ask('get_history', { runId: 'unknown' }), 'not_now')
+  const standIn = openStandIn(t)
+  const runId = runFor(standIn, 10)
+  standIn.sent.length = 0
+  standIn.do('get_history', { runId }, { id: 'same' })
+  standIn.do('get_history', { runId }, { id: 'same' })
+  assert.equal(standIn.ask('get_history', { runId: 'unknown' }), 'not_now')
   assert.deepEqual(
-    bench.sent.map(({ op }) => op),
+    standIn.sent.map(({ op }) => op),
     ['history', 'ack', 'history', 'ack', 'nack'],
   )
-  const [page] = bench.pages(runId, { fromS: 11, fromSeq: 99 })
+  const [page] = standIn.pages(runId, { fromS: 11, fromSeq: 99 })
   assert.deepEqual([page.readings, page.events, page.next], [[], [], null])
 })
 
 test('field case: a 10 minute outage is filled from the log', t => {
-  const bench = openBench(t)
-  bench.start('distillation', {}, 'wash')
-  bench.fastForward(1500)
-  const { elapsedS, eventCount } = bench.status().run
-  bench.sockets[0].emit('close')
-  bench.fastForward(600)
-  bench.clock.tick(250)
-  bench.join()
+  const standIn = openStandIn(t)
+  standIn.start('distillation', {}, 'wash')
+  standIn.fastForward(1500)
+  const { elapsedS, eventCount } = standIn.status().run
+  standIn.sockets[0].emit('close')
+  standIn.fastForward(600)
+  standIn.clock.tick(250)
+  standIn.join()
 
-  const pages = bench.pages('wash', { fromS: elapsedS + 1, fromSeq: eventCount })
+  const pages = standIn.pages('wash', { fromS: elapsedS + 1, fromSeq: eventCount })
   assert.deepEqual(timesOf(pages), everyFive(1505, 2100))
   assert.deepEqual(
     eventsOf(pages).map(({ detail }) => detail),
@@ -81,15 +81,15 @@ test('field case: a 10 minute outage is filled from the log', t => {
 })
 
 test('field case: a 24 h run keeps all 17,280 intervals and a one-reading spike, in small pages', t => {
-  const bench = openBench(t)
-  bench.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })
-  bench.fastForward(49999)
-  bench.pin('takeoff', 99)
-  bench.fastForward(1)
-  bench.pin('takeoff', undefined)
-  bench.fastForward(36400)
+  const standIn = openStandIn(t)
+  standIn.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })
+  standIn.fastForward(49999)
+  standIn.pin('takeoff', 99)
+  standIn.fastForward(1)
+  standIn.pin('takeoff', undefined)
+  standIn.fastForward(36400)
 
-  const pages = bench.pages(bench.status().run.id)
+  const pages = standIn.pages(standIn.status().run.id)
   assert.deepEqual(timesOf(pages), everyFive(0, 86400))
   const spikes = pages.flatMap(({ readings }) => readings.filter(reading => reading[3] > 30))
   assert.deepEqual(
@@ -100,17 +100,17 @@ test('field case: a 24 h run keeps all 17,280 intervals and a one-reading spike,
 })
 
 test('a page never spans a change of wattage or offsets, and many events take many pages', t => {
-  const bench = openBench(t)
-  bench.do('set_power', { pct: 1 })
-  bench.fastForward(12)
-  bench.do('set_settings', { heaterPowerW: 2000 })
-  bench.fastForward(10)
-  bench.do('set_settings', { offsets: { ...bench.status().settings.offsets, vent: 1 } })
-  bench.fastForward(3)
-  for (let mlH = 1; mlH <= 130; mlH++) bench.do('set_rate', { mlH })
+  const standIn = openStandIn(t)
+  standIn.do('set_power', { pct: 1 })
+  standIn.fastForward(12)
+  standIn.do('set_settings', { heaterPowerW: 2000 })
+  standIn.fastForward(10)
+  standIn.do('set_settings', { offsets: { ...standIn.status().settings.offsets, vent: 1 } })
+  standIn.fastForward(3)
+  for (let mlH = 1; mlH <= 130; mlH++) standIn.do('set_rate', { mlH })
 
-  const { id, eventCount } = bench.status().run
-  const pages = bench.pages(id)
+  const { id, eventCount } = standIn.status().run
+  const pages = standIn.pages(id)
   assert.deepEqual(
     pages.slice(0, 3).map(page => [page.heaterPowerW, page.offsets.vent, timesOf([page])]),
     [
@@ -127,42 +127,42 @@ test('a page never spans a change of wattage or offsets, and many events take ma
 
 test('the log keeps the latest runs, and erases the sheets of those that it drops', t => {
   const storage = new Map()
-  const bench = openBench(t, { storage })
-  const ids = Array.from({ length: LOG_LIMITS.maxRuns + 3 }, () => runFor(bench, 5))
+  const standIn = openStandIn(t, { storage })
+  const ids = Array.from({ length: LOG_LIMITS.maxRuns + 3 }, () => runFor(standIn, 5))
   assert.deepEqual(
-    bench.loggedRuns().map(({ id }) => id),
+    standIn.loggedRuns().map(({ id }) => id),
     ids.slice(3),
   )
   assert.equal(storage.size, LOG_LIMITS.maxRuns + 2)
 })
 
 test('ten runs of 24 h are kept whole, and a run of days keeps its last three', t => {
-  const bench = openBench(t)
-  const ids = Array.from({ length: 11 }, (_, index) => runFor(bench, (index < 10 ? 24 : 80) * 3600))
+  const standIn = openStandIn(t)
+  const ids = Array.from({ length: 11 }, (_, index) => runFor(standIn, (index < 10 ? 24 : 80) * 3600))
   assert.deepEqual(
-    bench.loggedRuns().map(({ id }) => id),
+    standIn.loggedRuns().map(({ id }) => id),
     ids.slice(1),
   )
-  assert.equal(timesOf(bench.pages(ids[1])).length, 17281)
-  assert.equal(Math.round(timesOf(bench.pages(ids[10]))[0] / 3600), 8)
+  assert.equal(timesOf(standIn.pages(ids[1])).length, 17281)
+  assert.equal(Math.round(timesOf(standIn.pages(ids[10]))[0] / 3600), 8)
 })
 
 test('field case: a power cut ends the run as cut short, and the heater stays off', t => {
-  const bench = openBench(t)
-  bench.do('set_settings', { heaterPowerW: 2000 })
-  bench.start('distillation', {}, 'wash')
-  bench.fastForward(602)
-  bench.cause('power')
-  assert.deepEqual([bench.status(), bench.still.outputs().powerPct, bench.sockets[0].terminated], [null, 0, true])
-  bench.fastForward(300)
-  bench.clear('power')
-  bench.join()
-  bench.fastForward(300)
+  const standIn = openStandIn(t)
+  standIn.do('set_settings', { heaterPowerW: 2000 })
+  standIn.start('distillation', {}, 'wash')
+  standIn.fastForward(602)
+  standIn.cause('power')
+  assert.deepEqual([standIn.status(), standIn.still.outputs().heater, standIn.sockets[0].terminated], [null, 0, true])
+  standIn.fastForward(300)
+  standIn.clear('power')
+  standIn.join()
+  standIn.fastForward(300)
 
-  const { state, powerPct, run, settings } = bench.sent.at(-1)
+  const { state, powerPct, run, settings } = standIn.sent.at(-1)
   assert.deepEqual([state, powerPct, settings.heaterPowerW], ['stopped', 0, 2000])
   assert.deepEqual([run.id, run.endReason, run.elapsedS], ['wash', 'connection_lost', 602])
-  const pages = bench.pages('wash')
+  const pages = standIn.pages('wash')
   assert.deepEqual(timesOf(pages), [...everyFive(0, 600), 602])
   assert.deepEqual(
     eventsOf(pages)
@@ -170,37 +170,37 @@ test('field case: a power cut ends the run as cut short, and the heater stays of
       .map(({ type }) => type),
     ['connection', 'stage_change'],
   )
-  assert.equal(bench.loggedRuns()[0].startedAgoMs, null)
-  bench.do('clear_run')
+  assert.equal(standIn.loggedRuns()[0].startedAgoMs, null)
+  standIn.do('clear_run')
 })
 
 test('a latched alarm outlasts a power cut', t => {
-  const bench = openBench(t)
-  bench.start('mashing')
-  bench.cause('leak')
-  bench.clear('leak')
-  bench.cutPower()
-  const { state, alarm, run } = bench.status()
+  const standIn = openStandIn(t)
+  standIn.start('mashing')
+  standIn.cause('leak')
+  standIn.clear('leak')
+  standIn.cutPower()
+  const { state, alarm, run } = standIn.status()
   assert.deepEqual([state, alarm, run.endReason], ['emergency', 'leak', 'emergency'])
 })
 
 test('a damaged sheet costs only itself, and is reported', t => {
   const storage = new Map()
-  const bench = openBench(t, { storage })
-  const runId = runFor(bench, 3000)
+  const standIn = openStandIn(t, { storage })
+  const runId = runFor(standIn, 3000)
   storage.set('log-1', '{"vers')
-  assert.deepEqual(timesOf(bench.pages(runId)), [...everyFive(0, 1195), ...everyFive(2400, 3000)])
-  assert.match(bench.said.join(), /log-1\.json cannot be read/)
+  assert.deepEqual(timesOf(standIn.pages(runId)), [...everyFive(0, 1195), ...everyFive(2400, 3000)])
+  assert.match(standIn.logged.join(), /log-1\.json cannot be read/)
 })
 
 test('a full disk is reported once, and control goes on', t => {
   const storage = new Map()
-  const bench = openBench(t, { storage })
+  const standIn = openStandIn(t, { storage })
   storage.set = () => assert.fail('no space left')
-  bench.do('set_power', { pct: 50 })
-  bench.do('emergency_stop')
-  assert.equal(bench.status().state, 'emergency')
-  assert.match(bench.said.join('\n'), /^Cannot save.*no space left$/)
+  standIn.do('set_power', { pct: 50 })
+  standIn.do('emergency_stop')
+  assert.equal(standIn.status().state, 'emergency')
+  assert.match(standIn.logged.join('\n'), /^Cannot save.*no space left$/)
 })
 
 test('state in a newer format, or a key that cannot be saved, stops the start', () => {
