@@ -9,7 +9,7 @@ const LOWEST_BOIL_C = 78
 const SUSTAINED_PCT = 10
 
 /** Seconds' worth of full power that a reading may sit through without moving at all. */
-const FROZEN_AFTER_S = { warming: 180, boiling: 900 }
+const FROZEN_AFTER_S = { warming: 180, boiling: Infinity }
 
 /** Finds causes for an alarm, as `{kind, probe, detail, value}`. */
 export function createGuard(probes, settings) {
