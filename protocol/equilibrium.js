@@ -3,6 +3,9 @@ const LIQUID_ABV = [0, 1, 2, 5, 8, 10, 12, 15, 20, 30, 40, 50, 60, 80, 90, 96]
 const BOILS_AT_C = [100, 99, 98.1, 95.7, 93.8, 92.6, 91.6, 90.2, 88.4, 85.7, 83.9, 82.6, 81.6, 79.7, 78.7, 78.2]
 const VAPOUR_ABV = [0, 11.2, 20.2, 38.6, 49.8, 55.1, 59.2, 64, 69.5, 75.9, 79.6, 82.1, 84, 88.4, 92.3, 96.2]
 
+export const WATER_BOILS_C = BOILS_AT_C[0]
+export const AZEOTROPE_BOILS_C = BOILS_AT_C.at(-1)
+
 /** Straight lines between the table's points, level beyond its ends. */
 function lookup(inputs, outputs) {
   const points = inputs.map((input, index) => [input, outputs[index]]).sort(([a], [b]) => a - b)

@@ -4,6 +4,13 @@ export const PRODUCT_VALVES = ['takeoff', 'heads']
 export const OUTLETS = ['A', 'B']
 export const FRACTIONS = ['heads', 'body', 'tails']
 
+/** Everything that a driver may list as fitted. */
+export const OUTPUTS = ['heater', 'valveA', 'valveB', 'cooling', 'contactor', 'buzzer']
+export const PARTS = [...SENSORS, 'leak', 'pressure', ...OUTPUTS]
+
+/** What a controller has if its status does not say. */
+export const STANDARD_PARTS = [...SENSORS, 'leak', 'heater', 'valveA', 'valveB', 'cooling']
+
 /** What a DS18B20 can measure; anything else, such as its −127, means no reading. */
 export const PROBE_RANGE = { min: -55, max: 125 }
 
@@ -31,3 +38,6 @@ export function correctedTemperatures(raw, offsets) {
 
 /** The outlet by which a product valve's liquid leaves. */
 export const outletOf = (valve, settings) => (valve === 'heads' ? settings.headsValve : settings.bodyValve)
+
+/** The output that works a valve. The heads and body directions choose between valves A and B. */
+export const partOf = (valve, settings) => (valve === 'cooling' ? valve : `valve${outletOf(valve, settings)}`)

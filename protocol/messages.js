@@ -1,8 +1,10 @@
 import { z } from 'zod'
-import { shortId } from './commands.js'
 import { SENSORS } from './equipment.js'
+import { amount, extra, label, problemIn, shortId } from './fields.js'
 import { eventSchema, historySchema } from './history.js'
-import { amount, extra, label, statusSchema } from './status.js'
+import { refusalSchema } from './refusals.js'
+import { UNKNOWN } from './states.js'
+import { statusSchema } from './status.js'
 
 export const SOCKET_PATH = '/ws'
 export const MAX_FRAME_BYTES = 64 * 1024
@@ -18,6 +20,7 @@ const message = (op, shape = {}) => z.object({ op: z.literal(op), ...shape })
 export const pairMessage = message('pair', { id: controllerId, code: pairingCode })
 export const authMessage = message('auth', { id: controllerId, token: z.string().max(512) })
 export const helloMessage = message('hello', { id: controllerId, code: pairingCode, key: z.string().min(32).max(128) })
+export const pingMessage = message('ping', { id: shortId })
 
 /** Only the envelope: the controller judges the name and the arguments, and answers with a `nack`. */
 export const commandMessage = message('cmd', {
@@ -37,9 +40,10 @@ const errorMessage = message('error', { reason: label, detail: extra(z.string())
 
 export const CONTROLLER_REPORTS = [
   statusSchema,
-  message('ack', { id: shortId }),
-  message('nack', { id: shortId, reason: label.catch('not_now') }),
-  message('alarm', { kind: label.catch('unknown'), probe: extra(z.enum(SENSORS)) }),
+  // The answer to a `ping` command also tells the controller's clock.
+  message('ack', { id: shortId, upMs: extra(amount), bootId: extra(shortId) }),
+  message('nack', { id: shortId, ...refusalSchema.shape }),
+  message('alarm', { kind: label.catch(UNKNOWN), probe: extra(z.enum(SENSORS)) }),
   message('event', eventSchema.shape),
   historySchema,
 ]
@@ -49,6 +53,7 @@ export const toPhone = z.discriminatedUnion('op', [
   message('paired', { token: z.string().min(1) }),
   message('authed', { online: z.boolean() }),
   message('presence', { online: z.boolean() }),
+  message('pong', { id: shortId }),
   errorMessage,
 ])
 
@@ -68,7 +73,5 @@ export function readFrame(text, schema) {
     return { problem: 'The frame is not JSON' }
   }
   const result = schema.safeParse(json)
-  if (result.success) return { message: result.data }
-  const [{ path, message: cause }] = result.error.issues
-  return { problem: path.length > 0 ? `${path.join('.')}: ${cause}` : cause }
+  return result.success ? { message: result.data } : { problem: problemIn(result.error) }
 }

@@ -8,6 +8,10 @@ export const RANGES = {
   programRateMlH: { min: 1, max: 10000, decimals: 0, unit: 'ml/h' },
   pidTargetC: { min: 10, max: 110, decimals: 1, unit: '°C' },
   stopAfterMl: { min: 1, max: 50000, decimals: 0, unit: 'ml' },
+  jarMl: { min: 10, max: 50000, decimals: 0, unit: 'ml' },
+  cutoffDeltaC: { min: 0.1, max: 20, decimals: 2, unit: '°C' },
+  cutoffBoilerC: { min: 60, max: 105, decimals: 1, unit: '°C' },
+  alertC: { min: 0, max: 110, decimals: 1, unit: '°C' },
   endBoilerC: { min: 80, max: 100, decimals: 1, unit: '°C' },
   headsMl: { min: 0, max: 5000, decimals: 0, unit: 'ml' },
   stabiliseMin: { min: 0, max: 120, decimals: 0, unit: 'min' },
@@ -19,6 +23,7 @@ export const RANGES = {
   offsetC: { min: -5, max: 5, decimals: 2, unit: '°C' },
   boilerMaxC: { min: 50, max: 110, decimals: 1, unit: '°C' },
   ventMaxC: { min: 30, max: 100, decimals: 1, unit: '°C' },
+  waterBoilsC: { min: 85, max: 102, decimals: 2, unit: '°C' },
   valveFlowMlH: { min: 300, max: 60000, decimals: 0, unit: 'ml/h' },
 }
 

@@ -32,4 +32,6 @@ export const settingsShape = number =>
 
 export const settingsSchema = settingsShape(numberIn).extend({
   valveFlowMlH: numberIn(RANGES.valveFlowMlH).optional(),
+  // Where water boils at this altitude. Null leaves it to the controller to find out.
+  waterBoilsC: numberIn(RANGES.waterBoilsC).nullish(),
 })

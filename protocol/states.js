@@ -1,6 +1,10 @@
 export const PROGRAM_MODES = ['distillation', 'rectification', 'mashing']
+export const TAKEOFF_STATES = ['heads', 'body', 'tails']
 export const END_REASONS = ['completed', 'user_stop', 'emergency', 'connection_lost']
 export const EVENT_TYPES = ['stage_change', 'setpoint', 'valve', 'alarm', 'command', 'connection']
+
+/** Stands for a mode, a state or an alarm's kind that could not be read. */
+export const UNKNOWN = 'unknown'
 
 const END_REASON_BY_STATE = new Map([
   ['finished', 'completed'],

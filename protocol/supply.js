@@ -1,0 +1,11 @@
+/** The heat that boils off a millilitre of strong spirit. */
+const SPIRIT_J_PER_ML = 730
+
+/** About what a home still loses to the room while it boils. */
+const TYPICAL_LOSS_W = 450
+
+/** Roughly the heater power, in %, at which a column makes this much spirit. Above 100, this heater cannot. */
+export function powerNeededFor(mlH, { heaterPowerW }) {
+  const watts = (mlH * SPIRIT_J_PER_ML) / 3600 + TYPICAL_LOSS_W
+  return Math.ceil((100 * watts) / heaterPowerW)
+}
