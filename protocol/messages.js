@@ -38,8 +38,11 @@ export const commandMessage = message('cmd', {
 
 const errorMessage = message('error', { reason: label, detail: extra(z.string()), retryAfterS: extra(amount) })
 
+/** A status that tells nothing of the controller is no sign of life. */
+const tellsSomething = ({ mode, state, leak, alarm }) => mode !== UNKNOWN || state !== UNKNOWN || leak !== null || alarm
+
 export const CONTROLLER_REPORTS = [
-  statusSchema,
+  statusSchema.refine(tellsSomething, { path: ['state'], error: 'A status needs a state' }),
   // The answer to a `ping` command also tells the controller's clock.
   message('ack', { id: shortId, upMs: extra(amount), bootId: extra(shortId) }),
   message('nack', { id: shortId, ...refusalSchema.shape }),
