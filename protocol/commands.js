@@ -25,6 +25,7 @@ import { DEFAULT_SETTINGS, settingsSchema } from './settings.js'
 import { endReasonOf, PROGRAM_MODES, TAKEOFF_STATES } from './states.js'
 import { FEATURES } from './status.js'
 
+export { shortId } from './fields.js'
 export { REFUSALS } from './refusals.js'
 
 export const EMERGENCY_STOP = 'emergency_stop'
