@@ -4,7 +4,14 @@ import { SetupError } from '../server/setupError.js'
 import { dataDir } from './dataDir.js'
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent']
+const NEW_CONTROLLERS = ['home', 'allowed', 'anyone']
 const NOT_A_PORT = 'must be a whole number from 0 to 65535'
+
+const oneOf = words =>
+  z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(words, `must be one of ${words.join(', ')}`))
 
 // The messages never quote the value, since two of these hold secrets.
 const environment = z.object({
@@ -19,26 +26,26 @@ const environment = z.object({
     .string()
     .transform(list => list.split(/[\s,]+/))
     .optional(),
-  LOG_LEVEL: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
-    .optional(),
+  NEW_CONTROLLERS: oneOf(NEW_CONTROLLERS).optional(),
+  LOG_LEVEL: oneOf(LOG_LEVELS).optional(),
 })
 
 export const SETTINGS_HELP = `
 Settings, from the environment:
-  PORT           the port to listen on (default 8080; 0 takes any free one)
-  HOST           the address to listen on (default 127.0.0.1)
-  DATA_DIR       where the pairing records and the secret are kept
-                 (now ${dataDir()})
-  TRUST_PROXY    proxies whose X-Forwarded-For is believed: addresses, ranges
-                 or "loopback", with commas between (default none)
-  REDIS_URL      a Redis or Valkey through which several relays act as one
-  SERVER_SECRET  signs records and tokens; needed with REDIS_URL, the same on
-                 every relay (default: made on first start, in DATA_DIR)
-  LOG_LEVEL      ${LOG_LEVELS.join(', ')}
-  WEB_DIR        another folder to serve the web interface from`
+  PORT             the port to listen on (default 8080; 0 takes any free one)
+  HOST             the address to listen on (default 127.0.0.1)
+  DATA_DIR         where the pairing records and the secret are kept
+                   (now ${dataDir()})
+  NEW_CONTROLLERS  whose new controllers are taken: "home" (default) takes those
+                   at a home address and those named with "allow"; "allowed"
+                   only the latter; "anyone" opens a public relay
+  TRUST_PROXY      proxies whose X-Forwarded-For is believed: addresses, ranges
+                   or "loopback", with commas between (default none)
+  REDIS_URL        a Redis or Valkey through which several relays act as one
+  SERVER_SECRET    signs records and tokens; needed with REDIS_URL, the same on
+                   every relay (default: made on first start, in DATA_DIR)
+  LOG_LEVEL        ${LOG_LEVELS.join(', ')}
+  WEB_DIR          another folder to serve the web interface from`
 
 /** What `startServer` takes, from the environment and the `--lan` option. An empty variable counts as unset. */
 export function serverSettings({ lan } = {}) {
@@ -52,6 +59,7 @@ export function serverSettings({ lan } = {}) {
     redisUrl: data.REDIS_URL,
     secret: data.SERVER_SECRET,
     trustProxy: data.TRUST_PROXY,
+    newControllers: data.NEW_CONTROLLERS,
     logLevel: data.LOG_LEVEL,
   }
 }

@@ -2,14 +2,15 @@ import { once } from 'node:events'
 import http from 'node:http'
 import { isIPv6 } from 'node:net'
 import { fileURLToPath } from 'node:url'
-import { pino } from 'pino'
-import { createAddressReader } from './http/address.js'
+import { createClientReader } from './http/clientAddress.js'
 import { acceptSockets } from './http/sockets.js'
 import { createWebHandler, isBuilt, NOT_BUILT } from './http/web.js'
 import { LIMITS } from './limits.js'
+import { createLog } from './log.js'
 import { createRelay } from './relay/index.js'
+import { secretFor } from './secret.js'
 import { SetupError } from './setupError.js'
-import { openStore, secretFor } from './stores/index.js'
+import { openStore } from './stores/index.js'
 
 const BUILT_WEB_DIR = fileURLToPath(new URL('../dist/web', import.meta.url))
 
@@ -31,14 +32,14 @@ function urlOf(host, port) {
 
 /** Starts the relay and the web interface on one port. `limits` overrides some of `LIMITS`. */
 export async function startServer(settings) {
-  const { port = 8080, host = '127.0.0.1', dataDir, redisUrl, secret, trustProxy = [], logLevel = 'info' } = settings
+  const { port = 8080, host = '127.0.0.1', dataDir, redisUrl, secret, logLevel = 'info' } = settings
   const webDir = settings.webDir ?? (process.env.WEB_DIR || BUILT_WEB_DIR)
   const limits = { ...LIMITS, ...settings.limits }
-  const log = pino({ level: logLevel, base: null, timestamp: pino.stdTimeFunctions.isoTime })
-  const addressOf = createAddressReader(trustProxy)
+  const log = createLog(logLevel)
+  const clientOf = createClientReader(settings)
   if (redisUrl && !secret) throw new SetupError('REDIS_URL needs a SERVER_SECRET, the same on every relay.')
 
-  const { store, bus } = await openStore({ dataDir, redisUrl, log })
+  const { store, bus } = await openStore({ dataDir, redisUrl, log, forServer: true })
   const server = http.createServer(SLOW_REQUESTS, createWebHandler({ webDir, storeReachable: store.reachable }))
   let relay, closing
 
@@ -52,7 +53,7 @@ export async function startServer(settings) {
 
   try {
     relay = createRelay({ store, bus, secret: await secretFor(store, { dataDir, secret }), limits, log })
-    acceptSockets(server, { relay, addressOf, limits, log })
+    acceptSockets(server, { relay, clientOf, limits, log })
     await listen(server, host, port)
   } catch (error) {
     await shutDown()
@@ -63,7 +64,12 @@ export async function startServer(settings) {
   const url = urlOf(host, server.address().port)
   log.info({ url, host, store: redisUrl ? 'redis' : dataDir }, 'Listening')
   if (!isBuilt(webDir)) log.warn(NOT_BUILT)
-  return { port: server.address().port, url, close: () => (closing ??= shutDown().then(() => log.info('Stopped'))) }
+
+  function close() {
+    closing ??= shutDown().then(() => log.info('Stopped'))
+    return closing
+  }
+  return { port: server.address().port, url, close }
 }
 
 async function listen(server, host, port) {

@@ -1,18 +1,38 @@
 const SECOND = 1000
 const MINUTE = 60 * SECOND
+const KIB = 1024
+const MIB = 1024 * KIB
 
-/** An allowance lets `burst` through at once, and one more every `everyMs`. docs/hosting.md explains each limit. */
+/** A rate lets `burst` through at once, and one more every `everyMs`. docs/hosting.md explains each limit. */
 export const LIMITS = {
   // Past this the relay stops reading a socket for a while; it drops nothing. A frame counts once per started KiB.
   frames: { burst: 5000, everyMs: 1 },
   // Past this a phone's commands are refused, all but the emergency stop. Counted like frames.
   commands: { burst: 500, everyMs: 5 },
+  // No join or command needs more, and parsing a larger frame holds up everyone else.
+  ordinaryFrameBytes: 4 * KIB,
+  largeCommandsPerId: { burst: 20, everyMs: 10 * SECOND },
+  unansweredCommands: 16,
+  commandWaitMs: 3 * SECOND,
+  waitingHistoryRequests: 500,
+  waitingBytesPerPhone: MIB,
+  // Each phone that joins brings a status, and one that joins over and over must not fill the controller's link.
+  statusRequestsPerId: { burst: 30, everyMs: 200 },
+  answerWithinMs: 10 * SECOND,
+
   wrongCodesPerId: { burst: 5, everyMs: 5 * MINUTE },
   wrongCodesPerAddress: { burst: 30, everyMs: 5 * MINUTE },
   newIdsPerAddress: { burst: 20000, everyMs: 10 * SECOND },
   newCodesPerId: { burst: 30, everyMs: MINUTE },
-  strangersPerAddress: 15000,
-  unsentBytes: 1024 * 1024,
+
+  phonesPerController: 20,
+  // How long a phone over that limit may stay, to deliver a stop.
+  surplusPhoneMs: 3 * SECOND,
+  unjoinedPerAddress: 15000,
+  framesBeforeJoining: 100,
+  unsentBytesPerSocket: MIB,
+  bufferedBytesInAll: 16 * MIB,
+
   joinWithinMs: 15 * SECOND,
   // A controller speaks every 5 s. A phone mostly listens, and notices a dead socket by itself.
   pingControllerAfterMs: 10 * SECOND,

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { MAX_FRAME_BYTES } from '../../protocol/messages.js'
 import { connect, join, pairUp } from '../testing/client.js'
 import { serve } from '../testing/processes.js'
-import { command, hello, pair, status, stop } from '../testing/samples.js'
+import { command, hello, numberedId, pair, status, stop, times } from '../testing/samples.js'
 
 function statusOf(bytes) {
   const frame = JSON.stringify(status({ padding: '' }))
@@ -73,8 +73,8 @@ test('a phone that stops reading is closed, and the others miss nothing', async 
 
 test('a thousand sockets from one address all join at once', async t => {
   const { url } = await serve(t)
-  const { phone } = await pairUp(t, url)
-  const phones = await Promise.all(Array.from({ length: 1000 }, () => join(t, url, phone.auth)))
+  const pairs = await Promise.all(times(100, number => pairUp(t, url, url, numberedId(number))))
+  const phones = await Promise.all(times(1000, number => join(t, url, pairs[number % 100].phone.auth)))
   assert.ok(phones.every(({ answer }) => answer.op === 'authed'))
 })
 

@@ -56,6 +56,21 @@ test('hashed files are compressed as the browser asks, and cached for good', asy
   for (const file of [SCRIPT, PICTURE]) assert.match((await get(file)).headers['cache-control'], /immutable/)
 })
 
+test('the service worker and the manifest have their types, and like all unhashed files are never stale', async t => {
+  const types = {
+    '/sw.js': 'text/javascript',
+    '/manifest.webmanifest': 'application/manifest+json',
+    '/manifest.json': 'application/json',
+    '/icon-512.png': 'image/png',
+  }
+  const { get } = await site(t, types)
+  for (const [address, type] of Object.entries(types)) {
+    const { headers } = await get(address, { 'Accept-Encoding': 'br' })
+    assert.deepEqual([headers['content-type'], headers['cache-control']], [type, 'no-cache'], address)
+    assert.match(headers['content-security-policy'], /manifest-src 'self'; worker-src 'self'/)
+  }
+})
+
 test('a missing file is a 404 that is not cached', async t => {
   const { get } = await site(t)
   for (const address of [scriptOf('c'), PICTURE.replace('icon', 'gone'), '/favicon.ico', '/assets/folder']) {

@@ -1,8 +1,10 @@
-import { stampOf } from './credentials.js'
+import QuickLRU from 'quick-lru'
+import { fieldsOf } from './credentials.js'
 
 const BEAT_MS = 2000
 const BEATS_MISSED = 3
-const SURVEY_WAIT_MS = 1000
+const ANSWER_WAIT_MS = 1000
+const REMEMBERED_SENDERS = 1000
 
 /**
  * Makes the rooms of several relays one. A relay announces on a room's channel who it has there, and frames then go
@@ -11,8 +13,9 @@ const SURVEY_WAIT_MS = 1000
 export class Cluster {
   /** Relays with which a room is shared, and the beats since each was heard. */
   #silentBeats = new Map()
-  /** For each room being surveyed, what to call on an answer. */
-  #surveys = new Map()
+  /** For each room whose peers have been asked, what to call on an answer. */
+  #onAnswer = new Map()
+  #senders = new QuickLRU({ maxSize: REMEMBERED_SENDERS })
 
   constructor(bus, rooms, log) {
     this.bus = bus
@@ -23,22 +26,22 @@ export class Cluster {
       message: (from, message) => this.#receive(from, message),
       down: () => [...this.#silentBeats.keys()].forEach(relay => this.#forget(relay)),
       up: () => {
-        for (const room of rooms.values()) this.follow(room)
+        for (const room of rooms.values()) this.subscribe(room)
         this.#askEverywhere()
       },
     })
   }
 
-  follow(room) {
-    room.followed = this.bus.subscribe(room.id)
+  subscribe(room) {
+    room.subscribed = this.bus.subscribe(room.id)
   }
 
-  unfollow(room) {
+  unsubscribe(room) {
     this.bus.unsubscribe(room.id)
   }
 
-  forward(relay, kind, id, frame) {
-    this.bus.send(relay, { kind, id, frame: frame.toString() })
+  forward(relay, kind, id, frame, phone) {
+    this.bus.send(relay, { kind, id, frame: frame.toString(), phone })
   }
 
   announce(room, joined) {
@@ -46,9 +49,11 @@ export class Cluster {
   }
 
   /** Settles once it is known who the other relays have under the room's record. That is asked only once. */
-  async survey(room) {
-    do await (room.surveyed ??= this.#collectAnswers(room))
-    while (room.surveyed === null)
+  async findPeers(room) {
+    room.peersFound ??= this.#collectAnswers(room)
+    await room.peersFound
+    const recordChanged = room.peersFound === null
+    if (recordChanged) await this.findPeers(room)
   }
 
   close() {
@@ -62,21 +67,24 @@ export class Cluster {
       let listeners = Infinity
       const finish = () => {
         clearTimeout(timer)
-        if (this.#surveys.get(room) === count) this.#surveys.delete(room)
+        if (this.#onAnswer.get(room) === onAnswer) this.#onAnswer.delete(room)
         resolve()
       }
-      const count = more => (answers += more) >= listeners && finish()
-      const timer = setTimeout(finish, SURVEY_WAIT_MS)
-      this.#surveys.set(room, count)
+      const onAnswer = () => {
+        answers += 1
+        if (answers >= listeners) finish()
+      }
+      const timer = setTimeout(finish, ANSWER_WAIT_MS)
+      this.#onAnswer.set(room, onAnswer)
       this.#ask(room).then(others => {
         listeners = others
-        count(0)
+        if (answers >= listeners) finish()
       })
     })
   }
 
   async #ask(room) {
-    await room.followed
+    await room.subscribed
     return this.bus.publish(room.id, { kind: 'question', ...membersOf(room) })
   }
 
@@ -93,14 +101,25 @@ export class Cluster {
     const { kind, frame } = message
     if (kind === 'report' || kind === 'command') {
       if (!room.peers.some(peer => peer.relay === from)) return
-      return kind === 'report' ? room.toOwnPhones(frame) : room.controller?.send(frame)
+      if (kind === 'report') return room.reportHere(JSON.parse(frame), frame)
+      return room.commandHere(this.#senderOf(from, message), JSON.parse(frame), frame)
     }
 
     if (kind === 'question') this.bus.send(from, { kind: 'answer', ...membersOf(room) })
     // Members under another record are about to be put out, there or here. Nothing passes between them meanwhile.
-    room.setPeer(from, message.stamp === stampOf(room.record) ? message : {})
+    const sameRecord = message.stamp === membersOf(room).stamp
+    room.setPeer(from, sameRecord ? message : {})
     if (room.peers.some(peer => peer.relay === from)) this.#silentBeats.set(from, 0)
-    if (kind === 'answer') this.#surveys.get(room)?.(1)
+    if (kind === 'answer') this.#onAnswer.get(room)?.()
+  }
+
+  /** What stands for another relay's phone in a controller's queue. */
+  #senderOf(relay, { id, phone }) {
+    const key = `${relay} ${id} ${phone}`
+    if (!this.#senders.has(key)) {
+      this.#senders.set(key, { waitingBytes: 0, send: frame => this.forward(relay, 'report', id, frame) })
+    }
+    return this.#senders.get(key)
   }
 
   #beat() {
@@ -131,7 +150,7 @@ export class Cluster {
 
 const membersOf = room => ({
   id: room.id,
-  stamp: stampOf(room.record),
+  stamp: fieldsOf(room.record).salt,
   controller: room.controller !== null,
   phones: room.phones.length > 0,
 })

@@ -1,9 +1,24 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import { Redis } from 'ioredis'
-import { eventually, join, pairedPhone, pairUp } from '../testing/client.js'
+import { eventually, join, pairedPhone, pairUp, stopGetsThrough } from '../testing/client.js'
 import { cli, needing, relayProcess, startRedis } from '../testing/processes.js'
-import { CODE, error, hello, ID, KEY, OTHER_ID, pair, presence, SECRET, status, stop } from '../testing/samples.js'
+import {
+  CODE,
+  command,
+  error,
+  hello,
+  ID,
+  KEY,
+  OTHER_ID,
+  pair,
+  presence,
+  SECRET,
+  status,
+  stop,
+  times,
+  UNAVAILABLE,
+} from '../testing/samples.js'
 
 async function cluster(t, { relays = 2, durable } = {}) {
   const redis = await startRedis(t, { durable })
@@ -19,13 +34,6 @@ function inspect(t, redis) {
   const client = new Redis(redis.url, { retryStrategy: null }).on('error', () => {})
   t.after(() => client.disconnect())
   return client
-}
-
-async function stopGetsThrough({ phone, controller }, id) {
-  phone.send(stop(id))
-  await controller.next(stop(id))
-  controller.send({ op: 'ack', id })
-  await phone.next({ op: 'ack', id })
 }
 
 describe('several relays', needing('redis-server'), () => {
@@ -45,6 +53,28 @@ describe('several relays', needing('redis-server'), () => {
     }
     await stopGetsThrough(theirs, 'theirs')
     assert.deepEqual([theirs.phone.inbox, theirs.controller.inbox, ours.controller.inbox], [[], [], []])
+  })
+
+  test('a flood from one phone holds up no other, and a page goes only to its asker', async t => {
+    const { a, b } = await cluster(t)
+    const controller = await join(t, a.url, hello(), { autoPong: false })
+    const phone = await pairedPhone(t, b.url)
+    const flooder = await join(t, b.url, phone.auth)
+    flooder.send(...times(100, number => stop(`s${number}`)), command('page', 'get_history'))
+    await controller.next({ id: 'page' })
+    controller.send({ op: 'history', id: 'page' })
+    await flooder.next({ op: 'history' })
+    await stopGetsThrough({ phone, controller }, 'real')
+    assert.equal(controller.inbox.filter(({ op }) => op === 'cmd').length, 16)
+    assert.deepEqual(phone.inbox, [])
+  })
+
+  test('an ID that is allowed in Redis may join at any relay', async t => {
+    const { a, env } = await cluster(t, { relays: 1 })
+    const fromOutside = () => join(t, a.url, hello(), { headers: { 'X-Forwarded-For': '203.0.113.7' } })
+    assert.equal((await fromOutside()).answer.reason, 'not_allowed')
+    assert.equal(await cli(t, ['allow', ID], env).exited, 0)
+    assert.equal((await fromOutside()).answer.op, 'welcome')
   })
 
   test('a controller that moves to another relay replaces its older socket', async t => {
@@ -150,7 +180,7 @@ describe('several relays', needing('redis-server'), () => {
 
       await stopGetsThrough(together, 'same relay')
       await stopGetsThrough({ ...together, phone: await join(t, a.url, together.phone.auth) }, 'new socket')
-      assert.deepEqual((await join(t, b.url, together.phone.auth)).answer, error('unavailable'))
+      assert.deepEqual((await join(t, b.url, together.phone.auth)).answer, UNAVAILABLE)
 
       await redis.start()
       await allAre('ok')

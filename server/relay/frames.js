@@ -1,25 +1,40 @@
 import { z } from 'zod'
-import { authMessage, commandMessage, CONTROLLER_REPORTS, helloMessage, pairMessage } from '../../protocol/messages.js'
+import { EMERGENCY_STOP } from '../../protocol/commands.js'
+import {
+  authMessage,
+  commandMessage,
+  CONTROLLER_REPORTS,
+  helloMessage,
+  pairMessage,
+  pingMessage,
+} from '../../protocol/messages.js'
 
 const REPORT_OPS = CONTROLLER_REPORTS.map(report => report.shape.op.value)
 
 const oneOf = (messages, error) => z.compile(z.discriminatedUnion('op', messages, { error }))
 
-export const fromStranger = oneOf([pairMessage, authMessage, helloMessage], 'Begin with a pair, auth or hello object')
-export const fromPhone = oneOf([commandMessage], 'A phone that has joined sends only cmd objects')
+export const fromUnjoined = oneOf([pairMessage, authMessage, helloMessage], 'Begin with a pair, auth or hello object')
+export const fromPhone = oneOf([commandMessage, pingMessage], 'A phone that has joined sends only cmd and ping objects')
 
 // Only the `op`, so that a controller cannot speak as the server. Phones check the rest, and make the best of a
 // half-broken alarm that a stricter relay would have thrown away.
 export const fromController = z.compile(
   z.object({
     op: z.enum(REPORT_OPS, `A controller that has joined sends only ${REPORT_OPS.join(', ')}`),
+    id: z.unknown().optional(),
   }),
 )
+
+/** A stop is passed on whatever else is wrong with its frame. */
+export const anyStop = z.object({ op: z.literal('cmd'), name: z.literal(EMERGENCY_STOP) })
 
 const STATUS_OPENING = '{"op":"status",'
 
 /** Spots most statuses without parsing them. A frame is a Buffer or a string. */
 export const opensAsStatus = frame => frame.toString('latin1', 0, STATUS_OPENING.length).startsWith(STATUS_OPENING)
+
+/** The limits count a frame once for each started KiB. */
+export const costOf = frame => 1 + Math.floor(frame.length / 1024)
 
 export const frameOf = (op, fields) => JSON.stringify({ op, ...fields })
 export const errorFrame = (reason, fields) => frameOf('error', { reason, ...fields })

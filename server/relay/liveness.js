@@ -34,13 +34,20 @@ export class Liveness {
   }
 
   #checkNextSlice() {
+    const slice = this.#slices[this.#checked++ % SLICES]
+    for (const session of slice) this.#check(session)
+  }
+
+  #check(session) {
     const { joinWithinMs, pingControllerAfterMs, pingPhoneAfterMs, pongWithinMs } = this.limits
-    for (const session of this.#slices[this.#checked++ % SLICES]) {
-      const { role, quietMs } = session
-      session.quietMs += CHECK_EVERY_MS
-      const pingAfterMs = role === 'phone' ? pingPhoneAfterMs : pingControllerAfterMs
-      if (quietMs >= (role === 'stranger' ? joinWithinMs : pingAfterMs + pongWithinMs)) session.close(CLOSE.refused)
-      else if (role !== 'stranger' && quietMs >= pingAfterMs) session.connection.ping()
+    const { role, quietMs } = session
+    session.quietMs += CHECK_EVERY_MS
+    if (role === 'unjoined') {
+      if (quietMs >= joinWithinMs) session.close(CLOSE.refused)
+      return
     }
+    const pingAfterMs = role === 'controller' ? pingControllerAfterMs : pingPhoneAfterMs
+    if (quietMs >= pingAfterMs + pongWithinMs) session.close(CLOSE.refused)
+    else if (quietMs >= pingAfterMs) session.connection.ping()
   }
 }

@@ -1,4 +1,7 @@
+import { CommandQueue } from './commandQueue.js'
+import { fieldsOf, isClaimed } from './credentials.js'
 import { CLOSE, errorFrame, frameOf, WATCH } from './frames.js'
+import { RateLimiter } from './rateLimiter.js'
 
 // The lists are replaced, never changed, so that a socket may close in the middle of a loop over them.
 const NOBODY = []
@@ -9,98 +12,149 @@ export class Room {
   record = null
   revision = 0
   controller = null
+  /** Made at the controller's first command. */
+  commandQueue = null
   phones = NOBODY
+  /** Phones over the limit. They stay only long enough to deliver a stop and hear its ack. */
+  surplus = NOBODY
   /** Other relays with members of this room, as `{relay, controller, phones}`. */
   peers = NOBODY
-  /** Joins in progress, which keep an empty room open. */
-  holds = 0
+  /** They keep an empty room open. */
+  joinsInProgress = 0
   /** The cluster's promises: that it listens to the room's channel, and that the other relays have answered. */
-  followed = null
-  surveyed = null
+  subscribed = null
+  peersFound = null
   online = false
 
-  constructor(id, cluster) {
+  constructor(id, cluster, limits) {
     this.id = id
     this.cluster = cluster
+    this.limits = limits
+    this.largeCommands = new RateLimiter(limits.largeCommandsPerId)
+    this.statusRequests = new RateLimiter(limits.statusRequestsPerId)
   }
 
   get hasMembers() {
-    return this.controller !== null || this.phones.length > 0
+    return this.controller !== null || this.phones.length > 0 || this.surplus.length > 0
   }
 
   get watched() {
     return this.phones.length > 0 || this.peers.some(peer => peer.phones)
   }
 
-  report(frame) {
-    this.toOwnPhones(frame)
+  report(message, frame) {
+    this.reportHere(message, frame)
     for (const peer of this.peers) if (peer.phones) this.cluster.forward(peer.relay, 'report', this.id, frame)
+    if (message.op === 'ack' || message.op === 'nack') this.commandQueue?.answered(message.id)
+  }
+
+  /** A page of history goes only to the phone that asked for it, and anything else to all. */
+  reportHere({ op, id }, frame) {
+    for (const phone of this.phones) {
+      if (op === 'history') phone.historyQueue?.offerPage(id, frame)
+      else phone.send(frame)
+      if (op === 'nack') phone.historyQueue?.refused(id)
+    }
+    if (op === 'ack') for (const phone of this.surplus) phone.send(frame)
   }
 
   /** For a moment two relays may both claim the controller. Both get the command, and it acts only once. */
-  command(frame) {
-    this.controller?.send(frame)
-    for (const peer of this.peers) if (peer.controller) this.cluster.forward(peer.relay, 'command', this.id, frame)
+  command(sender, message, frame) {
+    this.commandHere(sender, message, frame)
+    for (const peer of this.peers)
+      if (peer.controller) this.cluster.forward(peer.relay, 'command', this.id, frame, sender.number)
   }
 
-  toOwnPhones(frame) {
-    for (const phone of this.phones) phone.send(frame)
+  commandHere(sender, message, frame) {
+    if (this.controller === null) return
+    this.commandQueue ??= new CommandQueue(this.controller, this.limits)
+    this.commandQueue.add(sender, message, frame)
   }
 
-  addPhone(session) {
+  /** Like a controller, it may have closed while its join was being looked up. */
+  addPhone(session, greeting) {
+    if (session.closed) return
+    if (this.phones.length >= this.limits.phonesPerController) return this.#addSurplus(session)
+    session.enter(this, 'phone', greeting)
     this.phones = this.phones.concat(session)
     this.cluster?.announce(this, 'phone')
-    this.askForStatus()
+    this.#askForStatus()
   }
 
-  addController(session) {
+  addController(session, greeting) {
+    if (session.closed) return
+    session.enter(this, 'controller', greeting)
     const older = this.controller
-    this.controller = session
+    this.#setController(session)
     older?.close(CLOSE.refused, errorFrame('replaced'))
     this.cluster?.announce(this, 'controller')
-    this.tellPresence({ evenIfSame: true })
-    this.askForStatus()
+    this.#tellPresence({ evenIfSame: true })
+    this.#askForStatus()
   }
 
   remove(session) {
-    if (session === this.controller) this.controller = null
-    else this.phones = this.phones.filter(phone => phone !== session)
+    if (session === this.controller) this.#setController(null)
+    this.phones = this.phones.filter(phone => phone !== session)
+    this.surplus = this.surplus.filter(phone => phone !== session)
+    this.commandQueue?.removeSender(session)
     this.cluster?.announce(this)
-    this.tellPresence()
-  }
-
-  askForStatus() {
-    if (this.watched) this.controller?.send(WATCH)
+    this.#tellPresence()
   }
 
   /** Notes who another relay has, and whether a `phone` or the `controller` has just `joined` there. */
   setPeer(relay, { controller, phones, joined }) {
-    const wasWatching = this.peers.some(peer => peer.relay === relay && peer.phones)
-    const others = this.peers.filter(peer => peer.relay !== relay)
-    this.peers = controller || phones ? others.concat({ relay, controller, phones }) : others
+    const before = this.peers.find(peer => peer.relay === relay)
+    this.peers = this.peers.filter(peer => peer !== before)
+    if (controller || phones) this.peers = this.peers.concat({ relay, controller, phones })
 
     if (joined === 'controller') this.controller?.close(CLOSE.refused, errorFrame('replaced'))
-    this.tellPresence({ evenIfSame: joined === 'controller' })
-    if (joined === 'phone' || (phones && !wasWatching)) this.askForStatus()
-  }
-
-  /** A controller's new socket is news even if its old one was never seen to drop: phones may have missed something. */
-  tellPresence({ evenIfSame = false } = {}) {
-    const online = this.controller !== null || this.peers.some(peer => peer.controller)
-    if (online === this.online && !evenIfSame) return
-    this.online = online
-    if (this.phones.length > 0) this.toOwnPhones(frameOf('presence', { online }))
+    this.#tellPresence({ evenIfSame: joined === 'controller' })
+    if (joined === 'phone' || (phones && !before?.phones)) this.#askForStatus()
   }
 
   /** A changed or released record puts out everyone who joined under the old one. */
-  adopt(record) {
+  setRecord(record) {
     if (record === this.record) return
+    const released = !isClaimed(record)
+    const newCode = fieldsOf(record).storeId === fieldsOf(this.record).storeId
     this.record = record
     this.revision += 1
     this.peers = NOBODY
-    this.surveyed = null
-    for (const phone of this.phones) phone.close(CLOSE.refused, errorFrame('bad_token'))
-    this.controller?.close(CLOSE.refused, errorFrame(record === null ? 'released' : 'replaced'))
-    this.tellPresence()
+    this.peersFound = null
+    for (const phone of [...this.phones, ...this.surplus]) phone.refuseToken({ revoked: released || newCode })
+    this.controller?.close(CLOSE.refused, errorFrame(released ? 'released' : 'replaced'))
+    this.#tellPresence()
+  }
+
+  #setController(session) {
+    this.commandQueue?.close()
+    this.commandQueue = null
+    this.controller = session
+  }
+
+  #addSurplus(session) {
+    const { phonesPerController, surplusPhoneMs, pingPhoneAfterMs } = this.limits
+    const detail = `${phonesPerController} phones or tabs are connected to this controller already. Close one`
+    session.enter(this, 'surplus', errorFrame('too_many_phones', { detail }))
+    this.surplus = this.surplus.concat(session)
+    setTimeout(() => session.close(CLOSE.tryLater), surplusPhoneMs).unref()
+    if (this.surplus.length > phonesPerController) this.surplus[0].close(CLOSE.tryLater)
+    // They are pinged at the next check, so that dead ones soon give up their places.
+    for (const phone of this.phones) phone.quietMs = Math.max(phone.quietMs, pingPhoneAfterMs)
+  }
+
+  #askForStatus() {
+    if (this.watched && this.controller && this.statusRequests.trySpend() === 0) this.controller.send(WATCH)
+  }
+
+  /** A controller's new socket is news even if its old one was never seen to drop: phones may have missed something. */
+  #tellPresence({ evenIfSame = false } = {}) {
+    const online = this.controller !== null || this.peers.some(peer => peer.controller)
+    if (online === this.online && !evenIfSame) return
+    this.online = online
+    for (const phone of this.phones) {
+      phone.historyQueue?.clear()
+      phone.send(frameOf('presence', { online }))
+    }
   }
 }

@@ -5,20 +5,21 @@ import { Room } from './room.js'
 export class Rooms {
   #open = new Map()
 
-  constructor({ store, bus, log }) {
+  constructor({ store, bus, limits, log }) {
     this.store = store
+    this.limits = limits
     this.cluster = bus ? new Cluster(bus, this.#open, log) : null
     store.onChange(id => this.#recheck(id))
   }
 
   /** Runs `join` with the ID's room, which stays open meanwhile. */
-  async visit(id, join) {
+  async withRoom(id, join) {
     const room = this.#open.get(id) ?? this.#create(id)
-    room.holds += 1
+    room.joinsInProgress += 1
     try {
       await join(room)
     } finally {
-      room.holds -= 1
+      room.joinsInProgress -= 1
       this.#closeIfEmpty(room)
     }
   }
@@ -32,8 +33,8 @@ export class Rooms {
   async refresh(room) {
     try {
       const { revision } = room
-      const record = await this.store.read(room.id, room.hasMembers ? room.record : null)
-      if (revision === room.revision) room.adopt(record)
+      const record = await this.#readRecord(room)
+      if (revision === room.revision) room.setRecord(record)
       else await this.refresh(room)
     } catch (error) {
       if (!room.hasMembers) throw error
@@ -44,10 +45,18 @@ export class Rooms {
     this.cluster?.close()
   }
 
+  /** A release leaves a mark, so a record in use that is simply gone has been lost, and is put back. */
+  async #readRecord(room) {
+    const record = await this.store.read(room.id)
+    if (record !== null || !room.hasMembers) return record
+    await this.store.replace(room.id, null, room.record)
+    return this.#readRecord(room)
+  }
+
   #create(id) {
-    const room = new Room(id, this.cluster)
+    const room = new Room(id, this.cluster, this.limits)
     this.#open.set(id, room)
-    this.cluster?.follow(room)
+    this.cluster?.subscribe(room)
     return room
   }
 
@@ -60,8 +69,8 @@ export class Rooms {
   }
 
   #closeIfEmpty(room) {
-    if (room.holds > 0 || room.hasMembers) return
+    if (room.joinsInProgress > 0 || room.hasMembers) return
     this.#open.delete(room.id)
-    this.cluster?.unfollow(room)
+    this.cluster?.unsubscribe(room)
   }
 }

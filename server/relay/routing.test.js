@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import * as fc from 'fast-check'
 import { relayInMemory } from '../testing/inMemory.js'
-import { command, error, hello, OTHER_ID, pair, presence, status, stop } from '../testing/samples.js'
+import { command, error, hello, OTHER_ID, pair, presence, status, stop, times } from '../testing/samples.js'
 
 const reasons = answers => answers.map(answer => answer.reason)
 
@@ -11,7 +11,7 @@ test('reports reach every phone of their controller, and no other', async t => {
   const [ours, theirs] = [await paired(), await paired(OTHER_ID)]
   const second = connect()
   await second.say(ours.auth)
-  const reports = ['ack', 'nack', 'alarm', 'event', 'history'].map(op => ({ op, id: OTHER_ID })).concat(status())
+  const reports = ['ack', 'nack', 'alarm', 'event'].map(op => ({ op, id: OTHER_ID })).concat(status())
   await ours.controller.say(...reports)
   assert.deepEqual([ours.phone.take(), second.take()], [reports, reports])
   assert.deepEqual([theirs.phone.take(), theirs.controller.take()], [[], []])
@@ -36,6 +36,32 @@ test('frames are passed on byte for byte', async t => {
   assert.deepEqual(phone.frames, [report])
   await phone.say(order)
   assert.deepEqual(controller.frames, [order])
+})
+
+test('a report with bad fields is passed on, and so is a stop', async t => {
+  const { controller, phone } = await relayInMemory(t).paired()
+  const reports = [status({ mode: null, leak: true }), status({ leak: 'true' }), { op: 'alarm', kind: 7 }]
+  assert.deepEqual(await controller.say(...reports), [])
+  assert.deepEqual(phone.take(), reports)
+  const stops = [{ ...stop('s'), untilMs: 'soon' }, stop(12), { op: 'cmd', name: 'emergency_stop' }]
+  assert.deepEqual(await phone.say(...stops), [])
+  assert.deepEqual(controller.take(), stops)
+})
+
+test("a phone's ping is answered in order with its other frames, whatever its limits", async t => {
+  const { connect, paired } = relayInMemory(t)
+  const { controller, phone, auth } = await paired()
+  await controller.say(status())
+  assert.deepEqual(await phone.say({ op: 'ping', id: '1' }), [status(), { op: 'pong', id: '1' }])
+  assert.deepEqual(controller.take(), [])
+  const afterFlood = await phone.say(...times(600, number => command(`c${number}`)), { op: 'ping', id: '2' })
+  assert.deepEqual(afterFlood.at(-1), { op: 'pong', id: '2' })
+  controller.drop()
+  const answers = await connect().say(auth, { op: 'ping', id: '3' })
+  assert.deepEqual(answers, [
+    { op: 'authed', online: false },
+    { op: 'pong', id: '3' },
+  ])
 })
 
 test('a phone cannot speak as a controller, or change its room', async t => {

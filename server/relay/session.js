@@ -1,53 +1,80 @@
 import { EMERGENCY_STOP } from '../../protocol/commands.js'
 import { readFrame } from '../../protocol/messages.js'
-import { afterSpending, debtMs } from './allowance.js'
-import { CLOSE, errorFrame, fromController, fromPhone, fromStranger, opensAsStatus, tooManyTries } from './frames.js'
+import {
+  anyStop,
+  CLOSE,
+  costOf,
+  errorFrame,
+  frameOf,
+  fromController,
+  fromPhone,
+  fromUnjoined,
+  opensAsStatus,
+  tooManyTries,
+} from './frames.js'
+import { HistoryQueue } from './historyQueue.js'
+import { RateLimiter } from './rateLimiter.js'
 
-const costOf = frame => 1 + (frame.length >> 10)
+let sessionCount = 0
 
-/** One socket's side of the relay: a stranger at first, then a phone or the controller of one room for good. */
+/** One socket's side of the relay. Once it has joined, it belongs to one room for good. */
 export class Session {
-  role = 'stranger'
+  /** Tells this relay's phones apart at another relay. */
+  number = ++sessionCount
+  /** Then `controller`, `phone`, or `surplus`: a phone over its room's limit, which may only deliver a stop. */
+  role = 'unjoined'
   room = null
   closed = false
   /** Counted by the liveness checks. */
   quietMs = 0
+  /** The size of a phone's commands that wait their turn. */
+  waitingBytes = 0
+  /** Made at a phone's first request, like its limiter, since most sockets need neither. */
+  historyQueue = null
+  #commandLimiter = null
+  #framesBeforeJoining = 0
   /** Frames that came behind a join which is still being looked up. */
   #backlog = null
   #pauses = 0
-  #framesWholeAt = 0
-  #commandsWholeAt = 0
+  #throttled = false
 
-  constructor(connection, address, relay) {
+  constructor({ connection, address, mayClaim }, relay) {
     this.connection = connection
     this.address = address
+    this.mayClaim = mayClaim
     this.relay = relay
+    this.frameLimiter = new RateLimiter(relay.limits.frames)
   }
 
   /** A text frame has come, as a Buffer or a string. */
   receive(frame) {
-    if (this.closed) return
     this.heard(frame)
     this.#route(frame)
   }
 
-  /** Any sign of life, such as a ping or a pong. A socket that gives too many is left unread for a while. */
+  /** Any sign of life, such as a ping. A socket that gives too many is left unread for a while. */
   heard(frame = '') {
-    if (this.role !== 'stranger') this.quietMs = 0
-    const { frames } = this.relay.limits
-    const now = performance.now()
-    this.#framesWholeAt = afterSpending(this.#framesWholeAt, now, frames, costOf(frame))
-    const waitMs = debtMs(this.#framesWholeAt, now, frames)
-    if (waitMs === 0) return
-    this.#pause()
-    setTimeout(() => this.#resume(), waitMs)
+    this.frameLimiter.spend(costOf(frame))
+    this.#throttle()
+    if (this.role !== 'unjoined') this.quietMs = 0
+    else if (!this.#backlog && ++this.#framesBeforeJoining > this.relay.limits.framesBeforeJoining) {
+      this.close(CLOSE.refused, errorFrame('bad_message', { detail: 'Too many frames without joining' }))
+    }
+  }
+
+  /** A WebSocket pong: the other end has received whatever was sent before the ping. */
+  pong() {
+    this.heard()
+    if (this === this.room?.controller) this.room.commandQueue?.pong()
+    else this.historyQueue?.pong()
   }
 
   /** The socket has gone. */
   end() {
     if (this.closed) return
     this.closed = true
-    this.relay.forget(this)
+    this.historyQueue?.clear()
+    this.relay.onEnded(this)
   }
 
   send(frame) {
@@ -58,6 +85,12 @@ export class Session {
     this.send(errorFrame('bad_message', { detail }))
   }
 
+  /** A phone gives up on a revoked token, and keeps trying with any other. */
+  refuseToken({ revoked }) {
+    if (revoked) this.close(CLOSE.refused, errorFrame('bad_token'))
+    else this.close(CLOSE.tryLater, errorFrame('unknown_id'))
+  }
+
   close(code, lastFrame) {
     if (this.closed) return
     if (lastFrame) this.send(lastFrame)
@@ -65,21 +98,20 @@ export class Session {
     this.connection.close(code)
   }
 
-  /** False if the socket closed while its join was being looked up. */
-  enter(room, role) {
-    if (this.closed) return false
-    this.relay.recognise(this)
+  enter(room, role, greeting) {
+    this.relay.onJoined(this)
     this.room = room
     this.role = role
     this.quietMs = 0
-    return true
+    this.send(greeting)
   }
 
   #route(frame) {
+    if (this.closed) return
     if (this.#backlog) this.#postpone(frame)
-    else if (this.role === 'controller') this.#report(frame)
-    else if (this.role === 'phone') this.#command(frame)
-    else this.#join(frame)
+    else if (this.role === 'controller') this.#fromController(frame)
+    else if (this.role === 'unjoined') this.#join(frame)
+    else this.#fromPhone(frame)
   }
 
   #read(frame, schema) {
@@ -88,50 +120,80 @@ export class Session {
     return message
   }
 
-  #report(frame) {
+  #fromController(frame) {
     if (!this.room.watched && opensAsStatus(frame)) return
-    if (this.#read(frame, fromController)) this.room.report(frame)
+    const message = this.#read(frame, fromController)
+    if (message) this.room.report(message, frame)
   }
 
-  #command(frame) {
-    const message = this.#read(frame, fromPhone)
-    if (!message) return
-    if (message.name !== EMERGENCY_STOP) {
-      const { commands } = this.relay.limits
-      const now = performance.now()
-      const wholeAt = afterSpending(this.#commandsWholeAt, now, commands, costOf(frame))
-      const waitMs = debtMs(wholeAt, now, commands)
-      if (waitMs > 0) return this.send(tooManyTries(waitMs, 'Too many commands'))
-      this.#commandsWholeAt = wholeAt
-    }
-    this.room.command(frame)
+  #fromPhone(frame) {
+    const isLarge = frame.length > this.relay.limits.ordinaryFrameBytes
+    const waitMs = isLarge ? this.room.largeCommands.trySpend() : 0
+    if (waitMs > 0) return this.send(tooManyTries(waitMs, 'Too many large frames'))
+
+    const text = frame.toString()
+    const { message, problem } = readFrame(text, fromPhone)
+    const command = message ?? readFrame(text, anyStop).message
+    if (command?.name === EMERGENCY_STOP) this.room.command(this, command, frame)
+    else if (problem) this.refuse(problem)
+    else if (message.op === 'ping') this.send(frameOf('pong', { id: message.id }))
+    else if (this.role === 'phone') this.#command(message, frame)
+  }
+
+  #command(message, frame) {
+    const { limits } = this.relay
+    this.#commandLimiter ??= new RateLimiter(limits.commands)
+    const waitMs = this.#commandLimiter.trySpend(costOf(frame))
+    if (waitMs > 0) return this.send(tooManyTries(waitMs, 'Too many commands'))
+    if (!this.room.online) return
+    if (message.name !== 'get_history') return this.room.command(this, message, frame)
+    this.historyQueue ??= new HistoryQueue(this, limits)
+    this.historyQueue.add(message, frame)
   }
 
   async #join(frame) {
-    const message = this.#read(frame, fromStranger)
+    if (frame.length > this.relay.limits.ordinaryFrameBytes) return this.refuse('Too long for a pair, auth or hello')
+    const message = this.#read(frame, fromUnjoined)
     if (!message) return
-    const backlog = (this.#backlog = [])
+    const backlog = []
+    this.#backlog = backlog
     try {
       await this.relay.join(this, message)
     } catch (error) {
-      this.relay.log.warn({ id: message.id, cause: error.message }, 'Could not look up a pairing record')
-      this.close(CLOSE.tryLater, errorFrame('unavailable'))
+      this.relay.log.warn({ id: message.id, cause: error.message }, 'Could not read or write a pairing record')
+      this.close(CLOSE.tryLater, errorFrame('unavailable', { detail: 'The server cannot read or write its records' }))
     }
     this.#backlog = null
-    for (const next of backlog) if (!this.closed) this.#route(next)
+    for (const next of backlog) this.#route(next)
     if (backlog.length > 0) this.#resume()
   }
 
   /** Reading stops meanwhile, so the backlog never grows past what had already arrived. */
   #postpone(frame) {
-    if (this.#backlog.push(frame) === 1) this.#pause()
+    if (this.#backlog.length === 0) this.#pause()
+    this.#backlog.push(frame)
+  }
+
+  #throttle() {
+    const waitMs = this.frameLimiter.waitMs(0)
+    if (waitMs === 0 || this.#throttled) return
+    this.#throttled = true
+    this.#pause()
+    setTimeout(() => {
+      this.#throttled = false
+      // Frames that had already arrived may have lengthened the wait.
+      this.#throttle()
+      this.#resume()
+    }, Math.ceil(waitMs)).unref()
   }
 
   #pause() {
-    if (this.#pauses++ === 0) this.connection.pause()
+    if (this.#pauses === 0) this.connection.pause()
+    this.#pauses += 1
   }
 
   #resume() {
-    if (--this.#pauses === 0) this.connection.resume()
+    this.#pauses -= 1
+    if (this.#pauses === 0) this.connection.resume()
   }
 }

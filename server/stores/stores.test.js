@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import { pino } from 'pino'
+import { RELEASED } from '../relay/credentials.js'
 import { eventually } from '../testing/client.js'
 import { needing, newFolder, startRedis } from '../testing/processes.js'
 import { ID } from '../testing/samples.js'
@@ -29,16 +30,16 @@ for (const [name, options, create] of STORES) {
       assert.equal(await store.read(ID), 'c')
     })
 
-    test('a release is heard, and is not undone by a relay that had the record in use', async t => {
+    test('a release is heard', async t => {
       const store = await create(t)
       await store.replace(ID, null, 'a')
       let heard = null
-      store.onChange(async () => (heard = { record: await store.read(ID, 'a') }))
-      assert.deepEqual([await store.release(ID), await store.release(ID)], [true, false])
-      await eventually(() => heard?.record === null)
+      store.onChange(async () => (heard = await store.read(ID)))
+      await store.replace(ID, 'a', RELEASED)
+      await eventually(() => heard === RELEASED)
     })
 
-    test('allowances are charged together or not at all, and a look costs nothing', async t => {
+    test('limits are charged together or not at all, and a look costs nothing', async t => {
       const { spend } = await create(t)
       const [small, large] = [2, 3].map(burst => ({ name: `of ${burst}`, burst, everyMs: 1e6 }))
       assert.equal(await spend([small, large], 0), 0)
@@ -50,11 +51,11 @@ for (const [name, options, create] of STORES) {
       assert.deepEqual([await spend([large], 1), (await spend([large], 1)) > 0], [0, true])
     })
 
-    test('an allowance comes back with time', async t => {
+    test('room under a limit comes back with time', async t => {
       const { spend } = await create(t)
-      const allowances = [{ name: 'quick', burst: 1, everyMs: 100 }]
-      assert.equal(await spend(allowances, 1), 0)
-      await eventually(async () => (await spend(allowances, 1)) === 0)
+      const limits = [{ name: 'quick', burst: 1, everyMs: 100 }]
+      assert.equal(await spend(limits, 1), 0)
+      await eventually(async () => (await spend(limits, 1)) === 0)
     })
   })
 }

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { isDeepStrictEqual } from 'node:util'
 import { WebSocket } from 'ws'
 import { SOCKET_PATH } from '../../protocol/messages.js'
-import { CODE, hello, ID } from './samples.js'
+import { CODE, hello, ID, stop } from './samples.js'
 
 const PATIENCE_MS = 60000
 
@@ -30,7 +30,10 @@ export async function connect(t, url, options) {
   const news = new EventEmitter()
   const closed = new Promise(resolve => socket.on('close', resolve))
   socket.on('error', () => {})
-  socket.on('message', frame => inbox.push(JSON.parse(frame)) && news.emit('news'))
+  socket.on('message', frame => {
+    inbox.push(JSON.parse(frame))
+    news.emit('news')
+  })
   socket.on('close', () => news.emit('news'))
   t.after(() => socket.terminate())
   await once(socket, 'open')
@@ -75,4 +78,11 @@ export async function pairUp(t, controllerUrl, phoneUrl = controllerUrl, id = ID
   const phone = await pairedPhone(t, phoneUrl, { id })
   await controller.next({ op: 'watch' })
   return { controller, phone }
+}
+
+export async function stopGetsThrough({ phone, controller }, id) {
+  phone.send(stop(id))
+  await controller.next(stop(id))
+  controller.send({ op: 'ack', id })
+  await phone.next({ op: 'ack', id })
 }

@@ -11,14 +11,14 @@ export function relayInMemory(t, { limits, store = createMemoryStore() } = {}) {
   const clock = FakeTimers.install({ toFake: TIMERS })
   const logged = []
   const write = (...entry) => logged.push(JSON.stringify(entry))
-  const log = { debug: write, info: write, warn: write }
+  const log = { info: write, warn: write }
   const relay = createRelay({ store, secret: SECRET, limits: { ...LIMITS, ...limits }, log })
   t.after(() => {
     relay.close()
     clock.uninstall()
   })
 
-  function connect(address = '192.0.2.1') {
+  function connect(address = '192.0.2.1', mayClaim = true) {
     const client = { frames: [], closedWith: null, pings: 0, paused: false }
     const session = relay.accept(
       {
@@ -29,6 +29,7 @@ export function relayInMemory(t, { limits, store = createMemoryStore() } = {}) {
         resume: () => (client.paused = false),
       },
       address,
+      mayClaim,
     )
     return Object.assign(client, {
       /** What has come since the last call. */
@@ -39,7 +40,16 @@ export function relayInMemory(t, { limits, store = createMemoryStore() } = {}) {
         await clock.tickAsync(0)
         return client.take()
       },
-      pong: () => session.heard(),
+      pong: () => session.pong(),
+      /** Answers pings until the relay has nothing more for it, and gives all that came. */
+      takeAll() {
+        const all = []
+        while (client.frames.length > 0) {
+          all.push(...client.take())
+          client.pong()
+        }
+        return all
+      },
       drop: () => session.end(),
     })
   }

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import { spawn, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 import fs from 'node:fs'
@@ -9,7 +10,7 @@ import { startServer } from '../index.js'
 import { eventually } from './client.js'
 
 const COMMAND = fileURLToPath(new URL('../../cli/main.js', import.meta.url))
-const SETTINGS = ['HOST', 'DATA_DIR', 'REDIS_URL', 'SERVER_SECRET', 'TRUST_PROXY', 'LOG_LEVEL']
+const SETTINGS = ['HOST', 'DATA_DIR', 'REDIS_URL', 'SERVER_SECRET', 'TRUST_PROXY', 'NEW_CONTROLLERS', 'LOG_LEVEL']
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'distillation-test-'))
 process.on('exit', () => fs.rmSync(scratch, { recursive: true, force: true }))
@@ -44,7 +45,10 @@ export function launch(t, program, args, env) {
     child,
     exited,
     output: '',
-    kill: (signal = 'SIGKILL') => (child.kill(signal), exited),
+    kill(signal = 'SIGKILL') {
+      child.kill(signal)
+      return exited
+    },
     async printed(pattern) {
       await Promise.race([eventually(() => pattern.test(run.output) || child.stdout.closed), exited])
       return pattern.exec(run.output) ?? Promise.reject(new Error(`No ${pattern} in:\n${run.output}`))
@@ -55,14 +59,28 @@ export function launch(t, program, args, env) {
   return run
 }
 
-/** The `distillation-controller` command, with none of the settings of whoever runs the tests. */
-export function cli(t, args, env) {
+/**
+ * The `distillation-controller` command, with none of the settings of whoever runs the tests. `wrapper` is a
+ * command that runs it, such as `prlimit` and its options.
+ */
+export function cli(t, args, env, wrapper = []) {
   const unset = Object.fromEntries(SETTINGS.map(name => [name, '']))
-  return launch(t, process.execPath, [COMMAND, ...args], { ...unset, PORT: '0', DATA_DIR: newFolder(), ...env })
+  const [program, ...rest] = [...wrapper, process.execPath, COMMAND, ...args]
+  return launch(t, program, rest, { ...unset, PORT: '0', DATA_DIR: newFolder(), ...env })
 }
 
-export async function relayProcess(t, env) {
-  const run = cli(t, ['server'], env)
+/** What the command prints as it fails, which must be a message and not a stack. */
+export async function failure(t, args, env, wrapper) {
+  const run = cli(t, args, env, wrapper)
+  await eventually(() => run.child.stdout.closed || run.output.includes('Listening'))
+  assert.doesNotMatch(run.output, /Listening/)
+  assert.equal(await run.exited, 1)
+  assert.doesNotMatch(run.output, /\n\s+at /)
+  return run.output
+}
+
+export async function relayProcess(t, env, wrapper) {
+  const run = cli(t, ['server'], env, wrapper)
   const [, url, port] = await run.printed(/"url":"(.+?:(\d+))"/)
   return Object.assign(run, { url, port })
 }

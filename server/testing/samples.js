@@ -10,4 +10,8 @@ export const command = (id, name = 'set_power') => ({ op: 'cmd', id, name, args:
 export const stop = id => ({ op: 'cmd', id, name: 'emergency_stop', args: {}, priority: 'top' })
 export const status = changes => ({ op: 'status', mode: 'manual', state: 'manual', boilerC: 78.4375, ...changes })
 export const error = reason => ({ op: 'error', reason })
+export const UNAVAILABLE = { ...error('unavailable'), detail: 'The server cannot read or write its records' }
 export const presence = online => ({ op: 'presence', online })
+
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index))
+export const numberedId = number => String(number).padStart(12, '0')

@@ -19,30 +19,29 @@ const OPTIONS = {
 export const PREFIX = 'distillation:'
 
 /** Redis's two connections, one for commands and one to listen on, which go `up` and `down` as one. */
-export class RedisLink extends EventEmitter {
+export class RedisConnection extends EventEmitter {
   up = false
-  /** When this relay last came back to a Redis that had only just restarted. */
-  restartSeenAt = -Infinity
-  #runId = null
+  #wasUp = false
   #channels = []
 
   constructor(url, log) {
     super()
     this.log = log
     this.where = new URL(url).host
-    this.clients = [new Redis(url, OPTIONS), new Redis(url, OPTIONS)]
-    ;[this.commands, this.listener] = this.clients
+    this.commands = new Redis(url, OPTIONS)
+    this.listener = new Redis(url, OPTIONS)
+    this.clients = [this.commands, this.listener]
     for (const client of this.clients) {
       client.on('error', error => this.emit('trouble', error))
-      client.on('ready', () => this.#rise().catch(error => this.emit('trouble', error)))
-      client.on('close', () => this.#fall())
+      client.on('ready', () => this.#onReady().catch(error => this.emit('trouble', error)))
+      client.on('close', () => this.#onClose())
     }
     // Only a command can time out, so a connection that has died silently needs one now and then.
     this.pings = setInterval(() => this.clients.forEach(client => client.ping().catch(() => {})), PING_EVERY_MS)
   }
 
-  /** Listens on a channel for as long as the link lives. Call it before `opened`. */
-  always(channel) {
+  /** Listens on a channel again after every reconnect. Call it before `opened`. */
+  alwaysListenOn(channel) {
     this.#channels.push(channel)
   }
 
@@ -59,20 +58,16 @@ export class RedisLink extends EventEmitter {
     for (const client of this.clients) client.disconnect()
   }
 
-  async #rise() {
+  async #onReady() {
     if (!this.clients.every(client => client.status === 'ready')) return
-    const [info] = await Promise.all([this.commands.info('server'), this.listener.subscribe(...this.#channels)])
-    const field = name => new RegExp(`^${name}:(\\w+)`, 'm').exec(info)?.[1]
-    if (this.#runId !== null) {
-      this.log.info('Redis is back')
-      if (this.#runId !== field('run_id') && field('uptime_in_seconds') < 30) this.restartSeenAt = performance.now()
-    }
-    this.#runId = field('run_id')
+    await this.listener.subscribe(...this.#channels)
+    if (this.#wasUp) this.log.info('Redis is back')
+    this.#wasUp = true
     this.up = true
     this.emit('up')
   }
 
-  #fall() {
+  #onClose() {
     if (!this.up) return
     this.up = false
     this.log.warn('Redis is away. Only sockets on this relay reach each other')
