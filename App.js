@@ -1,22 +1,32 @@
 import { AtkinsonHyperlegible_400Regular } from '@expo-google-fonts/atkinson-hyperlegible/400Regular'
 import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperlegible/700Bold'
 import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular'
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import * as SystemUI from 'expo-system-ui'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import GestureRoot from './app/components/shell/GestureRoot'
+import { GestureRoot } from './app/components/core/gestures'
 import Shell from './app/components/shell/Shell'
-import ServicesProvider from './app/context/ServicesProvider'
-import useStartedServices from './app/hooks/useStartedServices'
+import { ServicesProvider } from './app/context/ServicesContext'
+import startServices from './app/context/startServices'
 import { themeForPaper } from './app/style/themes'
 import { colors } from './app/style/tokens'
 
 SplashScreen.preventAutoHideAsync()
 SystemUI.setBackgroundColorAsync(colors.page)
+
+/** The app's stores and sockets, or null while they load. */
+function useStartedServices() {
+  const [services, setServices] = useState(null)
+  useEffect(() => {
+    const starting = startServices()
+    starting.then(setServices)
+    return () => starting.then(started => started.close())
+  }, [])
+  return services
+}
 
 export default function App() {
   const services = useStartedServices()
@@ -24,7 +34,6 @@ export default function App() {
     AtkinsonHyperlegible_400Regular,
     AtkinsonHyperlegible_700Bold,
     EBGaramond_400Regular,
-    ...MaterialCommunityIcons.font,
   })
   // A missing font must not keep anyone from the stop button.
   const ready = services !== null && (fontsLoaded || fontError !== null)

@@ -9,7 +9,7 @@ module.exports = api => {
       : [],
     env: {
       production: {
-        plugins: [['react-native-paper/babel', { mappings: require.resolve('./scripts/paperMappings.cjs') }]],
+        plugins: ['react-native-paper/babel'],
       },
       test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
     },

@@ -14,12 +14,14 @@ export default defineConfig([
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
           zones: [
             ...[...PARTS, 'protocol'].map(onlyProtocol),
             { target: [...PARTS, 'protocol'].map(part => `./${part}`), from: ['./cli', './scripts', './bench'] },
+            { target: './app', from: './e2e' },
             {
               target: ['./app/api', './app/store', './app/domain'],
               from: ['components', 'context', 'device', 'hooks', 'navigation', 'screens'].map(f => `./app/${f}`),
@@ -39,5 +41,8 @@ export default defineConfig([
     // Playwright calls its fixture callback `use`, which the rule takes for React's.
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
-  { files: ['**/*.phone-test.js', 'e2e/phone/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.phone-test.js', 'e2e/phone/**', 'app/device/testing/**'],
+    languageOptions: { globals: globals.jest },
+  },
 ])

@@ -6,6 +6,7 @@ const UNBUILT = [
   'expo',
   '@expo',
   '@dev-plugins',
+  '@rn-primitives',
   '@shopify/flash-list',
   'victory',
   'd3-',
@@ -23,7 +24,8 @@ const as = platform => ({
   testMatch: ['**/*.phone-test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`, '/react-native-(reanimated|worklets)/plugin/'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', './e2e/phone/setup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './app/device/testing/jestSetup.js'],
+  moduleNameMapper: { '\\.svg$': 'react-native-svg' },
 })
 
 // An app never exits, so its timers (a toast's, the query cache's) outlive a test.

@@ -250,7 +250,7 @@ test('a mash shows when its pause was reached; Data passes axe and works by keyb
   await expect(app.shown('pauses')).toContainText('Not reached')
   standIn.fastForward(3600)
   await expect(app.shown('pauses')).toContainText(/65.0 °C for 60 min.*Reached at \d\d:\d\d:\d\d/)
-  await expect(app.shown('event').filter({ hasText: 'pause 1stage_change' })).toHaveCount(1)
+  await expect(app.shown('event').filter({ hasText: /Pause 1.*Stage change/ })).toHaveCount(1)
 
   await app.radio('1 h').press('Space')
   await expect(app.radio('1 h')).toBeChecked()

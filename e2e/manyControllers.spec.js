@@ -1,4 +1,4 @@
-import { OPENING_AT_ONCE } from '../app/config/sockets.web.js'
+import { OPENING_AT_ONCE } from '../app/config/platform.web.js'
 import { pairingOf, storePairings } from './support/storedPairings.js'
 import { expect, test as base } from './support/test.js'
 

@@ -19,8 +19,6 @@ const SOURCES = [
   'package-lock.json',
   'protocol',
   'public',
-  'scripts/iconSubset.cjs',
-  'scripts/paperMappings.cjs',
   'scripts/webExport.js',
 ]
 const STAMP = '.sources'

@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce'
-import { controlOf } from '../../protocol/commands.js'
+import { commandFrame, controlOf } from '../../protocol/commands.js'
 import { ACK_WAIT_MS, COMMAND_TRIES } from '../../protocol/timing.js'
 
 const LIFETIME_MS = ACK_WAIT_MS * COMMAND_TRIES
@@ -12,9 +12,9 @@ const ENDS_EARLIER = ['stop_run', 'clear_run', 'reset_alarm']
 
 /**
  * Delivers ordinary commands, one at a time for each control. `send` resolves to `{status, reason}`, where `status`
- * is `acked`, `failed` or `cancelled`. `obstacle()` gives the reason why nothing may be sent now, if there is one.
+ * is `acked`, `failed` or `cancelled`. `whyBlocked()` gives the reason why nothing may be sent now, if there is one.
  */
-export function createDelivery({ link, clock, freshness, stamp, obstacle, onChange, onCommand }) {
+export function createDelivery({ link, clock, freshness, nextEnvelope, whyBlocked, onChange, onCommand }) {
   const byControl = new Map()
 
   function report({ name, args, frame, sentAt }, outcome) {
@@ -34,7 +34,7 @@ export function createDelivery({ link, clock, freshness, stamp, obstacle, onChan
 
   /** Sends the try that is due, if the socket allows. Timers fire late after sleep, so the clock has the last word. */
   function transmit(command) {
-    const inTime = clock.now() - command.askedAt < LIFETIME_MS
+    const inTime = clock.now() - command.queuedAt < LIFETIME_MS
     if (command.due && inTime && link.send(command.frame)) command.due = false
   }
 
@@ -42,14 +42,14 @@ export function createDelivery({ link, clock, freshness, stamp, obstacle, onChan
     if (triesLeft === 0) return fail(command, 'no_answer')
     command.due = true
     command.timer = setTimeout(() => {
-      link.nudge(LIFETIME_MS)
+      link.reconnectIfQuiet(LIFETIME_MS)
       attempt(command, triesLeft - 1)
     }, ACK_WAIT_MS)
     return transmit(command)
   }
 
   function begin(command) {
-    const reason = obstacle()
+    const reason = whyBlocked()
     if (reason) return fail(command, reason)
     Object.assign(command.frame, freshness.expiry(LIFETIME_MS - EXPIRY_MARGIN_MS))
     report(command, { status: 'pending' })
@@ -68,8 +68,8 @@ export function createDelivery({ link, clock, freshness, stamp, obstacle, onChan
       else if (byControl.has(control)) settle(byControl.get(control), { status: 'cancelled' })
 
       return new Promise(resolve => {
-        const frame = { op: 'cmd', ...stamp(), name, args, priority: 'normal' }
-        const command = { control, name, args, frame, resolve, askedAt: clock.now(), sentAt: Date.now() }
+        const frame = commandFrame({ ...nextEnvelope(), name, args })
+        const command = { control, name, args, frame, resolve, queuedAt: clock.now(), sentAt: Date.now() }
         byControl.set(control, command)
         if (debounced) {
           command.debounced = debounce(begin, SETTLE_MS)
@@ -79,9 +79,9 @@ export function createDelivery({ link, clock, freshness, stamp, obstacle, onChan
       })
     },
 
-    answer({ op, id, reason }) {
+    answer({ op, id, ...refusal }) {
       const command = [...byControl.values()].find(({ frame }) => frame.id === id)
-      if (command) settle(command, op === 'ack' ? { status: 'acked' } : { status: 'failed', reason })
+      if (command) settle(command, op === 'ack' ? { status: 'acked' } : { status: 'failed', ...refusal })
     },
 
     /** For when the socket is back: sends the tries that it could not take. */
@@ -89,7 +89,7 @@ export function createDelivery({ link, clock, freshness, stamp, obstacle, onChan
 
     cancelAll,
 
-    /** What has been asked for and not yet confirmed, by control. */
-    asked: () => Object.fromEntries([...byControl].map(([control, { name, args }]) => [control, { name, args }])),
+    /** The commands that are not yet confirmed, by control. */
+    pending: () => Object.fromEntries([...byControl].map(([control, { name, args }]) => [control, { name, args }])),
   }
 }

@@ -6,7 +6,7 @@ const OPEN_WAIT_MS = 8000
 /**
  * Keeps an authenticated socket to one controller's server. A page cannot ping, so silence is how a half-open socket
  * is found. `onPhase` gets `up`, `down`, `unknown` (a suspect socket is being replaced) and, for good, `revoked`.
- * It waits in the line of links that are opening, unless `isUrgent`.
+ * It waits its turn in the `connectQueue`, unless `isUrgent`.
  */
 export function createLink({
   WebSocket,
@@ -14,7 +14,7 @@ export function createLink({
   id,
   clock,
   random,
-  joinLine,
+  connectQueue,
   isUrgent,
   onPhase,
   onMessage,
@@ -26,16 +26,16 @@ export function createLink({
   let failures = 0
   let heardAt = clock.now()
   let timer
-  let leaveLine
+  let leaveQueue
 
-  function after(ms, action) {
+  function setTimer(ms, action) {
     clearTimeout(timer)
     timer = setTimeout(action, ms)
   }
 
-  function hangUp() {
+  function disconnect() {
     clearTimeout(timer)
-    leaveLine?.()
+    leaveQueue?.()
     socket?.close()
     socket = null
     isUp = false
@@ -43,47 +43,54 @@ export function createLink({
 
   function connect() {
     if (isUrgent()) open()
-    else leaveLine = joinLine(open)
+    else leaveQueue = connectQueue.enqueue(open)
   }
 
   function open() {
     heardAt = clock.now()
-    after(OPEN_WAIT_MS, fail)
-    socket = openSocket({ WebSocket, server, onOpen: greet, onMessage: receive, onUnreadable, onClose: fail })
+    setTimer(OPEN_WAIT_MS, retryLater)
+    socket = openSocket({
+      WebSocket,
+      server,
+      onOpen: authenticate,
+      onMessage: receive,
+      onUnreadable,
+      onClose: retryLater,
+    })
   }
 
-  function fail() {
-    hangUp()
-    after(reconnectDelayMs(failures++, random), connect)
+  function retryLater() {
+    disconnect()
+    setTimer(reconnectDelayMs(failures++, random), connect)
     onPhase('down')
   }
 
-  function renew() {
+  function reconnect() {
     if (!token) return
     const wasUp = isUp
-    hangUp()
+    disconnect()
     connect()
     if (wasUp) onPhase('unknown')
   }
 
   const quietMs = () => clock.now() - heardAt
 
-  function heard() {
+  function markHeard() {
     heardAt = clock.now()
-    after(OFFLINE_AFTER_MS, renew)
+    setTimer(OFFLINE_AFTER_MS, reconnect)
   }
 
-  function greet() {
-    leaveLine?.()
+  function authenticate() {
+    leaveQueue?.()
     isUp = true
-    heard()
+    markHeard()
     socket.send({ op: 'auth', id, token })
     onPhase('up')
   }
 
   function close() {
     token = null
-    hangUp()
+    disconnect()
   }
 
   function revoke() {
@@ -93,10 +100,10 @@ export function createLink({
 
   function receive(message) {
     // The app was suspended, so whatever waited in this socket is old.
-    if (quietMs() > OFFLINE_AFTER_MS) return renew()
+    if (quietMs() > OFFLINE_AFTER_MS) return reconnect()
     if (message.op === 'error' && message.reason === 'bad_token') return revoke()
     if (message.op !== 'error') failures = 0
-    heard()
+    markHeard()
     return onMessage(message)
   }
 
@@ -113,8 +120,8 @@ export function createLink({
       return isUp
     },
     /** Tries at once if it is waiting to, and replaces a socket that has been quiet for `ms`. */
-    nudge(ms) {
-      if (!socket || quietMs() >= ms) renew()
+    reconnectIfQuiet(ms) {
+      if (!socket || quietMs() >= ms) reconnect()
     },
     isUp: () => isUp,
     close,

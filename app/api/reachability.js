@@ -6,38 +6,38 @@ const TIMER_SLACK_MS = 1000
 
 /** Decides whether a controller's values are live and, if not, why. `onLost` and `onRegained` come in turn. */
 export function createReachability({ clock, freshness, onChange, onLost, onRegained }) {
-  const facts = { server: 'unknown', present: null, network: true }
-  let patientUntil = clock.now() + OFFLINE_AFTER_MS
+  const inputs = { server: 'unknown', present: null, network: true }
+  let connectingUntil = clock.now() + OFFLINE_AFTER_MS
   let contact = 'never'
   let timer
   let dueAt = Infinity
 
-  const isLive = () => facts.server !== 'revoked' && freshness.ageMs() < OFFLINE_AFTER_MS
+  const isLive = () => inputs.server !== 'revoked' && freshness.ageMs() < OFFLINE_AFTER_MS
 
   function connection() {
-    const { server, present, network } = facts
+    const { server, present, network } = inputs
     if (server === 'revoked') return 'revoked'
     if (isLive()) return server === 'up' && present !== false ? 'online' : 'reconnecting'
     if (!network && server !== 'up') return 'no_network'
     if (server === 'down') return 'server_unreachable'
     if (present === false) return 'controller_offline'
-    if (clock.now() < patientUntil) return 'connecting'
+    if (clock.now() < connectingUntil) return 'connecting'
     return server === 'up' ? 'controller_offline' : 'silent'
   }
 
-  function review() {
+  function evaluate() {
     const now = clock.now()
-    if (now > dueAt + TIMER_SLACK_MS) patientUntil = now + WAKING_MS
+    if (now > dueAt + TIMER_SLACK_MS) connectingUntil = now + WAKING_MS
     const live = isLive()
-    const waitMs = live ? OFFLINE_AFTER_MS - freshness.ageMs() : patientUntil - now
+    const waitMs = live ? OFFLINE_AFTER_MS - freshness.ageMs() : connectingUntil - now
     clearTimeout(timer)
     dueAt = waitMs > 0 ? now + waitMs : Infinity
-    if (waitMs > 0) timer = setTimeout(review, Math.ceil(waitMs))
+    if (waitMs > 0) timer = setTimeout(evaluate, Math.ceil(waitMs))
 
     const before = contact
     if (live) {
       contact = 'held'
-      patientUntil = -Infinity
+      connectingUntil = -Infinity
     } else if (contact === 'held' && waitMs <= 0) contact = 'lost'
     if (before === 'lost' && live) onRegained()
     if (before === 'held' && contact === 'lost') onLost()
@@ -47,11 +47,11 @@ export function createReachability({ clock, freshness, onChange, onLost, onRegai
   return {
     isLive,
     connection,
-    /** Takes new `facts`, or none when only time has passed. */
-    learn(news) {
-      Object.assign(facts, news)
-      if (facts.server === 'down') facts.present = null
-      review()
+    /** Takes new `inputs`, or none when only time has passed. */
+    update(changes) {
+      Object.assign(inputs, changes)
+      if (inputs.server === 'down') inputs.present = null
+      evaluate()
     },
     close: () => clearTimeout(timer),
   }

@@ -1,8 +1,9 @@
 import mitt from 'mitt'
 import { correctedTemperatures } from '../../protocol/equipment.js'
 import { STATUS_EVERY_S } from '../../protocol/timing.js'
-import { createColumnTrend } from '../domain/columnTrend.js'
-import { createAlarmWatch } from './alarmWatch.js'
+import { createColumnTrend } from '../domain/column.js'
+import { PID_OFF, toFullStatus } from '../domain/fullStatus.js'
+import { createAlarmState } from './alarmState.js'
 import { createDelivery } from './delivery.js'
 import { createFreshness } from './freshness.js'
 import { createHistoryRequests } from './historyRequests.js'
@@ -12,8 +13,6 @@ import { createStopQueue } from './stopQueue.js'
 
 const OVERDUE_MS = (STATUS_EVERY_S + 1) * 1000
 
-const PID_OFF = { on: false, targetC: null, sensor: null }
-
 /** The snapshot of a controller that has no session yet. */
 export const blankSnapshot = settings => ({
   status: null,
@@ -21,30 +20,31 @@ export const blankSnapshot = settings => ({
   settings,
   temperatures: correctedTemperatures({}, settings.offsets),
   columnSlope: null,
-  pid: PID_OFF,
   live: false,
   connection: 'connecting',
   alarm: null,
-  asked: {},
+  pending: {},
   stopWaiting: false,
 })
 
 /**
  * Everything live about one controller. `events` emits `change`, `status`, `event`, `alarm`, `command`, `unreadable`,
- * `lost` and `regained`; nothing is emitted before `start`.
+ * `lost` and `regained`; nothing is emitted before `start`. Every status that it gives out is in the full form.
  */
-export function createSession({ controller, stores, knownSettings, clock, newId, WebSocket, joinLine, random }) {
+export function createSession({ controller, stores, knownSettings, clock, newId, WebSocket, connectQueue, random }) {
   const { id, server } = controller
   const events = mitt()
   const changed = () => events.emit('change')
   const sender = newId()
   let seq = 0
+  let reportedStatus = null
   let status = null
   let heardAt = null
-  // A core-only controller does not report PID, so its last acknowledged command stands in.
+  // These stand in for what a core-only controller does not report.
   let ackedPid = PID_OFF
+  let recordedRun = null
 
-  const stamp = () => ({ id: newId(), sender, seq: ++seq })
+  const nextEnvelope = () => ({ id: newId(), sender, seq: ++seq })
   const settings = () => status?.settings ?? knownSettings()
   const freshness = createFreshness(clock)
   const columnTrend = createColumnTrend()
@@ -56,7 +56,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     id,
     clock,
     random,
-    joinLine,
+    connectQueue,
     isUrgent,
     onPhase,
     onMessage,
@@ -69,22 +69,32 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     onLost: () => events.emit('lost', status),
     onRegained: () => events.emit('regained'),
   })
-  const alarms = createAlarmWatch({
-    hushed: stores.sightings.get(id)?.hushed,
-    onHush: hushed => stores.sightings.update(id, { hushed }),
+  const alarms = createAlarmState({
+    silenced: stores.lastSeen.get(id)?.hushed,
+    onSilencedChange: silenced => stores.lastSeen.update(id, { hushed: silenced }),
   })
-  const stopQueue = createStopQueue({ controllerId: id, stops: stores.stops, link, stamp, onChange: onStopChange })
-  const delivery = createDelivery({ link, clock, freshness, stamp, obstacle, onChange: changed, onCommand })
-  const history = createHistoryRequests({ link, newId, mayAsk: () => !stopQueue.isWaiting() })
+  const stopQueue = createStopQueue({
+    controllerId: id,
+    stops: stores.stops,
+    link,
+    nextEnvelope,
+    onChange: onStopChange,
+  })
+  const delivery = createDelivery({ link, clock, freshness, nextEnvelope, whyBlocked, onChange: changed, onCommand })
+  const history = createHistoryRequests({ link, newId, canRequest: () => !stopQueue.isWaiting() })
 
-  function obstacle() {
+  function completeStatus() {
+    status = reportedStatus && toFullStatus(reportedStatus, { settings: knownSettings(), pid: ackedPid, recordedRun })
+  }
+
+  function whyBlocked() {
     if (stopQueue.isWaiting()) return 'stop_waiting'
     return reachability.isLive() ? null : 'offline'
   }
 
   function onStopChange(isWaiting) {
     if (isWaiting) delivery.cancelAll()
-    alarms.stopWaiting(isWaiting)
+    alarms.onStopChange(isWaiting)
     changed()
   }
 
@@ -95,6 +105,8 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
       if (command.name === 'set_power') ackedPid = PID_OFF
     }
     events.emit('command', command)
+    // After the listeners, one of which stores the settings that were acknowledged.
+    completeStatus()
   }
 
   function onPhase(phase) {
@@ -102,24 +114,26 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
       stopQueue.flush()
       delivery.resume()
     } else history.abandon()
-    reachability.learn({ server: phase })
+    reachability.update({ server: phase })
   }
 
-  function onStatus(next) {
+  function onStatus(message) {
     if (!reachability.isLive()) stopQueue.flush()
-    freshness.record(next)
-    status = next
+    freshness.record(message)
     heardAt = Date.now() - Math.round(freshness.ageMs())
-    if (next.state !== 'manual') ackedPid = PID_OFF
-    alarms.status(next)
-    columnTrend.record(next)
-    reachability.learn({ present: true })
-    events.emit('status', next)
+    if (message.state !== 'manual') ackedPid = PID_OFF
+    if (message.state === 'idle') recordedRun = null
+    reportedStatus = message
+    completeStatus()
+    alarms.onStatus(status)
+    columnTrend.record(status)
+    reachability.update({ present: true })
+    events.emit('status', status)
   }
 
   function onPresence({ op, online }) {
     if (op === 'presence' && online) stopQueue.flush()
-    reachability.learn({ present: online })
+    reachability.update({ present: online })
   }
 
   function onAck(message) {
@@ -134,7 +148,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
   }
 
   function onAlarm(message) {
-    alarms.alarm(message)
+    alarms.onAlarm(message)
     events.emit('alarm', message)
     changed()
   }
@@ -164,7 +178,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     start(token, network) {
       stopQueue.start()
       link.start(token)
-      reachability.learn({ network })
+      reachability.update({ network })
     },
 
     snapshot: () => ({
@@ -173,28 +187,32 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
       settings: settings(),
       temperatures: correctedTemperatures(status ?? {}, settings().offsets),
       columnSlope: columnTrend.slope(),
-      pid: status?.pid ?? ackedPid,
       live: reachability.isLive(),
       connection: reachability.connection(),
       alarm: alarms.current(),
-      asked: delivery.asked(),
+      pending: delivery.pending(),
       stopWaiting: stopQueue.isWaiting(),
     }),
 
+    setRecordedRun(run) {
+      recordedRun = run
+      completeStatus()
+      changed()
+    },
     silence() {
       alarms.silence()
       changed()
     },
 
     wake() {
-      link.nudge(OVERDUE_MS)
-      reachability.learn()
+      link.reconnectIfQuiet(OVERDUE_MS)
+      reachability.update()
     },
 
     /** A socket rarely survives a change of network, and may not say so. */
     setNetwork(network) {
-      link.nudge(0)
-      reachability.learn({ network })
+      link.reconnectIfQuiet(0)
+      reachability.update({ network })
     },
 
     close() {

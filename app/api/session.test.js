@@ -20,10 +20,12 @@ function rig(t) {
     send = text => sent.push(JSON.parse(text))
     close() {}
   }
-  const line = { isHeldUp: false }
-  function joinLine(onTurn) {
-    if (!line.isHeldUp) onTurn()
-    return () => {}
+  const connectQueue = {
+    isHeldUp: false,
+    enqueue(open) {
+      if (!connectQueue.isHeldUp) open()
+      return () => {}
+    },
   }
   const storage = memoryStorage()
   let ids = 0
@@ -34,7 +36,7 @@ function rig(t) {
     clock: createClock(),
     newId: () => `id${ids++}`,
     WebSocket,
-    joinLine,
+    connectQueue,
   })
   t.after(() => {
     session.close()
@@ -49,7 +51,7 @@ function rig(t) {
   const commands = () => sent.filter(({ op }) => op === 'cmd')
   // A sleeping phone's calendar runs on while its timers stand still.
   const sleep = ms => timers.setSystemTime(Date.now() + ms)
-  return { session, timers, sockets, line, storage, heard, say, commands, sleep }
+  return { session, timers, sockets, connectQueue, storage, heard, say, commands, sleep }
 }
 
 test('a retry whose timer fires after the phone has slept is not sent', async t => {
@@ -58,7 +60,7 @@ test('a retry whose timer fires after the phone has slept is not sent', async t 
   sleep(600000)
   timers.tick(5000)
   // The calendar may only have jumped, in which case the first try can still act.
-  assert.ok(session.snapshot().asked.heater)
+  assert.ok(session.snapshot().pending.heater)
   timers.tick(5000)
   assert.deepEqual(await outcome, { status: 'failed', reason: 'no_answer' })
   assert.equal(commands().length, 1)
@@ -100,8 +102,8 @@ test('a stop goes out at once and is repeated, even with the disk full', t => {
 })
 
 test('a stop does not wait behind other sockets that are opening', t => {
-  const { session, sockets, line, commands } = rig(t)
-  line.isHeldUp = true
+  const { session, sockets, connectQueue, commands } = rig(t)
+  connectQueue.isHeldUp = true
   session.setNetwork(true)
   assert.equal(sockets.length, 1)
   const stop = session.emergencyStop()

@@ -1,5 +1,5 @@
 import { MAX_FRAME_BYTES, readFrame, toPhone } from '../../protocol/messages.js'
-import { readServerAddress } from './serverAddress.js'
+import { readServerAddress } from '../../protocol/serverAddress.js'
 
 /**
  * One WebSocket that speaks the protocol. It calls nothing back once it is closed, from either end, and it refuses

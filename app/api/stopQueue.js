@@ -1,12 +1,12 @@
-import { EMERGENCY_STOP } from '../../protocol/commands.js'
+import { commandFrame, EMERGENCY_STOP } from '../../protocol/commands.js'
 import { ACK_WAIT_MS } from '../../protocol/timing.js'
 
 const RESEND_MS = 2000
 
 /** Sends a controller's emergency stops until each is acknowledged. They are stored, so a restart loses none. */
-export function createStopQueue({ controllerId, stops, link, stamp, onChange }) {
+export function createStopQueue({ controllerId, stops, link, nextEnvelope, onChange }) {
   let timer
-  let known = []
+  let knownIds = []
 
   const waiting = () => stops.all().filter(stop => stop.controllerId === controllerId)
 
@@ -16,42 +16,42 @@ export function createStopQueue({ controllerId, stops, link, stamp, onChange }) 
     if (queued.length === 0) return
     queued.forEach(({ frame }) => link.send(frame))
     timer = setTimeout(() => {
-      if (link.isUp()) link.nudge(ACK_WAIT_MS)
+      if (link.isUp()) link.reconnectIfQuiet(ACK_WAIT_MS)
       flush()
     }, RESEND_MS)
   }
 
   // The store is the one source, so a stop pressed in another tab, or before a restart, is sent like any other.
-  function follow() {
+  function syncWithStore() {
     const ids = waiting().map(({ frame }) => frame.id)
-    const isNew = ids.some(id => !known.includes(id))
-    const changed = isNew || ids.length !== known.length
-    known = ids
+    const isNew = ids.some(id => !knownIds.includes(id))
+    const changed = isNew || ids.length !== knownIds.length
+    knownIds = ids
     if (isNew) flush()
     if (changed) onChange(ids.length > 0)
   }
 
-  const unsubscribe = stops.subscribe(follow)
+  const unsubscribe = stops.subscribe(syncWithStore)
 
   return {
-    start: follow,
+    start: syncWithStore,
     flush,
-    isWaiting: () => known.length > 0,
+    isWaiting: () => knownIds.length > 0,
 
     press() {
       const earlier = waiting()
       // Each press has its own id: the controller would answer an id that it has seen without acting on it.
-      const frame = { op: 'cmd', ...stamp(), name: EMERGENCY_STOP, args: {}, priority: 'top' }
+      const frame = commandFrame({ ...nextEnvelope(), name: EMERGENCY_STOP })
       stops.put(frame.id, { controllerId, frame, sentAt: Date.now() }).then(stored => {
         if (stored) earlier.forEach(stop => stops.remove(stop.frame.id))
       })
-      if (!link.isUp()) link.nudge(ACK_WAIT_MS)
+      if (!link.isUp()) link.reconnectIfQuiet(ACK_WAIT_MS)
       return frame
     },
 
     /** The stop that this ack settles, as a command, or null if it is for none. */
     acknowledge(id) {
-      if (!known.includes(id)) return null
+      if (!knownIds.includes(id)) return null
       const { frame, sentAt } = stops.get(id)
       stops.remove(id)
       return { id, name: frame.name, args: frame.args, sentAt, status: 'acked' }

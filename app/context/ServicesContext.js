@@ -1,5 +1,16 @@
+import { useReactQueryDevTools } from '@dev-plugins/react-query'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { createContext, useContext } from 'react'
 
-export const ServicesContext = createContext(null)
+const ServicesContext = createContext(null)
 
 export const useServices = () => useContext(ServicesContext)
+
+export function ServicesProvider({ services, children }) {
+  useReactQueryDevTools(services.queryClient)
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  )
+}

@@ -10,48 +10,56 @@ export const createQueryClient = () =>
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
   })
 
-/** What each query of live or stored state reads. */
-export const READERS = {
-  controllers: ({ stores }) => stores.controllers.all().sort((a, b) => a.name.localeCompare(b.name)),
-  live: ({ fleet }, id) => fleet.snapshot(id),
-  urgent: ({ fleet }) => fleet.urgent(),
-  sighting: ({ stores }, id) => stores.sightings.get(id) ?? {},
-  habits: ({ stores }, id) => stores.habits.get(id) ?? {},
-  prefs: ({ prefs }) => prefs.get(),
-  notices: ({ notices }) => notices.get(),
+/** The queries of live and stored state: each one's key, and how it is read from the services. */
+export const storeQueries = {
+  controllers: () => ({
+    key: ['controllers'],
+    read: ({ stores }) => stores.controllers.all().sort((a, b) => a.name.localeCompare(b.name)),
+  }),
+  snapshot: id => ({ key: ['snapshot', id], read: ({ sessions }) => sessions.snapshot(id) }),
+  urgent: () => ({ key: ['urgent'], read: ({ sessions }) => sessions.urgent() }),
+  lastSeen: id => ({ key: ['lastSeen', id], read: ({ stores }) => stores.lastSeen.get(id) ?? {} }),
+  lastUsed: id => ({ key: ['lastUsed', id], read: ({ stores }) => stores.lastUsed.get(id) ?? {} }),
+  prefs: () => ({ key: ['prefs'], read: ({ prefs }) => prefs.get() }),
+  notices: () => ({ key: ['notices'], read: ({ notices }) => notices.get() }),
 }
 
-const headline = ({ status, connection, alarm, asked, stopWaiting }) =>
-  JSON.stringify([status?.state, connection, alarm, asked, stopWaiting])
+/** The part of a snapshot whose changes are shown at once. */
+const urgentPartOf = ({ status, connection, alarm, pending, stopWaiting }) =>
+  JSON.stringify([status?.state, connection, alarm, pending, stopWaiting])
 
-/** Feeds the stores' changes into the query cache. Only changes of readings wait for the next redraw. */
-export function feedQueries(services) {
-  const { queryClient, stores, fleet, prefs, notices } = services
-  const feeds = new Map()
+/** Copies the stores' changes into the query cache. Only changes of readings wait for the next redraw. */
+export function syncQueryCache(services) {
+  const { queryClient, stores, sessions, prefs, notices } = services
+  const throttledRefreshes = new Map()
+  const urgentParts = new Map()
 
   // A query that no screen has asked for yet will read the stores when one does.
-  function publish(name, ...ids) {
-    const key = [name, ...ids]
-    if (queryClient.getQueryState(key)) queryClient.setQueryData(key, READERS[name](services, ...ids))
+  function refresh({ key, read }) {
+    if (queryClient.getQueryState(key)) queryClient.setQueryData(key, read(services))
   }
 
-  function publishLive(id) {
-    if (!feeds.has(id)) {
-      feeds.set(id, { soon: debounce(() => publish('live', id), REDRAW_MS, { leading: true, maxWait: REDRAW_MS }) })
+  function refreshSnapshotSoon(id) {
+    if (!throttledRefreshes.has(id)) {
+      throttledRefreshes.set(id, debounce(refresh, REDRAW_MS, { leading: true, maxWait: REDRAW_MS }))
     }
-    const feed = feeds.get(id)
-    const latest = headline(fleet.snapshot(id))
-    if (latest === feed.headline) return feed.soon()
-    feed.headline = latest
-    publish('live', id)
-    return publish('urgent')
+    throttledRefreshes.get(id)(storeQueries.snapshot(id))
   }
 
-  fleet.subscribe(publishLive)
-  stores.controllers.subscribe(() => ['controllers', 'urgent'].forEach(name => publish(name)))
-  stores.sightings.subscribe(id => publish('sighting', id))
-  stores.habits.subscribe(id => publish('habits', id))
-  stores.settings.subscribe(id => publish('live', id))
-  prefs.subscribe(() => publish('prefs'))
-  notices.subscribe(() => publish('notices'))
+  sessions.subscribe(id => {
+    const urgentPart = urgentPartOf(sessions.snapshot(id))
+    if (urgentPart === urgentParts.get(id)) return refreshSnapshotSoon(id)
+    urgentParts.set(id, urgentPart)
+    refresh(storeQueries.snapshot(id))
+    return refresh(storeQueries.urgent())
+  })
+  stores.controllers.subscribe(() => {
+    refresh(storeQueries.controllers())
+    refresh(storeQueries.urgent())
+  })
+  stores.lastSeen.subscribe(id => refresh(storeQueries.lastSeen(id)))
+  stores.lastUsed.subscribe(id => refresh(storeQueries.lastUsed(id)))
+  stores.settings.subscribe(id => refresh(storeQueries.snapshot(id)))
+  prefs.subscribe(() => refresh(storeQueries.prefs()))
+  notices.subscribe(() => refresh(storeQueries.notices()))
 }

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo'
-import { onNetworkHint } from './pageEvents'
+import { onNetworkHint } from './browser'
 
 // Left on, netinfo polls a Google address to learn whether the internet is there.
 NetInfo.configure({ reachabilityShouldRun: () => false })

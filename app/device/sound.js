@@ -1,35 +1,44 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
 import chimeFile from '../../assets/chime.wav'
 import sirenFile from '../../assets/siren.wav'
-import { onSoundPermitted } from './soundPermit'
-import { createTone } from './soundTone'
-import { vibrateForAlarm, vibrateForAttention } from './vibration'
+import { createAudioPlayer } from './audioPlayer'
+import { maySound, onSoundPermitted } from './browser'
 
 const BEAT_MS = 700
 
-const chimeTone = createTone(chimeFile)
-const sirenTone = createTone(sirenFile, { isLooping: true })
+const chimePlayer = createAudioPlayer(chimeFile)
+const sirenPlayer = createAudioPlayer(sirenFile, { isLooping: true })
 let sirens = 0
 let beating = null
 
 // Loaded at the start, because the chime for a lost network could not be fetched when it is due.
-chimeTone.load()
-sirenTone.load()
+chimePlayer.load()
+sirenPlayer.load()
 
 // Playing what already plays changes nothing, so each beat also revives a siren that the system interrupted.
 function beat() {
-  sirenTone.play()
+  sirenPlayer.play()
   vibrateForAlarm()
 }
 
 onSoundPermitted(() => {
-  chimeTone.rehearse()
+  chimePlayer.unlock()
   if (sirens > 0) beat()
-  else sirenTone.rehearse()
+  else sirenPlayer.unlock()
 })
+
+function vibrate(type) {
+  // A tablet has no motor, and that must not stop the rest of an alarm.
+  if (maySound()) notificationAsync(type).catch(() => {})
+}
+
+const vibrateForAlarm = () => vibrate(NotificationFeedbackType.Error)
+
+const vibrateForAttention = () => vibrate(NotificationFeedbackType.Warning)
 
 /** A short tone and vibration that ask for attention. Never throws. */
 export function chime() {
-  chimeTone.replay()
+  chimePlayer.replay()
   vibrateForAttention()
 }
 
@@ -42,6 +51,6 @@ export function soundSiren() {
   return () => {
     if (--sirens > 0) return
     clearInterval(beating)
-    sirenTone.stop()
+    sirenPlayer.stop()
   }
 }

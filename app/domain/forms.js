@@ -1,12 +1,11 @@
 import { z } from 'zod'
+import { conflictsWithSettings } from '../../protocol/conflicts.js'
 import { SENSORS } from '../../protocol/equipment.js'
 import { controllerId, pairingCode } from '../../protocol/messages.js'
 import { programShapes } from '../../protocol/programs.js'
+import { readServerAddress } from '../../protocol/serverAddress.js'
 import { settingsShape } from '../../protocol/settings.js'
-import { readServerAddress } from '../api/serverAddress.js'
-import { controllerName } from './controllerName.js'
-import { rateIn } from './format.js'
-import { settingsProblems } from './settingsProblems.js'
+import { formatRate, formatTemperature, rateIn } from '../../protocol/wording/format.js'
 import { readNumber } from './typedNumber.js'
 
 /** A text field that is read by `read`, which gives `{problem}` or the result under `key`. */
@@ -19,6 +18,23 @@ const typed = (read, key) =>
   })
 
 const typedNumber = rateUnit => range => typed(text => readNumber(text, range, rateUnit), 'value')
+
+const LONGEST = 32
+
+export const controllerName = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .refine(name => [...name].length <= LONGEST, `A name has at most ${LONGEST} characters`)
+
+/** Why the controller's settings rule these values out, as `{path, message}`. */
+export function settingsProblems(name, args, settings) {
+  const messages = {
+    boiler_limit: `Must be below the boiler limit of ${formatTemperature(settings.boilerMaxC)}`,
+    valve_flow: `The valve passes at most ${formatRate(settings.valveFlowMlH, settings.rateUnit)}`,
+  }
+  return conflictsWithSettings(name, args, settings).map(({ path, kind }) => ({ path, message: messages[kind] }))
+}
 
 export const pairingForm = z.object({
   name: controllerName,

@@ -1,4 +1,4 @@
-import { RATE_UNIT } from './format.js'
+import { RATE_UNIT } from '../../protocol/wording/format.js'
 
 // How people write each unit, with what one of it is worth in the range's own unit.
 const SPELLINGS = {

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react'
-import { formatSpan } from '../domain/format'
+import { formatSpan } from '../../protocol/wording/format'
 
-/** How long ago a moment was, in words that stay true. Null, and no timer, without a moment. */
-export default function useAge(moment) {
+/** How long ago a time was, in words that stay true. Null, and no timer, without a time. */
+export default function useAge(time) {
   const [now, setNow] = useState(Date.now)
   useEffect(() => {
-    if (!moment) return undefined
+    if (!time) return undefined
     const tick = () => setNow(Date.now())
     const timer = setInterval(tick, 1000)
     tick()
     return () => clearInterval(timer)
-  }, [moment])
-  return moment ? formatSpan(Math.max(0, now - moment) / 1000) : null
+  }, [time])
+  return time ? formatSpan(Math.max(0, now - time) / 1000) : null
 }

@@ -1,9 +1,30 @@
+import { controlOf, isOffered } from '../../protocol/commands'
 import { useServices } from '../context/ServicesContext'
-import useLive from './useLive'
+import { whyUnavailable } from '../domain/availability'
+import { useSnapshot } from './storeQueries'
 
-/** `send(name, args, options)` for a controller, and the unconfirmed `{name, args}` that this control has `asked`. */
-export default function useCommand(controllerId, control) {
-  const { fleet } = useServices()
-  const asked = useLive(controllerId, snapshot => snapshot.asked[control] ?? null)
-  return { asked, send: (...command) => fleet.session(controllerId).send(...command) }
+/**
+ * All that a control needs of its command, from the table in `protocol/commands.js`. `fixedArgs` are those that tell
+ * this control from its like, such as the valve.
+ *
+ * - `send(args, options)` resolves to the outcome.
+ * - `pending` is the control's unconfirmed `{name, args}`, or null.
+ * - `offered` is whether the controller has the command at all, and `reason` why it is `disabled` now.
+ * - `getSnapshot()` reads the present snapshot, since a fast second tap can come before the screen has redrawn.
+ */
+export default function useCommand(controllerId, name, fixedArgs = {}) {
+  const { sessions } = useServices()
+  const { pending, offered, reason } = useSnapshot(controllerId, snapshot => ({
+    pending: snapshot.pending[controlOf(name, fixedArgs)] ?? null,
+    offered: isOffered(name, snapshot.status ?? {}),
+    reason: whyUnavailable(snapshot, name, fixedArgs),
+  }))
+  return {
+    send: (args, options) => sessions.get(controllerId).send(name, { ...fixedArgs, ...args }, options),
+    pending,
+    offered,
+    reason,
+    disabled: reason !== null,
+    getSnapshot: () => sessions.snapshot(controllerId),
+  }
 }

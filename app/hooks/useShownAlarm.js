@@ -1,9 +1,13 @@
 import { useState } from 'react'
-import useAlarms from './useAlarms'
+import { useUrgentControllers } from './storeQueries'
+
+/** Every controller's alarm, as `{controllerId, name, kind, probe, silenced, latched}`. */
+const alarmsOf = urgent =>
+  urgent.filter(({ alarm }) => alarm).map(({ alarm, ...controller }) => ({ ...controller, ...alarm }))
 
 /** Which alarm fills the screen. A silenced one may be set aside to reach the controls; a sounding one comes first. */
 export default function useShownAlarm() {
-  const alarms = useAlarms()
+  const alarms = useUrgentControllers(alarmsOf)
   const [aside, setAside] = useState([])
   const [wanted, setWanted] = useState(null)
 

@@ -1,17 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import lazyComponent from '../components/core/lazyComponent'
+import ScreenFallback from '../components/shell/ScreenFallback'
 import ScreenFrame from '../components/shell/ScreenFrame'
+import Calibration from '../screens/Calibration'
 import Controllers from '../screens/Controllers'
 import Dashboard from '../screens/Dashboard'
-import { controlPart, dataPart } from './lazyParts'
+import Manual from '../screens/Manual'
 
 const Stack = createNativeStackNavigator()
 
-const AddController = controlPart('AddController')
-const StartRun = controlPart('StartRun')
-const Manual = controlPart('Manual')
-const Calibration = controlPart('Calibration')
-const Data = dataPart('Data')
-const Settings = controlPart('Settings')
+// Whatever watches or works the equipment is in the first download. These follow it.
+const AddController = lazyComponent(() => import('./formsChunk').then(chunk => chunk.AddController), ScreenFallback)
+const StartRun = lazyComponent(() => import('./formsChunk').then(chunk => chunk.StartRun), ScreenFallback)
+const Settings = lazyComponent(() => import('./formsChunk').then(chunk => chunk.Settings), ScreenFallback)
+const Data = lazyComponent(() => import('./dataChunk').then(chunk => chunk.Data), ScreenFallback)
 
 const pushed = title => ({ title, animation: 'slide_from_right' })
 // Forms rise like modal screens, but are not native modals, which would cover Emergency stop and the alarm.

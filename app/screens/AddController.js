@@ -1,28 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { useForm } from 'react-hook-form'
+import MaskInput from 'react-native-mask-input'
 import ActionButton from '../components/core/ActionButton'
 import Note from '../components/core/Note'
 import Page from '../components/core/Page'
 import FormField from '../components/forms/FormField'
-import MaskedInput from '../components/forms/MaskedInput'
-import { homeServer } from '../config/server'
+import { homeServer } from '../config/platform'
 import { useServices } from '../context/ServicesContext'
 import { pairingForm } from '../domain/forms'
-import { describePairingFailure } from '../domain/pairingWords'
-import useController from '../hooks/useController'
+import { describePairingFailure } from '../domain/labels'
+import { usePairedController } from '../hooks/storeQueries'
 
-const groups = (count, size, pattern) =>
-  Array(count)
-    .fill([' ', ...Array(size).fill(pattern)])
-    .flat()
-    .slice(1)
-const ID_MASK = groups(3, 4, /[0-9a-f]/i)
-const CODE_MASK = groups(2, 3, /\d/)
+function maskOfGroups(count, size, pattern) {
+  const spaceAndGroup = [' ', ...Array(size).fill(pattern)]
+  return Array(count).fill(spaceAndGroup).flat().slice(1)
+}
+
+const ID_MASK = maskOfGroups(3, 4, /[0-9a-f]/i)
+const CODE_MASK = maskOfGroups(2, 3, /\d/)
+
+/** Shows the text in groups, and gives it back bare and in upper case. */
+function MaskedInput({ onChangeText, ...rest }) {
+  return <MaskInput onChangeText={(_masked, bare) => onChangeText(bare.toUpperCase())} {...rest} />
+}
 
 export default function AddController({ navigation, route }) {
-  const { fleet, stores } = useServices()
-  const known = useController(route.params?.again)
+  const { sessions, stores } = useServices()
+  const known = usePairedController(route.params?.again)
   const lastServer = known?.server ?? stores.controllers.all().at(-1)?.server
   const server = homeServer.fixed ? homeServer.address : (lastServer ?? homeServer.address)
   const { control, handleSubmit, formState } = useForm({
@@ -30,7 +35,7 @@ export default function AddController({ navigation, route }) {
     defaultValues: { name: known?.name ?? '', id: known?.id ?? '', code: '', server },
   })
 
-  const pairing = useMutation({ mutationFn: fleet.pair, networkMode: 'always', gcTime: 0 })
+  const pairing = useMutation({ mutationFn: sessions.pair, networkMode: 'always', gcTime: 0 })
   function openDashboard({ reason }, { id }) {
     const routes = [{ name: 'Controllers' }, { name: 'Dashboard', params: { controllerId: id } }]
     if (!reason) navigation.reset({ index: 1, routes })

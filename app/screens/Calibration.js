@@ -1,23 +1,22 @@
 import { useState } from 'react'
 import { outletOf, VALVE_TEST_S } from '../../protocol/equipment'
 import { RANGES } from '../../protocol/ranges'
+import { formatRate, formatSpan } from '../../protocol/wording/format'
 import OfflineNote from '../components/controllers/OfflineNote'
 import ActionButton from '../components/core/ActionButton'
+import AppText from '../components/core/AppText'
 import Card from '../components/core/Card'
 import Hint from '../components/core/Hint'
 import Page from '../components/core/Page'
 import Progress from '../components/core/Progress'
-import Words from '../components/core/Words'
-import NumberEntry from '../components/forms/NumberEntry'
+import { NumberEntry } from '../components/forms/NumberField'
 import ProductValveChoice from '../components/manual/ProductValveChoice'
 import TemperatureStrip from '../components/manual/TemperatureStrip'
 import { useServices } from '../context/ServicesContext'
-import { formatRate, formatSpan } from '../domain/format'
-import { whyCannotTestValve } from '../domain/takeoff'
+import { whyCannotTestValve } from '../domain/still'
+import { useSnapshot } from '../hooks/storeQueries'
 import useCommand from '../hooks/useCommand'
-import useControl from '../hooks/useControl'
-import useLeave from '../hooks/useLeave'
-import useLive from '../hooks/useLive'
+import useGoBack from '../hooks/useGoBack'
 import useNumberDraft from '../hooks/useNumberDraft'
 
 const TESTS_PER_HOUR = 3600 / VALVE_TEST_S
@@ -28,24 +27,25 @@ const VOLUME_RANGE = { min: min / TESTS_PER_HOUR, max: max / TESTS_PER_HOUR, dec
 export default function Calibration({ route }) {
   const { controllerId } = route.params
   const { notices } = useServices()
-  const leave = useLeave()
+  const goBack = useGoBack()
   const [valve, setValve] = useState('heads')
-  const { asked, send, reason } = useControl(controllerId, 'valve', `valve:${valve}`)
+  const { pending, send, reason } = useCommand(controllerId, 'test_valve', { valve })
+  const shutting = useCommand(controllerId, 'set_valve', { valve, open: false })
   const saving = useCommand(controllerId, 'set_settings')
-  const { test, settings, obstacle } = useLive(controllerId, ({ status, settings, temperatures }) => ({
+  const { test, settings, whyNotReady } = useSnapshot(controllerId, ({ status, settings, temperatures }) => ({
     test: status?.valveTest ?? null,
     settings,
-    obstacle: status && whyCannotTestValve(status, temperatures),
+    whyNotReady: status && whyCannotTestValve(status, temperatures),
   }))
   const volume = useNumberDraft({ value: null, range: VOLUME_RANGE })
   const testing = test?.done === false
 
   async function save(ml) {
     const valveFlowMlH = Math.round(ml * TESTS_PER_HOUR)
-    const { status } = await send('set_settings', { ...settings, valveFlowMlH })
+    const { status } = await saving.send({ ...settings, valveFlowMlH })
     if (status !== 'acked') return
     notices.toast(`Calibrated: the open valve passes ${formatRate(valveFlowMlH, settings.rateUnit)}.`)
-    leave()
+    goBack()
   }
 
   return (
@@ -53,37 +53,37 @@ export default function Calibration({ route }) {
       <OfflineNote controllerId={controllerId} />
       <Card title='1. Get ready'>
         <ProductValveChoice value={valve} disabled={testing} onChange={setValve} />
-        <Words>{`With the still boiling steadily, put an empty measuring cylinder under outlet ${outletOf(valve, settings)}.`}</Words>
+        <AppText>{`With the still boiling steadily, put an empty measuring cylinder under outlet ${outletOf(valve, settings)}.`}</AppText>
         <Hint testID='valve-flow'>{`The controller now reckons with ${formatRate(settings.valveFlowMlH, settings.rateUnit)} fully open.`}</Hint>
       </Card>
       <Card title='2. Run the valve'>
         {testing ? (
           <>
-            <Words kind='strong'>{`Fully open, ${formatSpan(test.leftS)} left`}</Words>
+            <AppText kind='strong'>{`Fully open, ${formatSpan(test.leftS)} left`}</AppText>
             <Progress label='Time run' done={1 - test.leftS / VALVE_TEST_S} />
             <ActionButton
               label='Shut now'
-              disabled={reason !== null}
-              onPress={() => send('set_valve', { valve: test.valve, open: false })}
+              disabled={shutting.disabled}
+              onPress={() => shutting.send({ valve: test.valve })}
             />
           </>
         ) : (
           <ActionButton
             kind={test ? 'plain' : 'accent'}
             label='Open for one minute'
-            busy={asked !== null}
-            disabled={Boolean(reason ?? obstacle)}
-            onPress={() => send('test_valve', { valve })}
+            busy={pending !== null}
+            disabled={Boolean(reason ?? whyNotReady)}
+            onPress={() => send()}
           />
         )}
-        <Hint>{reason ?? (!testing && obstacle)}</Hint>
+        <Hint>{reason ?? (!testing && whyNotReady)}</Hint>
       </Card>
       <Card title='3. Enter what came out'>
         <NumberEntry
           label='Measured volume'
           button='Save'
           draft={volume}
-          busy={saving.asked !== null}
+          busy={saving.pending !== null}
           disabled={!test?.done || reason !== null}
           hint={test?.done ? undefined : 'Available once the minute is over'}
           onSubmit={save}

@@ -1,41 +1,36 @@
+import PlusIcon from '@mdi/svg/svg/plus.svg'
 import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ControllerMenu from '../components/controllers/ControllerMenu'
 import ControllerRow from '../components/controllers/ControllerRow'
 import ActionButton from '../components/core/ActionButton'
+import AppText from '../components/core/AppText'
 import Page from '../components/core/Page'
-import Words from '../components/core/Words'
 import StillDrawing from '../components/still/StillDrawing'
-import useFed from '../hooks/useFed'
-import useFramesDrawn from '../hooks/useFramesDrawn'
+import { usePairedControllers } from '../hooks/storeQueries'
 import { colors, space } from '../style/tokens'
 
-// A phone's screenful.
-const ROWS_A_FRAME = 7
-
 export default function Controllers({ navigation }) {
-  const controllers = useFed(['controllers'])
-  // The first frame has only what is in sight.
-  const frames = useFramesDrawn(Math.ceil(controllers.length / ROWS_A_FRAME) - 1)
+  const controllers = usePairedControllers()
   const [menuId, setMenuId] = useState(null)
   const inMenu = controllers.find(({ id }) => id === menuId)
   const open = useCallback(controllerId => navigation.navigate('Dashboard', { controllerId }), [navigation])
   const add = () => navigation.navigate('AddController')
 
   return (
-    <Page bottom={<ActionButton kind='accent' icon='plus' label='Add controller' onPress={add} />}>
+    <Page bottom={<ActionButton kind='accent' icon={PlusIcon} label='Add controller' onPress={add} />}>
       {controllers.length === 0 && (
         <View style={styles.empty}>
           <View style={styles.drawing}>
             <StillDrawing />
           </View>
-          <Words kind='heading'>No controllers yet</Words>
-          <Words color={colors.quiet} style={styles.centred}>
+          <AppText kind='heading'>No controllers yet</AppText>
+          <AppText color={colors.quiet} style={styles.centred}>
             Switch your controller on and have its ID and pairing code at hand.
-          </Words>
+          </AppText>
         </View>
       )}
-      {controllers.slice(0, ROWS_A_FRAME * (frames + 1)).map(controller => (
+      {controllers.map(controller => (
         <ControllerRow key={controller.id} controller={controller} onOpen={open} onMenu={setMenuId} />
       ))}
       {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}

@@ -6,40 +6,40 @@ import RunCard from '../components/dashboard/RunCard'
 import RunControls from '../components/dashboard/RunControls'
 import ScreenLinks from '../components/dashboard/ScreenLinks'
 import ValveStates from '../components/dashboard/ValveStates'
-import WideGraph from '../components/dashboard/WideGraph'
-import RunLimitNotice from '../components/data/RunLimitNotice'
+import { LazyLiveGraph, LazyRunLimitNotice } from '../components/data/lazy'
+import KeepScreenOnSwitch from '../components/screenOn/KeepScreenOnSwitch'
 import Collected from '../components/still/Collected'
 import StillCard from '../components/still/StillCard'
-import KeepScreenOnSwitch from '../components/watch/KeepScreenOnSwitch'
+import useScreenSize from '../hooks/useScreenSize'
 
 export default function Dashboard({ route }) {
   const { controllerId } = route.params
-  const its = { controllerId }
+  const { isWide } = useScreenSize()
   return (
     <Page
       wide
       top={
         <>
-          <ScreenLinks {...its} />
-          <OfflineNote {...its} />
+          <ScreenLinks controllerId={controllerId} />
+          <OfflineNote controllerId={controllerId} />
         </>
       }
     >
-      <RunLimitNotice {...its} />
+      <LazyRunLimitNotice controllerId={controllerId} />
       <Columns
         first={
           <>
-            <RunCard {...its} />
-            <StillCard {...its}>
-              <Collected {...its} />
-              <ValveStates {...its} />
+            <RunCard controllerId={controllerId} />
+            <StillCard controllerId={controllerId}>
+              <Collected controllerId={controllerId} />
+              <ValveStates controllerId={controllerId} />
             </StillCard>
           </>
         }
         second={
           <>
-            <RunControls {...its} />
-            <WideGraph {...its} />
+            <RunControls controllerId={controllerId} />
+            {isWide && <LazyLiveGraph controllerId={controllerId} />}
             <Card>
               <KeepScreenOnSwitch />
             </Card>

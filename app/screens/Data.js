@@ -1,17 +1,17 @@
 import { useState } from 'react'
 import ActionButton from '../components/core/ActionButton'
+import AppText from '../components/core/AppText'
 import Card from '../components/core/Card'
 import Columns from '../components/core/Columns'
 import Note from '../components/core/Note'
 import Page from '../components/core/Page'
 import Spinner from '../components/core/Spinner'
-import Words from '../components/core/Words'
 import RunActions from '../components/data/RunActions'
 import RunDetails from '../components/data/RunDetails'
 import RunLimitNotice from '../components/data/RunLimitNotice'
 import RunPicker from '../components/data/RunPicker'
-import KeepScreenOnSwitch from '../components/watch/KeepScreenOnSwitch'
-import useRunList from '../hooks/runs/useRunList'
+import KeepScreenOnSwitch from '../components/screenOn/KeepScreenOnSwitch'
+import { useRunList } from '../hooks/runQueries'
 
 export default function Data({ route }) {
   const { controllerId } = route.params
@@ -31,7 +31,7 @@ export default function Data({ route }) {
       <RunLimitNotice controllerId={controllerId} />
       {list?.runs.length === 0 && (
         <Card title='No runs stored'>
-          <Words>Start a run from the Dashboard. Its graphs, events and energy will be kept here.</Words>
+          <AppText>Start a run from the Dashboard. Its graphs, events and energy will be kept here.</AppText>
         </Card>
       )}
       {shown && (

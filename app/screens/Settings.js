@@ -7,19 +7,16 @@ import Hint from '../components/core/Hint'
 import Page from '../components/core/Page'
 import LeaveGuard from '../components/forms/LeaveGuard'
 import SettingsFields from '../components/settings/SettingsFields'
-import { whyUnreachable } from '../domain/availability'
 import { settingsForm, settingsTexts } from '../domain/forms'
+import { useSettings } from '../hooks/storeQueries'
 import useCommand from '../hooks/useCommand'
-import useController from '../hooks/useController'
-import useLeave from '../hooks/useLeave'
-import useLive from '../hooks/useLive'
+import useGoBack from '../hooks/useGoBack'
 
 export default function Settings({ route }) {
   const { controllerId } = route.params
-  const { settings } = useController(controllerId)
-  const reason = useLive(controllerId, whyUnreachable)
-  const { asked, send } = useCommand(controllerId, 'set_settings')
-  const leave = useLeave()
+  const settings = useSettings(controllerId)
+  const { send, pending, reason } = useCommand(controllerId, 'set_settings')
+  const goBack = useGoBack()
   const saved = useRef(false)
 
   // Fields that the user has not edited follow changes made on another device.
@@ -32,8 +29,8 @@ export default function Settings({ route }) {
 
   async function save(edited) {
     const next = { ...settings, ...edited }
-    saved.current = isEqual(next, settings) || (await send('set_settings', next)).status === 'acked'
-    if (saved.current) leave()
+    saved.current = isEqual(next, settings) || (await send(next)).status === 'acked'
+    if (saved.current) goBack()
   }
 
   return (
@@ -44,7 +41,7 @@ export default function Settings({ route }) {
           <ActionButton
             kind='accent'
             label='Save'
-            busy={asked !== null}
+            busy={pending !== null}
             disabled={reason !== null}
             onPress={() => handleSubmit(save)()}
           />

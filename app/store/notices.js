@@ -2,10 +2,10 @@ import mitt from 'mitt'
 
 const TOAST_MS = 8000
 
-/** What the app has to tell the user. A toast goes by itself; an announcement stays until it is dismissed. */
+/** What the app has to tell the user. A toast goes by itself; a banner stays until it is dismissed. */
 export function createNotices({ chime }) {
   const changes = mitt()
-  let state = { toast: null, announcements: [], network: true }
+  let state = { toast: null, banners: [], network: true }
   let toastTimer
 
   function change(next) {
@@ -13,7 +13,7 @@ export function createNotices({ chime }) {
     changes.emit('change')
   }
 
-  const without = key => state.announcements.filter(announcement => !announcement.key.startsWith(key))
+  const without = key => state.banners.filter(banner => !banner.key.startsWith(key))
 
   return {
     get: () => state,
@@ -22,14 +22,14 @@ export function createNotices({ chime }) {
       toastTimer = setTimeout(() => change({ toast: null }), TOAST_MS)
       change({ toast: text })
     },
-    /** Replaces the announcement with the same `key`. */
-    announce({ silent, ...announcement }) {
-      change({ announcements: [...without(announcement.key), announcement] })
+    /** Replaces the banner with the same `key`. */
+    showBanner({ silent, ...banner }) {
+      change({ banners: [...without(banner.key), banner] })
       if (!silent) chime()
     },
     /** Dismisses those whose keys begin with `key`. */
     dismiss(key) {
-      if (without(key).length < state.announcements.length) change({ announcements: without(key) })
+      if (without(key).length < state.banners.length) change({ banners: without(key) })
     },
     setNetwork: network => change({ network }),
     subscribe(listener) {

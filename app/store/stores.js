@@ -2,8 +2,9 @@ import { z } from 'zod'
 import { commandMessage, controllerId } from '../../protocol/messages.js'
 import { programSchemas } from '../../protocol/programs.js'
 import { settingsSchema } from '../../protocol/settings.js'
-import { createRecords } from './records.js'
+import { createRecordStore } from './recordStore.js'
 
+// A `kind` leads the keys of its records, so it cannot be renamed.
 const STORED = {
   controllers: {
     kind: 'controller',
@@ -12,20 +13,22 @@ const STORED = {
   // The last settings that the controller confirmed.
   settings: { kind: 'settings', schema: settingsSchema.extend({ updatedAt: z.number() }) },
   // Written all through a run, so it is kept apart from what the user edits.
-  sightings: {
+  lastSeen: {
     kind: 'sighting',
     schema: z
       .object({
         lastSeenAt: z.number(),
         mode: z.string(),
         state: z.string(),
+        // The kinds of alarm that the user has silenced.
         hushed: z.object({ runId: z.string().nullable(), kinds: z.array(z.string()) }).nullable(),
         announcedTakeoff: z.string(),
       })
       .partial(),
   },
-  habits: {
-    kind: 'habits',
+  // What the user last sent, to fill forms with.
+  lastUsed: {
+    kind: 'lastUsed',
     schema: z
       .object({
         ...programSchemas,
@@ -46,10 +49,22 @@ const STORED = {
 /** Everything kept but runs and tokens. Unless it says otherwise, a record's id is its controller's. */
 export function createStores({ storage, onProblem }) {
   const stores = Object.fromEntries(
-    Object.entries(STORED).map(([name, stored]) => [name, createRecords({ storage, onProblem, ...stored })]),
+    Object.entries(STORED).map(([name, stored]) => [name, createRecordStore({ storage, onProblem, ...stored })]),
   )
   const load = keys => Promise.all(Object.values(stores).map(store => store.load(keys)))
   const loadAll = () =>
     storage.getAllKeys().then(load, () => onProblem('This device’s storage cannot be read, so nothing was loaded.'))
   return { ...stores, load, loadAll }
+}
+
+const DEFAULT_PREFS = { keepScreenOn: true, graphWindow: '1h' }
+const PREFS_ID = 'app'
+
+/** The one record of `stores.prefs`, with its defaults. */
+export function createPrefs(store) {
+  return {
+    get: () => ({ ...DEFAULT_PREFS, ...store.get(PREFS_ID) }),
+    set: change => store.update(PREFS_ID, change),
+    subscribe: store.subscribe,
+  }
 }

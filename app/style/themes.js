@@ -1,13 +1,13 @@
-import { DefaultTheme } from '@react-navigation/native'
-import { configureFonts, MD3LightTheme } from 'react-native-paper'
+import { DefaultTheme as NavigatorDefaults } from '@react-navigation/native'
+import { configureFonts, DefaultTheme as PaperDefaults } from 'react-native-paper'
 import { colors, fonts, radii } from './tokens'
 
 export const themeForPaper = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   roundness: radii.button,
   fonts: configureFonts({ config: { fontFamily: fonts.text, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colors.ember,
     error: colors.ember,
     background: colors.page,
@@ -21,7 +21,7 @@ export const themeForPaper = {
 }
 
 export const themeForNavigator = {
-  ...DefaultTheme,
+  ...NavigatorDefaults,
   colors: {
     primary: colors.accent,
     background: colors.page,

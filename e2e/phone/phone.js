@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { WebSocket } from 'ws'
 import App from '../../App'
-import { fetchLazyParts } from '../../app/navigation/lazyParts'
-import { keychain, screenLock, setAppState, setNetwork } from './natives'
+import { keychain, screenLock, setAppState, setNetwork } from '../../app/device/testing/nativeModules'
 import { CODE, ID, startRig } from './rig'
 
 export const soon = check => waitFor(check, { timeout: 30000 })
@@ -27,7 +26,7 @@ export function withPhone() {
   }
 
   // Babel compiles each screen as it is first loaded, which can block for longer than a controller stays live.
-  beforeAll(fetchLazyParts)
+  beforeAll(() => Promise.all([import('../../app/navigation/formsChunk'), import('../../app/navigation/dataChunk')]))
   // The shell loads them too, shortly after it starts, and Jest forbids that once a file's tests are over.
   afterAll(() => new Promise(resolve => setTimeout(resolve, 600)))
 

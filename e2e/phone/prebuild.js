@@ -1,10 +1,10 @@
+import plugins from 'expo/config-plugins.js'
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
 import { cpSync, existsSync, mkdtempSync, readFileSync, symlinkSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { after, before, test } from 'node:test'
-import plugins from 'expo/config-plugins.js'
 import { filesUnder, remove } from '../../scripts/files.js'
 import { expo, ROOT } from '../../scripts/run.js'
 

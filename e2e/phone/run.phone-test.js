@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import App from '../../App'
-import { haptics, keychain, setNetwork, shared, speaker } from './natives'
+import { haptics, keychain, setNetwork, shared, speaker } from '../../app/device/testing/nativeModules'
 import { find, press, shows, soon, withPhone } from './phone'
 import { ID } from './rig'
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { screenLock, setAppState } from './natives'
+import { screenLock, setAppState } from '../../app/device/testing/nativeModules'
 import { find, press, shows, soon, withPhone } from './phone'
 
 const phone = withPhone()

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, View } from 'react-native'
-import { INSETS } from './natives'
+import { INSETS } from '../../app/device/testing/nativeModules'
 import { find, press, shows, soon, withPhone } from './phone'
 
 const phone = withPhone()

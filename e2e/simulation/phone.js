@@ -1,4 +1,4 @@
-import { createFleet } from '../../app/api/fleet.js'
+import { createSessionManager } from '../../app/api/sessionManager.js'
 import { createNotices } from '../../app/store/notices.js'
 import { createArchive } from '../../app/store/runs/archive.js'
 import { createMemoryBulk } from '../../app/store/runs/testing/memoryBulk.js'
@@ -14,15 +14,24 @@ export async function startPhone({ WebSocket, random, newId, onProblem, disk }) 
   await stores.loadAll()
   const notices = createNotices({ chime() {} })
   const archive = createArchive({ bulk: createMemoryBulk(runs), newId, onProblem })
-  const fleet = createFleet({ stores, secrets, archive, notices, newId, WebSocket, openingAtOnce: 1, random })
+  const sessions = createSessionManager({
+    stores,
+    secrets,
+    archive,
+    notices,
+    newId,
+    WebSocket,
+    openingAtOnce: 1,
+    random,
+  })
 
   return {
-    fleet,
+    sessions,
     archive,
     notices,
     kill() {
       const left = [small, runs, tokens].map(records => [...records])
-      fleet.close()
+      sessions.close()
       return left
     },
   }

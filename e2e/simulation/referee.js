@@ -100,7 +100,7 @@ export function createReferee({ heaterIsOff }) {
     async conclude({ snapshot, readRun }) {
       must(snapshot.connection === 'online', `it did not heal: ${snapshot.connection}`)
       must(!snapshot.stopWaiting && stops.at(-1)?.acted !== false, 'a stop was lost')
-      must(Object.keys(snapshot.asked).length === 0, 'a command is still pending')
+      must(Object.keys(snapshot.pending).length === 0, 'a command is still pending')
       for (const [id, truth] of runs) {
         const { run, readings, events } = (await readRun(id)) ?? {}
         must(run, `a ${truth.endReason} run was missed`)

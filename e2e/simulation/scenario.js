@@ -33,12 +33,12 @@ export async function playScenario(seed) {
   async function boot(disk) {
     const WebSocket = webSocketOver(routes[0])
     phone = await startPhone({ WebSocket, random, newId: () => `id${ids++}`, onProblem: referee.problem, disk })
-    phone.notices.subscribe(() => phone.notices.get().announcements.forEach(referee.announced))
+    phone.notices.subscribe(() => phone.notices.get().banners.forEach(referee.announced))
     referee.appRestarted()
   }
 
   function follow() {
-    session = phone.fleet.session(ID)
+    session = phone.sessions.get(ID)
     session.events.on('command', referee.settled)
     session.events.on('change', look)
   }
@@ -91,7 +91,7 @@ export async function playScenario(seed) {
   try {
     await boot()
     await pass(1000)
-    phone.fleet.pair({ name: 'Still', id: ID, code: CODE, server: 'wss://still.example/ws' })
+    phone.sessions.pair({ name: 'Still', id: ID, code: CODE, server: 'wss://still.example/ws' })
     await pass(2000)
     follow()
     await pass(5000)

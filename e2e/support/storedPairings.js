@@ -1,5 +1,5 @@
-import { readServerAddress } from '../../app/api/serverAddress.js'
 import { createStores } from '../../app/store/stores.js'
+import { readServerAddress } from '../../protocol/serverAddress.js'
 import { pairedPhone } from '../../server/testing/client.js'
 
 /** Pairs with a stand-in through the server at `url`, and gives what the app would have kept of it. */

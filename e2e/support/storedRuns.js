@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { createArchive } from '../../app/store/runs/archive.js'
 import { createMemoryBulk } from '../../app/store/runs/testing/memoryBulk.js'
-import { beats, runStatus, SETTINGS } from '../../app/store/runs/testing/statuses.js'
+import { beats, runStatus } from '../../app/store/runs/testing/statuses.js'
 
 /**
  * The records of finished runs at 2000 W and 50 %, made by the app's own recorder. `vary(atS)` may give other values
@@ -17,7 +17,7 @@ export async function recordRuns(controllerId, { runs = 50, hours = 12, vary = (
     for (const atS of beats(0, endS)) {
       const values = vary(atS)
       const state = atS === endS ? 'finished' : atS < endS / 10 ? 'heating' : 'collecting'
-      if (values) recorder.status(runStatus(id, atS, { state, ...values }), SETTINGS)
+      if (values) recorder.status(runStatus(id, atS, { state, ...values }))
     }
     await recorder.flush()
   }

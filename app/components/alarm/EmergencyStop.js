@@ -1,33 +1,36 @@
+import AlertOctagonIcon from '@mdi/svg/svg/alert-octagon.svg'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import useFed from '../../hooks/useFed'
+import { usePairedController, usePairedControllers } from '../../hooks/storeQueries'
 import { colors, radii, space, widths } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Icon from '../core/Icon'
-import Words from '../core/Words'
 
 /** Never disabled, and never asks. With several controllers it names the one that it stops. */
 export default function EmergencyStop({ controllerId }) {
-  const { fleet } = useServices()
-  const name = useFed(['controllers'], all => all.length > 1 && all.find(({ id }) => id === controllerId)?.name)
+  const { sessions } = useServices()
+  const hasSeveral = usePairedControllers(all => all.length > 1)
+  const controller = usePairedController(controllerId)
+  const name = hasSeveral ? controller?.name : undefined
 
   return (
-    <View style={styles.place}>
+    <View style={styles.container}>
       <Pressable
         role='button'
         aria-label='Emergency stop'
-        accessibilityHint={name || undefined}
-        onPress={() => fleet.session(controllerId).emergencyStop()}
+        accessibilityHint={name}
+        onPress={() => sessions.get(controllerId).emergencyStop()}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
-        <Icon name='alert-octagon' size={28} color={colors.onAlarm} />
-        <View style={styles.words}>
-          <Words kind='figure' color={colors.onAlarm} maxFontSizeMultiplier={1.4}>
+        <Icon source={AlertOctagonIcon} size={28} color={colors.onAlarm} />
+        <View style={styles.text}>
+          <AppText kind='figure' color={colors.onAlarm} maxFontSizeMultiplier={1.4}>
             Emergency stop
-          </Words>
+          </AppText>
           {name && (
-            <Words kind='caption' color={colors.onAlarm} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <AppText kind='caption' color={colors.onAlarm} numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {name}
-            </Words>
+            </AppText>
           )}
         </View>
       </Pressable>
@@ -36,7 +39,7 @@ export default function EmergencyStop({ controllerId }) {
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     width: '100%',
     maxWidth: widths.column,
     alignSelf: 'center',
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.alarm,
   },
   pressed: { backgroundColor: colors.alarmDeep },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 })

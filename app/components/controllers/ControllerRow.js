@@ -1,48 +1,42 @@
+import DotsVerticalIcon from '@mdi/svg/svg/dots-vertical.svg'
 import { memo, useCallback } from 'react'
 import { StyleSheet } from 'react-native'
-import { CONNECTIONS, describeActivity } from '../../domain/words'
-import useLive from '../../hooks/useLive'
-import { dataPart } from '../../navigation/lazyParts'
+import { CONNECTIONS, describeActivity } from '../../domain/labels'
+import { useSnapshot } from '../../hooks/storeQueries'
 import { colors, radii, space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
-import Holdable from '../core/Holdable'
+import AppText from '../core/AppText'
+import { LongPressable } from '../core/gestures'
 import Row from '../core/Row'
-import Words from '../core/Words'
-import FaultGuard from '../shell/FaultGuard'
+import { LazyLastSeen } from '../data/lazy'
 import ConnectionBadge from './ConnectionBadge'
 
-const LastSeen = dataPart('LastSeen')
-
-const summary = ({ connection, live, status }) => ({ connection, doing: live ? describeActivity(status) : null })
+const summary = ({ connection, live, status }) => ({ connection, activity: live ? describeActivity(status) : null })
 
 /** `onOpen` and `onMenu` get the controller's id. */
 export default memo(function ControllerRow({ controller, onOpen, onMenu }) {
   const { id, name } = controller
-  const { connection, doing } = useLive(id, summary)
-  const detail = doing ?? CONNECTIONS[connection].cause
+  const { connection, activity } = useSnapshot(id, summary)
+  const detail = activity ?? CONNECTIONS[connection].cause
   const openMenu = useCallback(() => onMenu(id), [id, onMenu])
 
   return (
     <Row style={styles.card}>
-      <Holdable
+      <LongPressable
         role='button'
         onPress={() => onOpen(id)}
-        onHold={openMenu}
+        onLongPress={openMenu}
         style={({ pressed }) => [styles.body, pressed && styles.pressed]}
       >
-        <Words kind='figure'>{name}</Words>
+        <AppText kind='figure'>{name}</AppText>
         <Row wrap>
           <ConnectionBadge connection={connection} />
-          {detail && <Words style={styles.shrink}>{detail}</Words>}
+          {detail && <AppText style={styles.shrink}>{detail}</AppText>}
         </Row>
         {/* Not while connecting, or each row would shrink under the finger as its controller answers. */}
-        {!doing && connection !== 'connecting' && (
-          <FaultGuard optional>
-            <LastSeen controllerId={id} />
-          </FaultGuard>
-        )}
-      </Holdable>
-      <ActionButton kind='bare' iconOnly icon='dots-vertical' label={`Menu for ${name}`} onPress={openMenu} />
+        {!activity && connection !== 'connecting' && <LazyLastSeen controllerId={id} />}
+      </LongPressable>
+      <ActionButton kind='bare' iconOnly icon={DotsVerticalIcon} label={`Menu for ${name}`} onPress={openMenu} />
     </Row>
   )
 })

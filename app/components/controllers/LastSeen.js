@@ -1,15 +1,15 @@
 import moment from 'moment'
-import { describeActivity } from '../../domain/words'
-import useFed from '../../hooks/useFed'
+import { describeActivity } from '../../domain/labels'
+import { useLastSeen } from '../../hooks/storeQueries'
 import { colors } from '../../style/tokens'
-import Words from '../core/Words'
+import AppText from '../core/AppText'
 
 export default function LastSeen({ controllerId }) {
-  const sighting = useFed(['sighting', controllerId])
-  if (!sighting.lastSeenAt) return null
+  const lastSeen = useLastSeen(controllerId)
+  if (!lastSeen.lastSeenAt) return null
   return (
-    <Words kind='note' color={colors.quiet}>
-      Last seen {moment(sighting.lastSeenAt).format('D MMM, HH:mm')}: {describeActivity(sighting)}
-    </Words>
+    <AppText kind='note' color={colors.quiet}>
+      Last seen {moment(lastSeen.lastSeenAt).format('D MMM, HH:mm')}: {describeActivity(lastSeen)}
+    </AppText>
   )
 }

@@ -1,24 +1,26 @@
 import { useNavigation } from '@react-navigation/native'
-import { CONNECTIONS } from '../../domain/words'
+import { CONNECTIONS } from '../../domain/labels'
+import { useSnapshot } from '../../hooks/storeQueries'
 import useAge from '../../hooks/useAge'
-import useIsShort from '../../hooks/useIsShort'
-import useLive from '../../hooks/useLive'
+import useScreenSize from '../../hooks/useScreenSize'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
 
 /** Says how old the values are and why, while they are not live. `brief` leaves out the advice. */
 export default function OfflineNote({ controllerId, brief }) {
   const navigation = useNavigation()
-  const { live, connection, heardAt } = useLive(controllerId, snapshot => ({
+  const { live, connection, heardAt } = useSnapshot(controllerId, snapshot => ({
     live: snapshot.live,
     connection: snapshot.connection,
     heardAt: snapshot.live ? null : snapshot.heardAt,
   }))
-  const roomy = !useIsShort() && !brief
+  const { isShort } = useScreenSize()
   const age = useAge(heardAt)
   const { label, cause, advice } = CONNECTIONS[connection]
   if (live || !(cause || age)) return null
 
+  const showsAdvice = !isShort && !brief
+  const sentences = [age && `These values are ${age} old.`, showsAdvice && advice].filter(Boolean)
   const pairAgain = () => navigation.navigate('AddController', { again: controllerId })
   return (
     <Note
@@ -27,7 +29,7 @@ export default function OfflineNote({ controllerId, brief }) {
       title={cause ?? label}
       action={connection === 'revoked' && <ActionButton label='Pair again' onPress={pairAgain} />}
     >
-      {[age && `These values are ${age} old.`, roomy && advice].filter(Boolean).join(' ') || undefined}
+      {sentences.join(' ') || undefined}
     </Note>
   )
 }

@@ -1,16 +1,16 @@
 import { Pressable, StyleSheet } from 'react-native'
 import { colors, radii, space, TOUCH_SIZE } from '../../style/tokens'
+import AppText from './AppText'
 import Icon from './Icon'
 import Spinner from './Spinner'
-import Words from './Words'
 
 /**
  * `kind` is `accent` for a screen's main action, `plain`, or `bare`. With `iconOnly` the label is only spoken;
- * `spoken` replaces a label that means too little alone.
+ * `ariaLabel` replaces a label that means too little alone.
  */
 export default function ActionButton({
   label,
-  spoken,
+  ariaLabel,
   icon,
   iconOnly,
   kind = 'plain',
@@ -23,7 +23,7 @@ export default function ActionButton({
   return (
     <Pressable
       role='button'
-      aria-label={spoken ?? label}
+      aria-label={ariaLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
       style={({ pressed }) => [
@@ -36,11 +36,11 @@ export default function ActionButton({
       ]}
       {...rest}
     >
-      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+      {busy ? <Spinner color={color} /> : icon && <Icon source={icon} color={color} />}
       {!iconOnly && (
-        <Words kind='strong' color={color} style={styles.label}>
+        <AppText kind='strong' color={color} style={styles.label}>
           {label}
-        </Words>
+        </AppText>
       )}
     </Pressable>
   )

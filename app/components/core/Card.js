@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, radii, space } from '../../style/tokens'
+import AppText from './AppText'
 import Row from './Row'
-import Words from './Words'
 
 /** `aside` sits opposite the title. */
 export default function Card({ title, aside, style, children, ...rest }) {
@@ -9,9 +9,9 @@ export default function Card({ title, aside, style, children, ...rest }) {
     <View style={[styles.card, style]} {...rest}>
       {title && (
         <Row wrap spread>
-          <Words kind='heading' style={styles.title}>
+          <AppText kind='heading' style={styles.title}>
             {title}
-          </Words>
+          </AppText>
           {aside}
         </Row>
       )}

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native'
-import useIsWide from '../../hooks/useIsWide'
+import useScreenSize from '../../hooks/useScreenSize'
 import { space } from '../../style/tokens'
 
 /** Side by side on a computer, one after the other on a phone. */
 export default function Columns({ first, second }) {
-  const wide = useIsWide()
-  const column = [styles.stack, wide && styles.share]
+  const { isWide } = useScreenSize()
+  const column = [styles.stack, isWide && styles.share]
   return (
-    <View style={[styles.stack, wide && styles.beside]}>
+    <View style={[styles.stack, isWide && styles.beside]}>
       <View style={column}>{first}</View>
       <View style={column}>{second}</View>
     </View>

@@ -1,6 +1,6 @@
 import ActionButton from './ActionButton'
+import AppText from './AppText'
 import Sheet from './Sheet'
-import Words from './Words'
 
 /** Asks before something risky; `children` says what will happen. Either answer closes it. */
 export default function ConfirmSheet({ title, confirmLabel, cancelLabel = 'Cancel', onConfirm, onClose, children }) {
@@ -10,7 +10,7 @@ export default function ConfirmSheet({ title, confirmLabel, cancelLabel = 'Cance
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <Words>{children}</Words>
+      <AppText>{children}</AppText>
       <ActionButton kind='accent' label={confirmLabel} onPress={confirm} />
       <ActionButton label={cancelLabel} onPress={onClose} />
     </Sheet>

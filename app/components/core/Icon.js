@@ -1,7 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { StyleSheet } from 'react-native'
 import { colors } from '../../style/tokens'
 
-/** Always beside words that say the same, so screen readers skip it. */
-export default function Icon({ name, size = 22, color = colors.ink }) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+/** `source` is a file of `@mdi/svg`. An icon is always beside words that say the same, so screen readers skip it. */
+export default function Icon({ source: Svg, size = 22, color = colors.ink }) {
+  return <Svg aria-hidden width={size} height={size} fill={color} style={styles.icon} />
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0, pointerEvents: 'none' },
+})

@@ -1,34 +1,38 @@
+import AlertOctagonIcon from '@mdi/svg/svg/alert-octagon.svg'
+import AlertOutlineIcon from '@mdi/svg/svg/alert-outline.svg'
+import CheckCircleOutlineIcon from '@mdi/svg/svg/check-circle-outline.svg'
+import InformationOutlineIcon from '@mdi/svg/svg/information-outline.svg'
 import { StyleSheet, View } from 'react-native'
 import { colors, radii, space } from '../../style/tokens'
+import AppText from './AppText'
 import Icon from './Icon'
 import Row from './Row'
-import Words from './Words'
 
 const TONES = {
-  info: { icon: 'information-outline', color: colors.ink, ground: colors.page },
-  good: { icon: 'check-circle-outline', color: colors.good, ground: colors.goodWash },
-  caution: { icon: 'alert-outline', color: colors.caution, ground: colors.cautionWash },
-  alarm: { icon: 'alert-octagon', color: colors.onAlarm, ground: colors.alarm },
+  info: { icon: InformationOutlineIcon, color: colors.ink, background: colors.page },
+  good: { icon: CheckCircleOutlineIcon, color: colors.good, background: colors.goodWash },
+  caution: { icon: AlertOutlineIcon, color: colors.caution, background: colors.cautionWash },
+  alarm: { icon: AlertOctagonIcon, color: colors.onAlarm, background: colors.alarm },
 }
 
 /** A remark in a tinted box. `children` is its text; `action` goes below and `aside` beside it. */
 export default function Note({ tone = 'info', title, action, aside, style, children, ...rest }) {
-  const { icon, color, ground } = TONES[tone]
+  const { icon, color, background } = TONES[tone]
   const ink = tone === 'alarm' ? color : colors.ink
   return (
-    <View style={[styles.note, { backgroundColor: ground }, style]} {...rest}>
+    <View style={[styles.note, { backgroundColor: background }, style]} {...rest}>
       <Row>
-        <Icon name={icon} color={color} />
-        <View style={styles.words}>
+        <Icon source={icon} color={color} />
+        <View style={styles.text}>
           {title && (
-            <Words kind='strong' color={ink}>
+            <AppText kind='strong' color={ink}>
               {title}
-            </Words>
+            </AppText>
           )}
           {children && (
-            <Words kind='note' color={ink}>
+            <AppText kind='note' color={ink}>
               {children}
-            </Words>
+            </AppText>
           )}
         </View>
         {aside}
@@ -40,5 +44,5 @@ export default function Note({ tone = 'info', title, action, aside, style, child
 
 const styles = StyleSheet.create({
   note: { borderRadius: radii.button, paddingHorizontal: space.m, paddingVertical: space.s, gap: space.s },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 })

@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react'
+import CloseIcon from '@mdi/svg/svg/close.svg'
+import { Portal } from '@rn-primitives/portal'
+import { useEffect, useId, useState } from 'react'
 import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import useDialog from '../../hooks/useDialog'
 import { colors, radii, space, widths } from '../../style/tokens'
 import ActionButton from './ActionButton'
+import AppText from './AppText'
 import Row from './Row'
-import Words from './Words'
 
 const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }
 
@@ -14,21 +15,22 @@ const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web'
  * Emergency stop and the alarm. Its children are drawn outside the navigator, so they cannot use navigation hooks.
  */
 export default function Sheet({ title, onClose, children }) {
+  const id = useId()
   const dialog = useDialog(onClose)
   const [drop] = useState(() => new Animated.Value(80))
   useEffect(() => Animated.timing(drop, RISE).start(), [drop])
 
   return (
-    <Portal>
-      <View style={styles.layer}>
+    <Portal name={id}>
+      <View key={id} style={styles.layer}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <Animated.View style={[styles.card, { transform: [{ translateY: drop }] }]}>
           <View role='dialog' aria-label={title} style={styles.dialog} {...dialog}>
             <Row style={styles.head}>
-              <Words kind='heading' style={styles.title}>
+              <AppText kind='heading' style={styles.title}>
                 {title}
-              </Words>
-              <ActionButton kind='bare' iconOnly icon='close' label='Close' onPress={onClose} />
+              </AppText>
+              <ActionButton kind='bare' iconOnly icon={CloseIcon} label='Close' onPress={onClose} />
             </Row>
             <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>
               {children}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native'
 import { colors } from '../../style/tokens'
-import Loop from './Loop'
+import AnimatedLoop from './AnimatedLoop'
 
 export default function Spinner({ label = 'Waiting for the controller', color = colors.ember }) {
   return (
-    <Loop
+    <AnimatedLoop
       motion='spin'
       accessible
       role='progressbar'

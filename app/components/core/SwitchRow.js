@@ -1,10 +1,11 @@
+import CheckIcon from '@mdi/svg/svg/check.svg'
 import { StyleSheet, View } from 'react-native'
 import { colors, space, TOUCH_SIZE } from '../../style/tokens'
+import AppText from './AppText'
 import Icon from './Icon'
 import Row from './Row'
 import Spinner from './Spinner'
 import Toggleable from './Toggleable'
-import Words from './Words'
 
 /** The whole row is the switch. It moves only when `value` does, so it never runs ahead of the controller. */
 export default function SwitchRow({ label, detail, value, busy, disabled, onChange, style }) {
@@ -20,16 +21,16 @@ export default function SwitchRow({ label, detail, value, busy, disabled, onChan
         onPress={() => onChange(!value)}
         style={styles.row}
       >
-        <View style={styles.words}>
-          <Words color={disabled ? colors.quiet : colors.ink}>{label}</Words>
+        <View style={styles.text}>
+          <AppText color={disabled ? colors.quiet : colors.ink}>{label}</AppText>
           {detail && (
-            <Words kind='note' color={colors.quiet}>
+            <AppText kind='note' color={colors.quiet}>
               {detail}
-            </Words>
+            </AppText>
           )}
         </View>
         <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
-          <View style={styles.thumb}>{value && <Icon name='check' size={18} />}</View>
+          <View style={styles.thumb}>{value && <Icon source={CheckIcon} size={18} />}</View>
         </View>
       </Toggleable>
       {busy && (
@@ -46,7 +47,7 @@ const SPINNER_ROOM = 32
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPINNER_ROOM },
-  words: { flex: 1 },
+  text: { flex: 1 },
   track: { width: TRACK_WIDTH, padding: space.xs, borderRadius: 16, backgroundColor: colors.quiet },
   trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },
   thumb: {

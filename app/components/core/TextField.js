@@ -1,14 +1,15 @@
+import AlertCircleOutlineIcon from '@mdi/svg/svg/alert-circle-outline.svg'
 import { useId } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 import { colors, fonts, radii, space, textSizes, TOUCH_SIZE } from '../../style/tokens'
+import AppText from './AppText'
 import Icon from './Icon'
 import Row from './Row'
-import Words from './Words'
 
-/** A labelled field with its problem beneath. `spoken` names it where the label alone would not; `action` sits beside it. */
+/** A labelled field with its problem beneath. `ariaLabel` names it where the label alone would not; `action` sits beside it. */
 export default function TextField({
   label,
-  spoken,
+  ariaLabel,
   unit,
   hint,
   problem,
@@ -22,10 +23,10 @@ export default function TextField({
   const remark = problem ?? hint
   return (
     <View style={[styles.field, style]}>
-      <Words kind='note'>{unit ? `${label} (${unit})` : label}</Words>
+      <AppText kind='note'>{unit ? `${label} (${unit})` : label}</AppText>
       <Row>
         <Input
-          aria-label={spoken ?? label}
+          aria-label={ariaLabel ?? label}
           aria-invalid={Boolean(problem)}
           aria-describedby={remark ? remarkId : undefined}
           aria-disabled={disabled}
@@ -41,10 +42,10 @@ export default function TextField({
       </Row>
       {remark && (
         <Row style={styles.remark} role={problem ? 'alert' : undefined}>
-          {problem && <Icon name='alert-circle-outline' size={18} color={colors.ember} />}
-          <Words id={remarkId} kind='note' color={problem ? colors.ember : colors.quiet} style={styles.fill}>
+          {problem && <Icon source={AlertCircleOutlineIcon} size={18} color={colors.ember} />}
+          <AppText id={remarkId} kind='note' color={problem ? colors.ember : colors.quiet} style={styles.fill}>
             {remark}
-          </Words>
+          </AppText>
         </Row>
       )}
     </View>

@@ -1,27 +1,24 @@
+import ChartLineIcon from '@mdi/svg/svg/chart-line.svg'
+import CogOutlineIcon from '@mdi/svg/svg/cog-outline.svg'
+import PlayOutlineIcon from '@mdi/svg/svg/play-outline.svg'
+import TuneVerticalIcon from '@mdi/svg/svg/tune-vertical.svg'
 import { useNavigation } from '@react-navigation/native'
 import { Pressable, StyleSheet, View } from 'react-native'
-import useGraphAhead from '../../hooks/runs/useGraphAhead'
-import useLive from '../../hooks/useLive'
+import { useSnapshot } from '../../hooks/storeQueries'
 import { colors, radii, space, TOUCH_SIZE } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Icon from '../core/Icon'
-import Words from '../core/Words'
 
 const LINKS = [
-  { screen: 'StartRun', label: 'Start run', icon: 'play-outline' },
-  { screen: 'Manual', label: 'Manual', icon: 'tune-vertical' },
-  { screen: 'Data', label: 'Data', icon: 'chart-line' },
-  { screen: 'Settings', label: 'Settings', icon: 'cog-outline' },
+  { screen: 'StartRun', label: 'Start run', icon: PlayOutlineIcon },
+  { screen: 'Manual', label: 'Manual', icon: TuneVerticalIcon },
+  { screen: 'Data', label: 'Data', icon: ChartLineIcon },
+  { screen: 'Settings', label: 'Settings', icon: CogOutlineIcon },
 ]
 
 export default function ScreenLinks({ controllerId }) {
   const navigation = useNavigation()
-  const { live, idle } = useLive(controllerId, ({ live, status }) => ({ live, idle: status?.state === 'idle' }))
-  const readGraph = useGraphAhead(controllerId)
-
-  async function open(screen) {
-    if (screen === 'Data') await readGraph()
-    navigation.navigate(screen, { controllerId })
-  }
+  const { live, idle } = useSnapshot(controllerId, ({ live, status }) => ({ live, idle: status?.state === 'idle' }))
 
   return (
     <View role='navigation' style={styles.links}>
@@ -34,13 +31,13 @@ export default function ScreenLinks({ controllerId }) {
             role='button'
             aria-label={label}
             disabled={disabled}
-            onPress={() => open(screen)}
+            onPress={() => navigation.navigate(screen, { controllerId })}
             style={({ pressed }) => [styles.link, main && styles.main, (pressed || disabled) && styles.faded]}
           >
-            <Icon name={icon} />
-            <Words kind='note' maxFontSizeMultiplier={1.2}>
+            <Icon source={icon} />
+            <AppText kind='note' maxFontSizeMultiplier={1.2}>
               {label}
-            </Words>
+            </AppText>
           </Pressable>
         )
       })}

@@ -1,36 +1,48 @@
+import AlertOctagonIcon from '@mdi/svg/svg/alert-octagon.svg'
+import CheckBoldIcon from '@mdi/svg/svg/check-bold.svg'
+import CogOutlineIcon from '@mdi/svg/svg/cog-outline.svg'
+import FireIcon from '@mdi/svg/svg/fire.svg'
+import HandBackRightOutlineIcon from '@mdi/svg/svg/hand-back-right-outline.svg'
+import HistoryIcon from '@mdi/svg/svg/history.svg'
+import ScaleBalanceIcon from '@mdi/svg/svg/scale-balance.svg'
+import SleepIcon from '@mdi/svg/svg/sleep.svg'
+import SnowflakeIcon from '@mdi/svg/svg/snowflake.svg'
+import StopIcon from '@mdi/svg/svg/stop.svg'
+import TimerOutlineIcon from '@mdi/svg/svg/timer-outline.svg'
+import WaterIcon from '@mdi/svg/svg/water.svg'
 import { StyleSheet } from 'react-native'
 import { pauseNumberOf } from '../../../protocol/states'
-import { NO_VALUE } from '../../domain/format'
+import { NO_VALUE } from '../../../protocol/wording/format'
 import { colors, radii, space } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Row from '../core/Row'
-import Words from '../core/Words'
 
-const active = icon => ({ icon, ground: colors.accent, ink: colors.ink })
-const resting = icon => ({ icon, ground: colors.page, ink: colors.ink })
+const active = icon => ({ icon, background: colors.accent, ink: colors.ink })
+const resting = icon => ({ icon, background: colors.page, ink: colors.ink })
 
 const LOOKS = new Map([
-  ['idle', resting('sleep')],
-  ['stopped', resting('stop')],
-  ['finished', { icon: 'check-bold', ground: colors.good, ink: colors.page }],
-  ['emergency', { icon: 'alert-octagon', ground: colors.alarm, ink: colors.onAlarm }],
-  ['heating', active('fire')],
-  ['stabilising', active('scale-balance')],
-  ['chilling', active('snowflake')],
-  ['manual', active('hand-back-right-outline')],
-  ...['heads', 'body', 'tails', 'collecting'].map(state => [state, active('water')]),
+  ['idle', resting(SleepIcon)],
+  ['stopped', resting(StopIcon)],
+  ['finished', { icon: CheckBoldIcon, background: colors.good, ink: colors.page }],
+  ['emergency', { icon: AlertOctagonIcon, background: colors.alarm, ink: colors.onAlarm }],
+  ['heating', active(FireIcon)],
+  ['stabilising', active(ScaleBalanceIcon)],
+  ['chilling', active(SnowflakeIcon)],
+  ['manual', active(HandBackRightOutlineIcon)],
+  ...['heads', 'body', 'tails', 'collecting'].map(state => [state, active(WaterIcon)]),
 ])
-const OLD = { icon: 'history', ground: colors.page, ink: colors.quiet }
+const STALE = { icon: HistoryIcon, background: colors.page, ink: colors.quiet }
 
 export default function StateBadge({ state, live }) {
-  const known = LOOKS.get(state) ?? active(pauseNumberOf(state) ? 'timer-outline' : 'cog-outline')
-  const { icon, ground, ink } = live ? known : OLD
+  const known = LOOKS.get(state) ?? active(pauseNumberOf(state) ? TimerOutlineIcon : CogOutlineIcon)
+  const { icon, background, ink } = live ? known : STALE
   return (
-    <Row style={[styles.badge, { backgroundColor: ground }, !live && styles.old]}>
-      <Icon name={icon} size={34} color={ink} />
-      <Words kind='display' color={ink} testID='state' style={styles.state} maxFontSizeMultiplier={1.1}>
+    <Row style={[styles.badge, { backgroundColor: background }, !live && styles.stale]}>
+      <Icon source={icon} size={34} color={ink} />
+      <AppText kind='display' color={ink} testID='state' style={styles.state} maxFontSizeMultiplier={1.1}>
         {state ?? NO_VALUE}
-      </Words>
+      </AppText>
     </Row>
   )
 }
@@ -43,6 +55,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  old: { borderStyle: 'dashed', borderColor: colors.quiet },
+  stale: { borderStyle: 'dashed', borderColor: colors.quiet },
   state: { flexShrink: 1 },
 })

@@ -1,11 +1,16 @@
+import ValveClosedIcon from '@mdi/svg/svg/valve-closed.svg'
+import ValveOpenIcon from '@mdi/svg/svg/valve-open.svg'
+import WaterAlertIcon from '@mdi/svg/svg/water-alert.svg'
+import WaterOffOutlineIcon from '@mdi/svg/svg/water-off-outline.svg'
 import { StyleSheet, View } from 'react-native'
 import { VALVES } from '../../../protocol/equipment'
-import { describeValve, VALVE_NAMES } from '../../domain/words'
-import useLive from '../../hooks/useLive'
+import { VALVE_NAMES } from '../../../protocol/wording/names'
+import { describeValve } from '../../domain/labels'
+import { useSnapshot } from '../../hooks/storeQueries'
 import { colors, space } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Row from '../core/Row'
-import Words from '../core/Words'
 
 const LEAK_WORDS = new Map([
   [true, 'Wet'],
@@ -15,7 +20,7 @@ const LEAK_WORDS = new Map([
 const rowsOf = ({ status, settings }) => [
   ...VALVES.map(valve => {
     const open = status?.valves[valve] ?? null
-    const icon = open ? 'valve-open' : 'valve-closed'
+    const icon = open ? ValveOpenIcon : ValveClosedIcon
     return {
       id: `valve-${valve}`,
       icon,
@@ -26,7 +31,7 @@ const rowsOf = ({ status, settings }) => [
   }),
   {
     id: 'leak',
-    icon: status?.leak ? 'water-alert' : 'water-off-outline',
+    icon: status?.leak ? WaterAlertIcon : WaterOffOutlineIcon,
     label: 'Leak sensor',
     value: LEAK_WORDS.get(status?.leak) ?? 'Unknown',
     on: status?.leak,
@@ -34,19 +39,19 @@ const rowsOf = ({ status, settings }) => [
 ]
 
 export default function ValveStates({ controllerId }) {
-  const rows = useLive(controllerId, rowsOf)
-  const color = useLive(controllerId, ({ live }) => (live ? colors.ink : colors.quiet))
+  const rows = useSnapshot(controllerId, rowsOf)
+  const color = useSnapshot(controllerId, ({ live }) => (live ? colors.ink : colors.quiet))
   return (
     <View style={styles.list}>
       {rows.map(({ id, icon, label, value, on }) => (
         <Row key={id}>
-          <Icon name={icon} color={on ? color : colors.quiet} />
-          <Words color={color} style={styles.label}>
+          <Icon source={icon} color={on ? color : colors.quiet} />
+          <AppText color={color} style={styles.label}>
             {label}
-          </Words>
-          <Words kind={on ? 'strong' : 'text'} color={on ? color : colors.quiet} testID={id} style={styles.value}>
+          </AppText>
+          <AppText kind={on ? 'strong' : 'text'} color={on ? color : colors.quiet} testID={id} style={styles.value}>
             {value}
-          </Words>
+          </AppText>
         </Row>
       ))}
     </View>

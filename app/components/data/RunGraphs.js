@@ -1,12 +1,12 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import useRunPart from '../../hooks/runs/useRunPart'
-import usePrefs from '../../hooks/usePrefs'
-import useWidth from '../../hooks/useWidth'
-import { graphEdition } from '../../store/runs/views'
-import { space } from '../../style/tokens'
+import { useCurrentRun, useRunGraph } from '../../hooks/runQueries'
+import { usePrefs } from '../../hooks/storeQueries'
+import { colors, space } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Card from '../core/Card'
-import Choice from '../core/Choice'
+import RadioGroup from '../core/RadioGroup'
 import Plots from './Plots'
 
 const WINDOWS = [
@@ -18,20 +18,33 @@ const WINDOWS = [
 export default function RunGraphs({ run }) {
   const { prefs } = useServices()
   const { graphWindow } = usePrefs()
-  const [width, measuring] = useWidth()
-  const graph = useRunPart('readGraph', run, graphEdition(run, graphWindow), graphWindow)
+  const [width, setWidth] = useState(0)
+  const measure = event => setWidth(Math.floor(event.nativeEvent.layout.width))
+  const graph = useRunGraph(run, graphWindow)
   return (
     <Card title='Graphs'>
-      <Choice
+      <RadioGroup
         unlabelled
         label='Time window'
         options={WINDOWS}
         value={graphWindow}
         onChange={value => prefs.set({ graphWindow: value })}
       />
-      <View testID='graphs' style={[styles.plots, !(graph && width) && styles.waiting]} {...measuring}>
+      <View testID='graphs' style={[styles.plots, !(graph && width) && styles.waiting]} onLayout={measure}>
         {graph && width > 0 && <Plots graph={graph} width={width} />}
       </View>
+    </Card>
+  )
+}
+
+export function LiveGraph({ controllerId }) {
+  const run = useCurrentRun(controllerId)
+  if (run) return <RunGraphs run={run} />
+  return (
+    <Card title='Graphs'>
+      <AppText color={colors.quiet}>
+        Temperatures and power are drawn here during a run. Past runs are under Data.
+      </AppText>
     </Card>
   )
 }

@@ -1,19 +1,21 @@
+import CheckIcon from '@mdi/svg/svg/check.svg'
+import ChevronDownIcon from '@mdi/svg/svg/chevron-down.svg'
 import { memo, useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import { modeName } from '../../domain/words'
+import { modeName } from '../../domain/labels'
+import { runOutcome, runStartTime, runTitle } from '../../domain/runLabels'
 import { colors, radii, space, TOUCH_SIZE } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Sheet from '../core/Sheet'
 import Toggleable from '../core/Toggleable'
-import Words from '../core/Words'
-import { outcomeOf, startOf, titleOf } from './runWords'
 
 const summaryOf = run => (
-  <View style={styles.words}>
-    <Words kind='strong'>{modeName(run.mode)}</Words>
-    <Words kind='note'>
-      {startOf(run)} · {outcomeOf(run)}
-    </Words>
+  <View style={styles.text}>
+    <AppText kind='strong'>{modeName(run.mode)}</AppText>
+    <AppText kind='note'>
+      {runStartTime(run)} · {runOutcome(run)}
+    </AppText>
   </View>
 )
 
@@ -28,13 +30,13 @@ export default memo(function RunPicker({ runs, chosen, onChoose }) {
       <Pressable
         role='button'
         testID='run-picker'
-        aria-label={`Choose a run: ${titleOf(chosen)}`}
+        aria-label={`Choose a run: ${runTitle(chosen)}`}
         aria-expanded={open}
         onPress={() => setOpen(true)}
         style={({ pressed }) => [styles.row, styles.field, pressed && styles.chosen]}
       >
         {summaryOf(chosen)}
-        <Icon name='chevron-down' />
+        <Icon source={ChevronDownIcon} />
       </Pressable>
       {open && (
         <Sheet title='Stored runs' onClose={() => setOpen(false)}>
@@ -48,7 +50,7 @@ export default memo(function RunPicker({ runs, chosen, onChoose }) {
                 style={[styles.row, run.id === chosen.id && styles.chosen]}
               >
                 {summaryOf(run)}
-                {run.id === chosen.id && <Icon name='check' />}
+                {run.id === chosen.id && <Icon source={CheckIcon} />}
               </Toggleable>
             ))}
           </View>
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
   },
   field: { borderWidth: 1, borderColor: colors.quiet, backgroundColor: colors.field },
   chosen: { backgroundColor: colors.accentWash },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 })

@@ -32,8 +32,8 @@ export const areaOf = (width, height) => ({
 })
 
 /** Where an axis's values fall in a plot's area, to a tenth of a pixel. */
-export function scaleOf({ from, to }, area, upright) {
-  const [start, length] = upright ? [area.y + area.height, -area.height] : [area.x, area.width]
+export function scaleOf({ from, to }, area, vertical) {
+  const [start, length] = vertical ? [area.y + area.height, -area.height] : [area.x, area.width]
   return value => Math.round((start + (length * (value - from)) / (to - from)) * 10) / 10
 }
 

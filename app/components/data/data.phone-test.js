@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen } from '@testing-library/react-native'
-import { shared } from '../../../e2e/phone/natives'
 import bulk from '../../device/bulk'
+import { shared } from '../../device/testing/nativeModules'
 import { createArchive } from '../../store/runs/archive'
-import { beats, runStatus, SETTINGS } from '../../store/runs/testing/statuses'
-import exportRun from './exportRun'
+import { beats, runStatus } from '../../store/runs/testing/statuses'
 import Plots from './Plots'
+import { exportRun } from './RunActions'
 
 const ID = 'A1B2C3D4E5F6'
 
@@ -13,8 +13,8 @@ test('a run is stored in AsyncStorage, drawn with its gap, shared as CSV and del
   const onProblem = jest.fn()
   const archive = createArchive({ bulk, onProblem })
   const recorder = archive.recorder(ID, {})
-  for (const atS of [...beats(0, 1800), ...beats(2400, 4195)]) recorder.status(runStatus('a', atS), SETTINGS)
-  recorder.status(runStatus('a', 4200, { state: 'finished' }), SETTINGS)
+  for (const atS of [...beats(0, 1800), ...beats(2400, 4195)]) recorder.status(runStatus('a', atS))
+  recorder.status(runStatus('a', 4200, { state: 'finished' }))
   await recorder.close()
 
   render(<Plots graph={await archive.readGraph(ID, 'a', 'all')} width={320} />)

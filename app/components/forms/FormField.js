@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form'
+import RadioGroup from '../core/RadioGroup'
 import TextField from '../core/TextField'
 import NumberField from './NumberField'
 
@@ -8,4 +9,9 @@ export default function FormField({ control, name, range, ...rest }) {
   const { ref, value, onChange, onBlur } = field
   const props = { ref, value, onChangeText: onChange, onBlur, problem: fieldState.error?.message, ...rest }
   return range ? <NumberField range={range} {...props} /> : <TextField {...props} />
+}
+
+export function FormRadioGroup({ control, name, ...rest }) {
+  const { field } = useController({ control, name })
+  return <RadioGroup value={field.value} onChange={field.onChange} {...rest} />
 }

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native'
 import { shownUnit } from '../../domain/typedNumber'
+import ActionButton from '../core/ActionButton'
 import TextField from '../core/TextField'
 
 // Only Android has a number pad with a minus sign.
@@ -11,6 +12,21 @@ export default function NumberField({ range, rateUnit, ...rest }) {
       unit={shownUnit(range, rateUnit).label}
       keyboardType={range.min < 0 ? SIGNED_KEYS : 'decimal-pad'}
       returnKeyType='done'
+      {...rest}
+    />
+  )
+}
+
+/** A number with its own button. `draft` comes from `useNumberDraft`. */
+export function NumberEntry({ draft, button, busy, disabled, onSubmit, ...rest }) {
+  const submit = () => draft.submit(onSubmit)
+  return (
+    <NumberField
+      {...draft.field}
+      selectTextOnFocus
+      disabled={disabled}
+      onSubmitEditing={submit}
+      action={<ActionButton kind='accent' label={button} busy={busy} disabled={disabled} onPress={submit} />}
       {...rest}
     />
   )

@@ -1,47 +1,47 @@
+import PinOutlineIcon from '@mdi/svg/svg/pin-outline.svg'
 import { StyleSheet } from 'react-native'
+import { NO_VALUE } from '../../../protocol/wording/format'
 import { useServices } from '../../context/ServicesContext'
-import { NO_VALUE } from '../../domain/format'
-import useColumn from '../../hooks/useColumn'
+import { useColumn } from '../../hooks/storeQueries'
 import { colors } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
+import AppText from '../core/AppText'
 import Card from '../core/Card'
-import Figure from '../core/Figure'
-import Figures from '../core/Figures'
 import Hint from '../core/Hint'
+import Readout, { ReadoutGrid } from '../core/Readout'
 import Row from '../core/Row'
-import Words from '../core/Words'
 
 /** Cuts are made on how far the column has drifted from where it settled. */
 export default function ColumnCard({ controllerId }) {
-  const { stores, fleet } = useServices()
-  const { now, reference, drift, trend, strength, canPin, old } = useColumn(controllerId)
-  const keep = next => stores.habits.update(controllerId, { reference: next })
+  const { stores, sessions } = useServices()
+  const { now, reference, drift, trend, strength, canPin, stale } = useColumn(controllerId)
+  const saveReference = next => stores.lastUsed.update(controllerId, { reference: next })
 
   // Raw, so that a later change of offset does not look like drift.
   function pin() {
-    const { run, columnC } = fleet.snapshot(controllerId).status
-    keep({ runId: run?.id ?? null, columnC })
+    const { run, columnC } = sessions.snapshot(controllerId).status
+    saveReference({ runId: run?.id ?? null, columnC })
   }
 
   return (
     <Card title='Column'>
-      <Figures>
-        <Figure label='Now' value={now} old={old} />
-        <Figure label='Reference' value={reference ?? NO_VALUE} old={old} testID='column-reference' />
-        <Figure label='Drift' value={drift} old={old} testID='column-drift' />
-      </Figures>
-      <Words color={old ? colors.quiet : colors.ink} testID='column-trend'>
+      <ReadoutGrid>
+        <Readout label='Now' value={now} stale={stale} />
+        <Readout label='Reference' value={reference ?? NO_VALUE} stale={stale} testID='column-reference' />
+        <Readout label='Drift' value={drift} stale={stale} testID='column-drift' />
+      </ReadoutGrid>
+      <AppText color={stale ? colors.quiet : colors.ink} testID='column-trend'>
         {trend}
-      </Words>
+      </AppText>
       <Row wrap>
         <ActionButton
-          icon='pin-outline'
+          icon={PinOutlineIcon}
           label='Pin as reference'
           disabled={!canPin}
           onPress={pin}
           style={styles.grow}
         />
-        {reference && <ActionButton label='Unpin' onPress={() => keep(null)} />}
+        {reference && <ActionButton label='Unpin' onPress={() => saveReference(null)} />}
       </Row>
       <Hint testID='strength'>{strength}</Hint>
     </Card>

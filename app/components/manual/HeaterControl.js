@@ -1,20 +1,22 @@
 import Slider from '@react-native-community/slider'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { controlOf } from '../../../protocol/commands'
 import { clampTo, RANGES } from '../../../protocol/ranges'
-import { formatPower } from '../../domain/format'
-import useControl from '../../hooks/useControl'
-import useLive from '../../hooks/useLive'
+import { formatPower } from '../../../protocol/wording/format'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useCommand from '../../hooks/useCommand'
 import { colors, space, TOUCH_SIZE } from '../../style/tokens'
 import Hint from '../core/Hint'
-import Confirmed from './Confirmed'
+import SetpointReadout from './SetpointReadout'
 import Steppers from './Steppers'
 
-const wantedPct = ({ asked, status }) => asked.heater?.args.pct ?? Math.round(status?.powerPct ?? 0)
+const wantedPct = ({ pending, status }) =>
+  pending[controlOf('set_power')]?.args.pct ?? Math.round(status?.powerPct ?? 0)
 
 export default function HeaterControl({ controllerId, testID = 'power' }) {
-  const { asked, send, reason, disabled, latest } = useControl(controllerId, 'power', 'heater')
-  const { confirmed, wanted, byPid, live } = useLive(controllerId, snapshot => ({
+  const { pending, send, reason, disabled, getSnapshot } = useCommand(controllerId, 'set_power')
+  const { confirmed, wanted, byPid, live } = useSnapshot(controllerId, snapshot => ({
     confirmed: formatPower(snapshot.status?.powerPct),
     wanted: wantedPct(snapshot),
     byPid: snapshot.status?.pid?.on,
@@ -22,14 +24,14 @@ export default function HeaterControl({ controllerId, testID = 'power' }) {
   }))
   // The slider moves its own thumb in a drag, and a new `value` would pull it from under the finger.
   const [drag, setDrag] = useState(null)
-  const setPower = pct => send('set_power', { pct: clampTo(RANGES.powerPct, Math.round(pct)) }, { debounced: true })
+  const setPower = pct => send({ pct: clampTo(RANGES.powerPct, Math.round(pct)) }, { debounced: true })
 
   return (
     <View style={styles.control}>
-      <Confirmed
+      <SetpointReadout
         value={confirmed}
-        asked={asked?.name === 'set_power' && formatPower(asked.args.pct)}
-        old={!live}
+        pending={pending?.name === 'set_power' && formatPower(pending.args.pct)}
+        stale={!live}
         testID={testID}
       />
       <Slider
@@ -54,7 +56,7 @@ export default function HeaterControl({ controllerId, testID = 'power' }) {
           setPower(pct)
         }}
         onSlidingComplete={pct => {
-          if (pct !== wantedPct(latest())) setPower(pct)
+          if (pct !== wantedPct(getSnapshot())) setPower(pct)
           setDrag(null)
         }}
         style={styles.slider}
@@ -64,7 +66,7 @@ export default function HeaterControl({ controllerId, testID = 'power' }) {
         coarse={10}
         unit='%'
         disabled={disabled}
-        onStep={step => setPower(wantedPct(latest()) + step)}
+        onStep={step => setPower(wantedPct(getSnapshot()) + step)}
       />
       <Hint>{reason ?? (byPid && 'PID is setting the power. Changing it here turns PID off.')}</Hint>
     </View>

@@ -1,17 +1,18 @@
 import { useState } from 'react'
 import { SENSORS } from '../../../protocol/equipment'
 import { RANGES } from '../../../protocol/ranges'
-import { formatTemperature } from '../../domain/format'
-import { settingsProblems } from '../../domain/settingsProblems'
-import { SENSOR_NAMES } from '../../domain/words'
-import useControl from '../../hooks/useControl'
-import useLive from '../../hooks/useLive'
+import { formatTemperature } from '../../../protocol/wording/format'
+import { SENSOR_NAMES } from '../../../protocol/wording/names'
+import { settingsProblems } from '../../domain/forms'
+import { PID_OFF } from '../../domain/fullStatus'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useCommand from '../../hooks/useCommand'
 import useNumberDraft from '../../hooks/useNumberDraft'
 import Card from '../core/Card'
-import Choice from '../core/Choice'
 import Hint from '../core/Hint'
+import RadioGroup from '../core/RadioGroup'
 import SwitchRow from '../core/SwitchRow'
-import NumberEntry from '../forms/NumberEntry'
+import { NumberEntry } from '../forms/NumberField'
 
 const FIRST_GOAL = { targetC: 65, sensor: 'mash' }
 const SENSOR_OPTIONS = SENSORS.map(value => ({ value, label: SENSOR_NAMES[value] }))
@@ -20,43 +21,43 @@ const describeGoal = ({ targetC, sensor }) =>
   `${SENSOR_NAMES[sensor]?.toLowerCase() ?? 'its probe'} at ${formatTemperature(targetC)}`
 
 export default function PidControl({ controllerId }) {
-  const { asked, send, reason, disabled, latest } = useControl(controllerId, 'pid', 'heater')
-  const pid = useLive(controllerId, ({ pid }) => pid)
+  const { pending, send, reason, disabled, getSnapshot } = useCommand(controllerId, 'set_pid')
+  const pid = useSnapshot(controllerId, ({ status }) => status?.pid ?? PID_OFF)
   // While PID is off, the goal is only a plan on this screen.
   const [plan, setPlan] = useState({
     targetC: pid.targetC ?? FIRST_GOAL.targetC,
     sensor: pid.sensor ?? FIRST_GOAL.sensor,
   })
-  const askedPid = asked?.name === 'set_pid' ? asked.args : null
-  const wanted = askedPid ?? pid
+  const pendingPid = pending?.name === 'set_pid' ? pending.args : null
+  const wanted = pendingPid ?? pid
   const goal = wanted.on ? { targetC: wanted.targetC ?? plan.targetC, sensor: wanted.sensor ?? plan.sensor } : plan
 
   const target = useNumberDraft({
     value: goal.targetC,
     range: RANGES.pidTargetC,
-    objection: targetC => settingsProblems('set_pid', { on: true, targetC }, latest().settings)[0]?.message,
+    validate: targetC => settingsProblems('set_pid', { on: true, targetC }, getSnapshot().settings)[0]?.message,
   })
 
-  function aim(change, on = wanted.on) {
+  function changeGoal(change, on = wanted.on) {
     const next = { ...goal, ...change }
     setPlan(next)
-    if (on) send('set_pid', { on, ...next })
+    if (on) send({ on, ...next })
   }
 
   function toggle() {
-    if (!wanted.on) return target.submit(targetC => aim({ targetC }, true))
+    if (!wanted.on) return target.submit(targetC => changeGoal({ targetC }, true))
     setPlan(goal)
-    return send('set_pid', { on: false, ...goal })
+    return send({ on: false, ...goal })
   }
 
-  const asking = askedPid && (askedPid.on ? `Asked: hold the ${describeGoal(askedPid)}` : 'Asked: off')
+  const pendingText = pendingPid && (pendingPid.on ? `Asked: hold the ${describeGoal(pendingPid)}` : 'Asked: off')
   return (
     <Card title='Hold a temperature'>
       <SwitchRow
         label='PID'
-        detail={[pid.on ? `Holding the ${describeGoal(pid)}` : 'Off', asking].filter(Boolean).join('. ')}
+        detail={[pid.on ? `Holding the ${describeGoal(pid)}` : 'Off', pendingText].filter(Boolean).join('. ')}
         value={pid.on}
-        busy={askedPid !== null}
+        busy={pendingPid !== null}
         disabled={disabled}
         onChange={toggle}
       />
@@ -65,14 +66,14 @@ export default function PidControl({ controllerId }) {
         button='Set target'
         draft={target}
         disabled={disabled}
-        onSubmit={targetC => aim({ targetC })}
+        onSubmit={targetC => changeGoal({ targetC })}
       />
-      <Choice
+      <RadioGroup
         label='Probe to follow'
         options={SENSOR_OPTIONS}
         value={goal.sensor}
         disabled={disabled}
-        onChange={sensor => aim({ sensor })}
+        onChange={sensor => changeGoal({ sensor })}
       />
       <Hint>{reason}</Hint>
     </Card>

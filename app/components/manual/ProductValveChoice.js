@@ -1,4 +1,4 @@
-import Choice from '../core/Choice'
+import RadioGroup from '../core/RadioGroup'
 
 const OPTIONS = [
   { value: 'heads', label: 'Heads' },
@@ -6,5 +6,5 @@ const OPTIONS = [
 ]
 
 export default function ProductValveChoice(props) {
-  return <Choice label='Valve' options={OPTIONS} {...props} />
+  return <RadioGroup label='Valve' options={OPTIONS} {...props} />
 }

@@ -1,53 +1,55 @@
 import { StyleSheet, View } from 'react-native'
+import { controlOf } from '../../../protocol/commands'
 import { clampTo, RANGES } from '../../../protocol/ranges'
-import { formatRate, formatRateEquivalents, RATE_UNIT, rateIn } from '../../domain/format'
-import { settingsProblems } from '../../domain/settingsProblems'
-import useControl from '../../hooks/useControl'
-import useFed from '../../hooks/useFed'
-import useLive from '../../hooks/useLive'
+import { formatRate, formatRateEquivalents, RATE_UNIT, rateIn } from '../../../protocol/wording/format'
+import { settingsProblems } from '../../domain/forms'
+import { useLastUsed, useSnapshot } from '../../hooks/storeQueries'
+import useCommand from '../../hooks/useCommand'
 import useNumberDraft from '../../hooks/useNumberDraft'
 import { space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Hint from '../core/Hint'
 import Row from '../core/Row'
-import NumberEntry from '../forms/NumberEntry'
-import Confirmed from './Confirmed'
+import { NumberEntry } from '../forms/NumberField'
+import SetpointReadout from './SetpointReadout'
 import Steppers from './Steppers'
 
-const wantedMlH = ({ asked, status }) => asked.set_rate?.args.mlH ?? Math.round(status?.rateMlH ?? 0)
+const wantedMlH = ({ pending, status }) => pending[controlOf('set_rate')]?.args.mlH ?? Math.round(status?.rateMlH ?? 0)
 
 export default function RateControl({ controllerId, testID = 'rate' }) {
-  const { asked, send, reason, disabled, latest } = useControl(controllerId, 'rate', 'set_rate')
-  const { confirmed, wanted, settings, live } = useLive(controllerId, snapshot => ({
+  const { pending, send, reason, disabled, getSnapshot } = useCommand(controllerId, 'set_rate')
+  const { confirmed, wanted, settings, live } = useSnapshot(controllerId, snapshot => ({
     confirmed: snapshot.status?.rateMlH ?? null,
     wanted: wantedMlH(snapshot),
     settings: snapshot.settings,
     live: snapshot.live,
   }))
-  const recent = useFed(['habits', controllerId], habits => habits.recentRates ?? [])
+  const recent = useLastUsed(controllerId, lastUsed => lastUsed.recentRates ?? [])
   const { rateUnit, valveFlowMlH = Infinity } = settings
   const draft = useNumberDraft({
     value: wanted,
     range: RANGES.rateMlH,
     rateUnit,
-    objection: mlH => settingsProblems('set_rate', { mlH }, settings)[0]?.message,
+    validate: mlH => settingsProblems('set_rate', { mlH }, settings)[0]?.message,
   })
 
   function setRate(mlH, options) {
     draft.discard()
-    send('set_rate', { mlH }, options)
+    send({ mlH }, options)
   }
 
-  const stepBy = step =>
-    setRate(Math.min(valveFlowMlH, clampTo(RANGES.rateMlH, wantedMlH(latest()) + step)), { debounced: true })
+  function stepBy(step) {
+    const mlH = clampTo(RANGES.rateMlH, wantedMlH(getSnapshot()) + step)
+    setRate(Math.min(valveFlowMlH, mlH), { debounced: true })
+  }
 
   return (
     <View style={styles.control}>
       <View>
-        <Confirmed
+        <SetpointReadout
           value={formatRate(confirmed, rateUnit)}
-          asked={asked && formatRate(asked.args.mlH, rateUnit)}
-          old={!live}
+          pending={pending && formatRate(pending.args.mlH, rateUnit)}
+          stale={!live}
           testID={testID}
         />
         <Hint testID='rate-equivalents'>{confirmed !== null && formatRateEquivalents(confirmed)}</Hint>
@@ -70,7 +72,7 @@ export default function RateControl({ controllerId, testID = 'rate' }) {
               <ActionButton
                 key={mlH}
                 label={rateIn(mlH, rateUnit)}
-                spoken={`Use ${formatRate(mlH, rateUnit)}`}
+                ariaLabel={`Use ${formatRate(mlH, rateUnit)}`}
                 disabled={disabled}
                 onPress={() => setRate(mlH)}
               />

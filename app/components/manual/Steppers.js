@@ -10,7 +10,7 @@ export default function Steppers({ fine, coarse, show = String, unit, disabled, 
         <ActionButton
           key={step}
           label={`${step < 0 ? '−' : '+'}${show(Math.abs(step))}`}
-          spoken={`${step < 0 ? 'Down' : 'Up'} ${show(Math.abs(step))} ${unit}`}
+          ariaLabel={`${step < 0 ? 'Down' : 'Up'} ${show(Math.abs(step))} ${unit}`}
           disabled={disabled}
           onPress={() => onStep(step)}
           style={styles.step}

@@ -1,17 +1,39 @@
 import { View } from 'react-native'
 import { VALVES } from '../../../protocol/equipment'
-import { whyUnavailable } from '../../domain/availability'
-import { takeoffWarning } from '../../domain/takeoff'
-import useLive from '../../hooks/useLive'
+import { VALVE_NAMES } from '../../../protocol/wording/names'
+import { takeoffWarning } from '../../domain/still'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useCommand from '../../hooks/useCommand'
+import useValve from '../../hooks/useValve'
 import Card from '../core/Card'
 import Hint from '../core/Hint'
 import Note from '../core/Note'
+import SwitchRow from '../core/SwitchRow'
 import Collected from '../still/Collected'
-import ValveSwitch from './ValveSwitch'
+
+function ValveSwitch({ controllerId, valve }) {
+  const { open, description, pending, disabled, toggle, confirmation } = useValve(controllerId, valve)
+  return (
+    <>
+      <SwitchRow
+        label={VALVE_NAMES[valve]}
+        detail={description}
+        value={open === true}
+        busy={pending !== null}
+        disabled={disabled}
+        onChange={toggle}
+      />
+      {confirmation}
+    </>
+  )
+}
 
 export default function ValvesCard({ controllerId }) {
-  const reason = useLive(controllerId, snapshot => whyUnavailable(snapshot, 'valve'))
-  const warning = useLive(controllerId, ({ status, temperatures }) => status && takeoffWarning(status, temperatures))
+  const { reason } = useCommand(controllerId, 'set_valve', { valve: 'takeoff' })
+  const warning = useSnapshot(
+    controllerId,
+    ({ status, temperatures }) => status && takeoffWarning(status, temperatures),
+  )
 
   return (
     <Card title='Valves'>

@@ -1,29 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import PlayIcon from '@mdi/svg/svg/play.svg'
 import { useEffect } from 'react'
 import { useForm } from 'react-hook-form'
 import { DEFAULT_PROGRAMS } from '../../../protocol/programs'
 import { useServices } from '../../context/ServicesContext'
 import { newId } from '../../device/ids'
-import { whyCannotStart } from '../../domain/availability'
 import { programForm, programTexts } from '../../domain/forms'
 import useCommand from '../../hooks/useCommand'
-import useLive from '../../hooks/useLive'
 import ActionButton from '../core/ActionButton'
 import Hint from '../core/Hint'
 import Page from '../core/Page'
-import DoneButton from '../dashboard/DoneButton'
-import RunLimitNotice from '../data/RunLimitNotice'
-import DistillationFields from './DistillationFields'
-import PauseEditor from './PauseEditor'
-import RectificationFields from './RectificationFields'
+import { DoneButton } from '../dashboard/RunButtons'
+import { LazyRunLimitNotice } from '../data/lazy'
+import MashingFields from './MashingFields'
+import { DistillationFields, RectificationFields } from './StillFields'
 
-const FIELDS = { distillation: DistillationFields, rectification: RectificationFields, mashing: PauseEditor }
+const FIELDS = { distillation: DistillationFields, rectification: RectificationFields, mashing: MashingFields }
 
 /** Opens with what was last typed, else the last program run, else the default. `children` go above the fields. */
 export default function ProgramForm({ controllerId, mode, settings, onStarted, children }) {
   const { stores, drafts } = useServices()
   const draftKey = `${controllerId}/${mode}/${settings.rateUnit}`
-  const lastRun = stores.habits.get(controllerId)?.[mode] ?? DEFAULT_PROGRAMS[mode]
+  const lastRun = stores.lastUsed.get(controllerId)?.[mode] ?? DEFAULT_PROGRAMS[mode]
   const { control, handleSubmit, subscribe } = useForm({
     mode: 'onChange',
     resolver: zodResolver(programForm(mode, settings)),
@@ -34,10 +32,9 @@ export default function ProgramForm({ controllerId, mode, settings, onStarted, c
     [subscribe, drafts, draftKey],
   )
 
-  const reason = useLive(controllerId, whyCannotStart)
-  const { asked, send } = useCommand(controllerId, 'start_run')
+  const { send, pending, reason } = useCommand(controllerId, 'start_run')
   const start = handleSubmit(async program => {
-    const { status } = await send('start_run', { runId: newId(), mode, program })
+    const { status } = await send({ runId: newId(), mode, program })
     if (status !== 'acked') return
     drafts.delete(draftKey)
     onStarted()
@@ -48,13 +45,13 @@ export default function ProgramForm({ controllerId, mode, settings, onStarted, c
     <Page
       bottom={
         <>
-          <Hint>{!asked && reason}</Hint>
+          <Hint>{!pending && reason}</Hint>
           <DoneButton controllerId={controllerId} />
           <ActionButton
             kind='accent'
-            icon='play'
+            icon={PlayIcon}
             label='Start'
-            busy={asked !== null}
+            busy={pending !== null}
             disabled={reason !== null}
             onPress={() => start()}
           />
@@ -62,7 +59,7 @@ export default function ProgramForm({ controllerId, mode, settings, onStarted, c
       }
     >
       {children}
-      <RunLimitNotice controllerId={controllerId} />
+      <LazyRunLimitNotice controllerId={controllerId} />
       <Fields control={control} settings={settings} />
     </Page>
   )

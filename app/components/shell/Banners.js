@@ -1,20 +1,21 @@
+import CloseIcon from '@mdi/svg/svg/close.svg'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import { describeAlarm } from '../../domain/words'
-import useFed from '../../hooks/useFed'
+import { describeAlarm } from '../../domain/labels'
+import { useNotices, usePairedControllers, useUrgentControllers } from '../../hooks/storeQueries'
 import { space, widths } from '../../style/tokens'
+import SoundPrompt from '../alarm/SoundPrompt'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
-import SoundPrompt from '../watch/SoundPrompt'
 
 /** What holds on every screen, the gravest first. `alarms` are those that do not fill the screen. */
 export default function Banners({ alarms, onShowAlarm }) {
   const { notices } = useServices()
-  const { announcements, network } = useFed(['notices'])
-  const waiting = useFed(['urgent'], urgent => urgent.filter(({ stopWaiting }) => stopWaiting))
-  const anyPaired = useFed(['controllers'], all => all.length > 0)
+  const { banners, network } = useNotices()
+  const waiting = useUrgentControllers(urgent => urgent.filter(({ stopWaiting }) => stopWaiting))
+  const anyPaired = usePairedControllers(all => all.length > 0)
 
-  const banners = [
+  const notes = [
     ...waiting.map(({ controllerId, name, revoked }) => (
       <Note key={`stop/${controllerId}`} role='alert' tone='alarm' title={`${name}: stop not delivered yet`}>
         {`The equipment may still be running. Switch it off by hand if you can. ${revoked ? 'Pair again to send the stop.' : 'The app keeps trying.'}`}
@@ -25,7 +26,7 @@ export default function Banners({ alarms, onShowAlarm }) {
         key={`alarm/${alarm.controllerId}`}
         tone='alarm'
         title={`${alarm.name}: ${describeAlarm(alarm).title}`}
-        aside={<ActionButton label='Show' spoken='Show alarm' onPress={() => onShowAlarm(alarm)} />}
+        aside={<ActionButton label='Show' ariaLabel='Show alarm' onPress={() => onShowAlarm(alarm)} />}
       />
     )),
     !network && (
@@ -33,14 +34,16 @@ export default function Banners({ alarms, onShowAlarm }) {
         Stored runs can still be viewed.
       </Note>
     ),
-    ...announcements.map(({ key, tone, title, body }) => (
+    ...banners.map(({ key, tone, title, body }) => (
       <Note
         key={key}
         role='alert'
         testID='announcement'
         tone={tone}
         title={title}
-        aside={<ActionButton kind='bare' iconOnly icon='close' label='Dismiss' onPress={() => notices.dismiss(key)} />}
+        aside={
+          <ActionButton kind='bare' iconOnly icon={CloseIcon} label='Dismiss' onPress={() => notices.dismiss(key)} />
+        }
       >
         {body}
       </Note>
@@ -49,9 +52,9 @@ export default function Banners({ alarms, onShowAlarm }) {
 
   return (
     <>
-      {banners.length > 0 && (
+      {notes.length > 0 && (
         <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.list}>
-          {banners}
+          {notes}
         </ScrollView>
       )}
       {anyPaired && <SoundPrompt />}

@@ -1,12 +1,12 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
-import useFed from '../../hooks/useFed'
+import { useNotices } from '../../hooks/storeQueries'
 import { colors, radii, space } from '../../style/tokens'
-import Words from '../core/Words'
+import AppText from '../core/AppText'
 
 /** Taps pass through it, so it never stands between a finger and a control. */
 export default function Toast() {
-  const text = useFed(['notices'], notices => notices.toast)
+  const text = useNotices(notices => notices.toast)
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text)
   }, [text])
@@ -15,7 +15,7 @@ export default function Toast() {
   return (
     <View style={styles.layer}>
       <View role='alert' testID='toast' style={styles.toast}>
-        <Words color={colors.page}>{text}</Words>
+        <AppText color={colors.page}>{text}</AppText>
       </View>
     </View>
   )

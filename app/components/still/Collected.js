@@ -1,9 +1,8 @@
 import { FRACTIONS } from '../../../protocol/equipment'
-import { formatVolume } from '../../domain/format'
-import { FRACTION_NAMES } from '../../domain/words'
-import useLive from '../../hooks/useLive'
-import Figure from '../core/Figure'
-import Figures from '../core/Figures'
+import { formatVolume } from '../../../protocol/wording/format'
+import { FRACTION_NAMES } from '../../../protocol/wording/names'
+import { useSnapshot } from '../../hooks/storeQueries'
+import Readout, { ReadoutGrid } from '../core/Readout'
 
 function volumesOf({ status }) {
   const collected = status?.run?.collectedMl
@@ -15,14 +14,14 @@ function volumesOf({ status }) {
 
 /** The volume of each fraction, for a controller that counts them. */
 export default function Collected({ controllerId }) {
-  const volumes = useLive(controllerId, volumesOf)
-  const live = useLive(controllerId, snapshot => snapshot.live)
+  const volumes = useSnapshot(controllerId, volumesOf)
+  const live = useSnapshot(controllerId, snapshot => snapshot.live)
   if (volumes.length === 0) return null
   return (
-    <Figures>
+    <ReadoutGrid>
       {volumes.map(([label, value]) => (
-        <Figure key={label} label={label} value={value} old={!live} testID={`collected-${label.toLowerCase()}`} />
+        <Readout key={label} label={label} value={value} stale={!live} testID={`collected-${label.toLowerCase()}`} />
       ))}
-    </Figures>
+    </ReadoutGrid>
   )
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { outletOf } from '../../../protocol/equipment'
-import { isMashing } from '../../domain/keySensors'
-import useLive from '../../hooks/useLive'
+import { isMashing } from '../../domain/still'
+import { useSnapshot } from '../../hooks/storeQueries'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'
 import StillDrawing from './StillDrawing'
@@ -16,20 +16,26 @@ const drawn = ({ status, settings }) => ({
   mashing: isMashing(status ?? {}),
 })
 
-/** The drawing, with each temperature beside its probe. `echo` is for a screen that shows them elsewhere too. */
-export default function StillCard({ controllerId, echo, children }) {
-  const drawing = useLive(controllerId, drawn)
-  const live = useLive(controllerId, snapshot => snapshot.live)
+/** The drawing, with each temperature beside its probe. `isDuplicate` is for a screen that shows them elsewhere too. */
+export default function StillCard({ controllerId, isDuplicate, children }) {
+  const drawing = useSnapshot(controllerId, drawn)
+  const live = useSnapshot(controllerId, snapshot => snapshot.live)
 
   return (
     <Card>
       <View style={styles.still}>
-        <View style={[styles.drawing, !live && styles.old]}>
+        <View style={[styles.drawing, !live && styles.stale]}>
           <StillDrawing probes {...drawing} />
         </View>
         <View style={styles.temperatures}>
           {TOP_TO_BOTTOM.map(sensor => (
-            <Temperature key={sensor} controllerId={controllerId} sensor={sensor} echo={echo} style={styles.band} />
+            <Temperature
+              key={sensor}
+              controllerId={controllerId}
+              sensor={sensor}
+              isDuplicate={isDuplicate}
+              style={styles.band}
+            />
           ))}
         </View>
       </View>
@@ -41,7 +47,7 @@ export default function StillCard({ controllerId, echo, children }) {
 const styles = StyleSheet.create({
   still: { flexDirection: 'row', gap: space.s },
   drawing: { flex: 1, height: 320, alignSelf: 'center' },
-  old: { opacity: 0.4 },
+  stale: { opacity: 0.4 },
   temperatures: { flex: 1, minWidth: 132 },
   band: { flexGrow: 1, minHeight: 64, justifyContent: 'center' },
 })

@@ -1,23 +1,22 @@
 import debounce from 'lodash.debounce'
 import mitt from 'mitt'
-import { runOf } from './head.js'
-import { controllerKeys } from './keys.js'
-import { loadList } from './load.js'
-import { createRecorder } from './recorder.js'
-import { createRecords } from './records.js'
-import { deleteRun, markWarned } from './runList.js'
-import { createViews } from './views.js'
+import { createQueries } from './reading/queries.js'
+import { createRecorder } from './recording/recorder.js'
+import { runOf } from './storing/header.js'
+import { controllerKeys } from './storing/keys.js'
+import { loadList } from './storing/load.js'
+import { deleteRun, markWarned } from './storing/runList.js'
+import { createTransactions } from './storing/transactions.js'
 
-const ANNOUNCE_EVERY_MS = 250
+const EMIT_EVERY_MS = 250
 
 /** Every controller's stored runs. `bulk` is the device's store, and `onProblem` gets its troubles in plain words. */
 export function createArchive({ bulk, newId, onProblem }) {
-  const transact = createRecords({ bulk, onProblem })
-  const views = createViews(transact)
+  const transact = createTransactions({ bulk, onProblem })
   const emitter = mitt()
   const recorders = new Map()
   const presentIds = new Map()
-  const announcedEnds = new Set()
+  const emittedEnds = new Set()
   const changedRuns = new Map()
 
   /** The run that the controller's last status showed, or null. */
@@ -28,52 +27,56 @@ export function createArchive({ bulk, newId, onProblem }) {
     return () => emitter.off(topic, listener)
   }
 
-  const announceRuns = debounce(
+  const emitChangedRuns = debounce(
     () => {
       const runs = [...changedRuns.values()]
       changedRuns.clear()
       for (const run of runs) emitter.emit('run', run)
     },
-    ANNOUNCE_EVERY_MS,
-    { leading: true, maxWait: ANNOUNCE_EVERY_MS },
+    EMIT_EVERY_MS,
+    { leading: true, maxWait: EMIT_EVERY_MS },
   )
 
-  function announceSaved(controllerId, { before, after, relisted }, changes) {
+  function emitSaved(controllerId, { before, after, listChanged }, changes) {
     const run = runOf(controllerId, after)
     const key = `${controllerId}/${run.id}`
     changedRuns.set(key, run)
-    announceRuns()
+    emitChangedRuns()
     const end = changes.find(change => change.endReason)
     // A tab that watched the run end says so too, though another tab was first to store it.
-    const ended = end && (!before.endReason || end.watched) && !announcedEnds.has(key)
-    if (relisted || ended) emitter.emit('list', controllerId)
+    const ended = end && (!before.endReason || end.watched) && !emittedEnds.has(key)
+    if (listChanged || ended) emitter.emit('list', controllerId)
     if (!ended) return
-    announcedEnds.add(key)
+    emittedEnds.add(key)
     emitter.emit('ended', { controllerId, run, missed: Boolean(end.missed) })
   }
 
-  function recorder(controllerId, { requestHistory }) {
-    const listed = () => emitter.emit('list', controllerId)
-    const tell = {
-      listed,
-      saved: (saved, changes) => announceSaved(controllerId, saved, changes),
-      present(runId) {
+  function openRecorder(controllerId, { requestHistory, onUnnamedRun }) {
+    recorders.get(controllerId)?.close()
+    const recorder = createRecorder({
+      controllerId,
+      transact,
+      newId,
+      requestHistory,
+      onUnnamedRun,
+      onSaved: (saved, changes) => emitSaved(controllerId, saved, changes),
+      onListChanged: () => emitter.emit('list', controllerId),
+      onPresentRun(runId) {
         if (runId === presentRunId(controllerId)) return
         presentIds.set(controllerId, runId)
-        listed()
+        emitter.emit('list', controllerId)
       },
-    }
-    recorders.get(controllerId)?.close()
-    recorders.set(controllerId, createRecorder({ controllerId, transact, newId, requestHistory, tell }))
-    return recorders.get(controllerId)
+    })
+    recorders.set(controllerId, recorder)
+    return recorder
   }
 
   /** Newest first, each `{id, mode, startedAt, endReason}`. */
   const listRuns = controllerId => transact(async tx => [...(await loadList(tx, controllerId)).runs].reverse())
 
   return {
-    ...views,
-    recorder,
+    ...createQueries(transact),
+    recorder: openRecorder,
     listRuns,
     presentRunId,
     countRuns: controllerId =>
@@ -102,7 +105,9 @@ export function createArchive({ bulk, newId, onProblem }) {
       await recorders.get(controllerId)?.close()
       recorders.delete(controllerId)
       presentIds.delete(controllerId)
-      await transact(async tx => (await tx.keys(controllerKeys(controllerId).all)).forEach(tx.drop)).catch(() => {})
+      await transact(async tx => {
+        for (const key of await tx.keys(controllerKeys(controllerId).all)) tx.drop(key)
+      }).catch(() => {})
       emitter.emit('list', controllerId)
     },
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { RUNS_KEPT } from './runList.js'
+import { RUNS_KEPT } from './storing/runList.js'
 import { createRig, ID, timesOf } from './testing/rig.js'
 import { beats, coreStatus, IDLE, runStatus } from './testing/statuses.js'
 

@@ -3,7 +3,7 @@ import { beats, coreStatus, IDLE, SETTINGS, valuesAt } from './statuses.js'
 
 const STATES = { completed: 'finished', user_stop: 'stopped', emergency: 'emergency', connection_lost: 'stopped' }
 
-/** A controller with a log, moved on by hand. `asked` lists the requests; while `deaf` they fail. */
+/** A controller with a log, moved on by hand. `requests` lists the requests; while `deaf` they fail. */
 export function createLoggingController() {
   const runs = []
   let shown = null
@@ -25,7 +25,7 @@ export function createLoggingController() {
 
   const controller = {
     runs,
-    asked: [],
+    requests: [],
     deaf: false,
     note(type, detail) {
       shown.events.push({ type, detail, value: null, runId: shown.id, seq: shown.events.length, atS: shown.elapsedS })
@@ -53,7 +53,7 @@ export function createLoggingController() {
       return coreStatus(elapsedS, { state: STATES[endReason] ?? 'heating', run, alarm, features: ['history'] })
     },
     async requestHistory(args) {
-      controller.asked.push(args)
+      controller.requests.push(args)
       const answer = args.runId ? { page: pageOf(args) } : { runs: runs.map(entryOf) }
       const fails = controller.deaf || (args.runId && !answer.page)
       return fails ? null : historySchema.parse({ op: 'history', id: 'x', ...answer })

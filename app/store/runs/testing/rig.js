@@ -18,7 +18,7 @@ export function createRig(test) {
     const archive = createArchive({ bulk, newId: () => `new-${++ids}`, onProblem: text => problems.push(text) })
     archive.onRunEnded(ending => endings.push(ending))
     const recorder = archive.recorder(ID, { requestHistory })
-    const hear = (status, settings = SETTINGS) => recorder.status(status, settings)
+    const hear = (status, settings = SETTINGS) => recorder.status({ ...status, settings })
 
     async function whole(runId) {
       await archive.flush()

@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../../../protocol/settings.js'
 import { statusSchema } from '../../../../protocol/status.js'
+import { toFullStatus } from '../../../domain/fullStatus.js'
 
 export const SETTINGS = { ...DEFAULT_SETTINGS, heaterPowerW: 2000 }
 
@@ -21,7 +22,8 @@ export const valuesAt = atS => ({
 const BASE = statusSchema.parse({ op: 'status', mode: 'distillation', state: 'heating' })
 
 /** From a controller that speaks only the core. */
-export const coreStatus = (atS, rest) => ({ ...BASE, t: 1.8e12 + atS * 1000, ...valuesAt(atS), ...rest })
+export const coreStatus = (atS, rest) =>
+  toFullStatus({ ...BASE, t: 1.8e12 + atS * 1000, ...valuesAt(atS), ...rest }, { settings: SETTINGS })
 
 /** From one that names its runs. */
 export const runStatus = (id, atS, rest) => coreStatus(atS, { run: { id, elapsedS: atS }, ...rest })

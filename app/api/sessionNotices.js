@@ -1,0 +1,81 @@
+import { isRunning } from '../../protocol/states.js'
+import { formatVolume } from '../../protocol/wording/format.js'
+import { VALVE_NAMES } from '../../protocol/wording/names.js'
+import { describeAlarm, describeFailure, modeName } from '../domain/labels.js'
+
+const NEXT_FRACTION = { heads: 'body', body: 'tails' }
+
+/** Tells the user of what a session hears that they must not miss, whichever screen is open. */
+export function showSessionNotices({ id, session, stores, notices }) {
+  const show = (topic, title, rest) =>
+    notices.showBanner({ key: `${id}/${topic}`, title: `${stores.controllers.get(id).name}: ${title}`, ...rest })
+  const dismiss = topic => notices.dismiss(`${id}/${topic}`)
+  let state = null
+  let hasShownUnreadable = false
+
+  function showTakeoffDone({ measured }) {
+    if (!measured?.done) return dismiss('takeoff')
+    if (stores.lastSeen.get(id)?.announcedTakeoff === measured.id) return undefined
+    stores.lastSeen.update(id, { announcedTakeoff: measured.id })
+    const body = `${VALVE_NAMES[measured.valve]} shut after ${formatVolume(measured.takenMl)}.`
+    return show('takeoff', 'measured take-off is done', { tone: 'good', body })
+  }
+
+  function showJarChange(status) {
+    const { headsValve, bodyValve } = session.settings()
+    const sharesOutlet = status.state === 'tails' || headsValve === bodyValve
+    if (NEXT_FRACTION[state] !== status.state || !sharesOutlet) return dismiss('jar')
+    const body = `Outlet ${bodyValve} has gone from the ${state} to the ${status.state}.`
+    return show('jar', 'change the jar', { tone: 'caution', body })
+  }
+
+  const handlers = {
+    status(status) {
+      showTakeoffDone(status)
+      if (status.state !== state) showJarChange(status)
+      if (state === 'finished' && status.state !== state) dismiss('ending/completed')
+      state = status.state
+    },
+    command(command) {
+      if (command.status === 'failed') notices.toast(describeFailure(command))
+      // Whoever clears a run has seen how it ended.
+      if (command.status === 'acked' && command.name === 'clear_run') dismiss('ending')
+    },
+    lost(status) {
+      if (!isRunning(status.state)) return
+      const body = 'It may still be running, and its alarms cannot reach you.'
+      show('offline', 'contact lost', { tone: 'caution', body })
+    },
+    regained: () => dismiss('offline'),
+    unreadable(problem) {
+      // A newer controller may send messages that this app has no use for.
+      if (hasShownUnreadable || problem.startsWith('op:')) return
+      hasShownUnreadable = true
+      show('unreadable', 'a message could not be read', { tone: 'info', body: `${problem}.`, silent: true })
+    },
+  }
+  Object.entries(handlers).forEach(([type, handler]) => session.events.on(type, handler))
+}
+
+/** Tells how a run ended, unless the user saw it happen or asked for it. */
+export function showRunEndNotice({ controllerId, run, missed }, { stores, notices }) {
+  const controller = stores.controllers.get(controllerId)
+  if (!controller) return
+  const subject = `${controller.name}: the ${modeName(run.mode).toLowerCase()} run`
+  const show = (ending, rest) =>
+    notices.showBanner({
+      key: `${controllerId}/ending/${run.endReason}/${run.id}`,
+      title: `${subject} ${ending}`,
+      ...rest,
+    })
+  const body = missed ? 'This happened while the app was away.' : undefined
+
+  if (run.endReason === 'connection_lost') {
+    const cause = 'The controller restarted or lost power, or gave no word of how it ended. Check the equipment.'
+    show('was cut short', { tone: 'caution', body: cause })
+  } else if (run.endReason === 'emergency' && missed) {
+    const { title } = describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
+    show('ended in an emergency', { tone: 'caution', body: `${title}. ${body}` })
+  } else if (run.endReason === 'completed') show('is complete', { tone: 'good', body })
+  else if (missed) show('was stopped', { tone: 'info', body, silent: true })
+}

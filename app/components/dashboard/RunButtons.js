@@ -1,0 +1,41 @@
+import CheckIcon from '@mdi/svg/svg/check.svg'
+import StopIcon from '@mdi/svg/svg/stop.svg'
+import { refusalOf } from '../../../protocol/commands'
+import { isRunning } from '../../../protocol/states'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useCommand from '../../hooks/useCommand'
+import ActionButton from '../core/ActionButton'
+
+/** Ends the run in progress, if there is one. It makes things safer, so it does not ask. */
+export function StopRunButton({ controllerId, style }) {
+  const running = useSnapshot(controllerId, ({ status }) => status !== null && isRunning(status.state))
+  const { send, pending, disabled } = useCommand(controllerId, 'stop_run')
+  if (!running) return null
+  return (
+    <ActionButton
+      icon={StopIcon}
+      label='Stop run'
+      busy={pending !== null}
+      disabled={disabled}
+      onPress={() => send()}
+      style={style}
+    />
+  )
+}
+
+/** Takes an ended run off the controller, so that the next can start. Nothing while there is no such run. */
+export function DoneButton({ controllerId }) {
+  const ended = useSnapshot(controllerId, ({ status }) => status !== null && !refusalOf('clear_run', {}, status))
+  const { send, pending, disabled } = useCommand(controllerId, 'clear_run')
+  if (!ended) return null
+  return (
+    <ActionButton
+      kind='accent'
+      icon={CheckIcon}
+      label='Done'
+      busy={pending !== null}
+      disabled={disabled}
+      onPress={() => send()}
+    />
+  )
+}

@@ -1,2 +1,0 @@
-/** People host their own server, so a phone build only suggests one. */
-export const homeServer = { address: process.env.EXPO_PUBLIC_SERVER_URL ?? '', fixed: false }

@@ -1,3 +1,0 @@
-// A browser shakes hands with a server one socket at a time, and Chromium holds back a socket for up to 5 s when many
-// others are still opening.
-export const OPENING_AT_ONCE = 4

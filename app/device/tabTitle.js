@@ -1,2 +1,0 @@
-/** A phone app has no tab: see the web twin. */
-export const showInTabTitle = () => () => {}

@@ -1,0 +1,130 @@
+import { outletOf } from '../../protocol/equipment.js'
+import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
+import { formatSpan } from '../../protocol/wording/format.js'
+import { describeCondition, describeRefusal } from '../../protocol/wording/index.js'
+import { VALVE_NAMES } from '../../protocol/wording/names.js'
+
+const lookup = (words, fallback) => {
+  const known = new Map(Object.entries(words))
+  return key => known.get(key) ?? fallback(key)
+}
+
+const asItComes = key => key
+
+export const modeName = lookup(
+  { idle: 'Idle', distillation: 'Distillation', rectification: 'Rectification', mashing: 'Mashing', manual: 'Manual' },
+  asItComes,
+)
+
+export const describeActivity = ({ mode, state }) => (mode === state ? modeName(mode) : `${modeName(mode)} · ${state}`)
+
+export const END_REASON_NAMES = {
+  completed: 'Completed',
+  user_stop: 'Stopped',
+  emergency: 'Emergency',
+  connection_lost: 'Cut short',
+}
+
+export function describeValve(valve, open, settings) {
+  if (!open) return open === null ? 'Unknown' : 'Shut'
+  return valve === 'cooling' ? 'Open' : `Open, to outlet ${outletOf(valve, settings)}`
+}
+
+/** `label` fits a badge; `cause` and `advice` explain an offline state. */
+export const CONNECTIONS = {
+  online: { label: 'Online' },
+  connecting: { label: 'Connecting…' },
+  reconnecting: { label: 'Reconnecting…' },
+  silent: { label: 'Offline', cause: 'Nothing heard', advice: 'Trying the server again.' },
+  no_network: { label: 'Offline', cause: 'This device has no network', advice: 'Check its Wi-Fi or mobile data.' },
+  server_unreachable: {
+    label: 'Offline',
+    cause: 'Server unreachable',
+    advice: 'Check that the server is running. The app keeps trying.',
+  },
+  controller_offline: {
+    label: 'Offline',
+    cause: 'Controller not answering',
+    advice: 'The server is reachable. Check the controller’s power and Wi-Fi.',
+  },
+  revoked: {
+    label: 'Offline',
+    cause: 'Pairing revoked',
+    advice: 'Pair again with the controller’s present code. Stored runs are kept.',
+  },
+}
+
+const titleOfKind = lookup({ unknown: 'Emergency', sensor: 'Probe failed' }, kind => `Alarm: ${kind}`)
+
+/** From its kind alone, which is all that some controllers tell. */
+export function describeAlarm({ kind, probe }) {
+  const code = kind === 'sensor' && probe ? 'probe_lost' : kind
+  const { title, advice } = describeCondition({ code, figures: { probe }, detail: titleOfKind(kind) }, DEFAULT_SETTINGS)
+  return { title, advice: advice || 'Go and check the equipment.' }
+}
+
+const actionOf = lookup(
+  {
+    reset_alarm: 'Resetting the alarm',
+    start_run: 'Starting the run',
+    stop_run: 'Stopping the run',
+    next_stage: 'Skipping the stage',
+    clear_run: 'Clearing the run',
+    set_power: 'Setting the heater',
+    set_pid: 'Setting PID',
+    set_rate: 'Setting the take-off rate',
+    test_valve: 'The valve test',
+    set_settings: 'Saving the settings',
+    hold_takeoff: 'Changing the hold',
+    set_program: 'Changing the program',
+    take_over: 'Taking over',
+    resume_run: 'Resuming the run',
+    continue_run: 'Continuing the run',
+    next_jar: 'Starting the next jar',
+    set_fraction: 'Naming the jar’s fraction',
+    set_jar_size: 'Setting the jar’s size',
+    set_reference: 'Setting the reference',
+    set_cutoff: 'Setting when the valve shuts',
+    set_alert: 'Setting the temperature alert',
+    dismiss: 'Dismissing the warning',
+  },
+  asItComes,
+)
+
+// Failures that are no refusal by the controller.
+const DELIVERY_FAILURES = new Map([
+  ['no_answer', 'the controller did not answer'],
+  ['offline', 'the controller is offline'],
+  ['stop_waiting', 'an emergency stop is waiting to be delivered'],
+])
+
+function describeAction({ name, args }) {
+  if (name !== 'set_valve') return actionOf(name)
+  return `${args.open ? 'Opening' : 'Shutting'} the ${VALVE_NAMES[args.valve].toLowerCase()}`
+}
+
+export function describeFailure(command, settings) {
+  const cause = DELIVERY_FAILURES.get(command.reason) ?? describeRefusal(command, settings)
+  return `${describeAction(command)} failed: ${cause}.`
+}
+
+const NO_ANSWER = 'Controller did not answer'
+
+export function describePairingFailure({ reason, retryAfterS }) {
+  switch (reason) {
+    case 'wrong_code':
+      return { title: 'Wrong pairing code', advice: 'Check the code on the controller.' }
+    case 'no_answer':
+      return { title: NO_ANSWER, advice: 'Check its ID, and that it is switched on and connected.' }
+    case 'unreachable':
+      return { title: NO_ANSWER, advice: 'The server could not be reached. Check the network and its address.' }
+    case 'too_many_tries':
+      return { title: 'Too many tries', advice: `Try again in ${formatSpan(retryAfterS ?? 60)}.` }
+    case 'unavailable':
+      return { title: 'The server is not ready', advice: 'It cannot reach its records. Try again shortly.' }
+    case 'not_saved':
+      return { title: 'The pairing could not be saved', advice: 'This device’s secure storage is full or locked.' }
+    default:
+      return { title: 'The server refused to pair', advice: `It said: ${reason}. Try again shortly.` }
+  }
+}

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useServices } from '../context/ServicesContext'
+import { graphRevision } from '../store/runs/reading/queries'
+
+/** `data` is `{runs, presentId}`: the stored runs, newest first, and which of them the controller's status shows. */
+export function useRunList(controllerId) {
+  const { archive, queryClient } = useServices()
+
+  useEffect(() => {
+    const queryKey = ['runs', controllerId]
+    return archive.onListChanged(async changedId => {
+      if (changedId !== controllerId) return
+      // A first read that is under way would otherwise be taken for the new one.
+      await queryClient.cancelQueries({ queryKey })
+      await queryClient.invalidateQueries({ queryKey })
+    })
+  }, [archive, queryClient, controllerId])
+
+  async function readList() {
+    const runs = await archive.listRuns(controllerId)
+    const present = runs.find(({ id }) => id === archive.presentRunId(controllerId))
+    return { runs, presentId: present?.id ?? null }
+  }
+
+  // Read again on focus, since another tab may have deleted a run.
+  return useQuery({ queryKey: ['runs', controllerId], queryFn: readList, gcTime: 0, refetchOnWindowFocus: 'always' })
+}
+
+/** A stored run, kept up to date as it is recorded. Null without a `runId`, and until it has been read. */
+export function useRun(controllerId, runId) {
+  const { archive, queryClient } = useServices()
+
+  useEffect(() => {
+    return archive.onRunChanged(run => {
+      const isThisRun = run.controllerId === controllerId && run.id === runId
+      if (isThisRun) queryClient.setQueryData(['run', controllerId, runId], run)
+    })
+  }, [archive, queryClient, controllerId, runId])
+
+  const { data } = useQuery({
+    queryKey: ['run', controllerId, runId],
+    queryFn: () => archive.readRun(controllerId, runId),
+    enabled: Boolean(runId),
+    gcTime: 0,
+  })
+  return data ?? null
+}
+
+/** The run in the controller's present status, or null. */
+export function useCurrentRun(controllerId) {
+  const { data: list } = useRunList(controllerId)
+  return useRun(controllerId, list?.presentId)
+}
+
+/** Read again whenever `key` changes, with the same run's last result showing meanwhile. */
+function useRunData(run, key, queryFn) {
+  const { data } = useQuery({
+    queryKey: ['run data', run.controllerId, run.id, ...key],
+    queryFn,
+    placeholderData: (previous, previousQuery) => (previousQuery?.queryKey[2] === run.id ? previous : undefined),
+    structuralSharing: false,
+    gcTime: 0,
+  })
+  return data
+}
+
+export function useRunGraph(run, window) {
+  const { archive } = useServices()
+  const key = ['graph', window, graphRevision(run, window)]
+  return useRunData(run, key, () => archive.readGraph(run.controllerId, run.id, window))
+}
+
+export function useRunEvents(run) {
+  const { archive } = useServices()
+  return useRunData(run, ['events', run.eventCount], () => archive.readEvents(run.controllerId, run.id))
+}

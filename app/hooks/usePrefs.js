@@ -1,5 +1,0 @@
-import useFed from './useFed'
-
-export default function usePrefs() {
-  return useFed(['prefs'])
-}

@@ -1,4 +1,0 @@
-/** Props for a view that report each touch within it: `onMove` as it begins, and `onTap` as it ends. */
-export default function useInput({ onMove, onTap }) {
-  return { onTouchStart: onMove, onTouchEnd: onTap }
-}

@@ -1,6 +1,0 @@
-export { default as SetpointSheet } from '../components/dashboard/SetpointSheet'
-export { default as AddController } from '../screens/AddController'
-export { default as Calibration } from '../screens/Calibration'
-export { default as Manual } from '../screens/Manual'
-export { default as Settings } from '../screens/Settings'
-export { default as StartRun } from '../screens/StartRun'

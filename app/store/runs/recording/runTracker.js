@@ -1,0 +1,70 @@
+import { isRunning } from '../../../../protocol/states.js'
+import { LONGEST_ENERGY_INTERVAL_S, OFFLINE_AFTER_MS, STATUS_EVERY_S } from '../../../../protocol/timing.js'
+import { eventOf } from '../storing/events.js'
+import { createSampler, readingOf } from '../storing/readings.js'
+import { advanceClock } from './runClock.js'
+import { continues } from './unnamedRuns.js'
+
+/**
+ * Works out what each status of one run changes in its record. `known` is the run's `id`, `mode` and last `state`, and
+ * for a run that the controller does not name also its `clock`, `program` and `endReason`.
+ */
+export function createRunTracker(known) {
+  const isReadingDue = createSampler()
+  const isNamed = !known.clock
+  const run = { atS: known.clock?.atS ?? 0, endReason: null, ...known }
+  let previous = null
+
+  /** A late look at an ended run shows the equipment as it is now, and not as it was at the end. */
+  function isMomentOfEnd(atS, { t }, now) {
+    if (!previous || Math.abs(now - previous.now) > OFFLINE_AFTER_MS) return false
+    const stepS = t === null || previous.t === null ? 0 : (t - previous.t) / 1000
+    const longestStepS = isNamed ? atS - run.atS + STATUS_EVERY_S : LONGEST_ENERGY_INTERVAL_S
+    return stepS <= longestStepS
+  }
+
+  /** The change to store, or null if there is none. */
+  function changeFrom(status, now) {
+    const loggedEvents = status.run.eventCount ?? undefined
+    if (run.endReason) {
+      const hasNewEvents = loggedEvents !== run.loggedEvents
+      run.loggedEvents = loggedEvents
+      return hasNewEvents ? { loggedEvents } : null
+    }
+
+    const { state, settings } = status
+    const { endReason } = status.run
+    const clock = isNamed ? undefined : advanceClock(run.clock, status.t, now)
+    const shownS = isNamed ? status.run.elapsedS : clock.atS
+    const endsNow = Boolean(endReason) && isMomentOfEnd(shownS, status, now)
+    const endedUnseen = Boolean(endReason) && !endsNow
+    const atS = endedUnseen && !isNamed ? run.atS : shownS
+
+    const change = { elapsedS: atS, loggedEvents, endReason, position: { state, clock }, watched: previous !== null }
+    if (isNamed) change.program = status.run.program
+    if (endsNow || (!endReason && isReadingDue(atS))) {
+      const reading = readingOf(atS, { ...status, rateMlH: status.flowMlH ?? status.rateMlH }, settings)
+      change.readings = [{ ...reading, closing: endsNow, showsEnd: endsNow }]
+    }
+    if (loggedEvents === undefined && state !== run.state) {
+      change.events = [eventOf({ type: 'stage_change', detail: state }, atS)]
+    }
+    const sawStart = !previous && !endReason && atS <= STATUS_EVERY_S
+    if (sawStart) change.startedAt = now - Math.round(atS * 1000)
+
+    if (status.leak) run.alarm ??= { alarm: 'leak' }
+    if (status.alarm) run.alarm = { alarm: status.alarm, alarmProbe: status.alarmProbe }
+    Object.assign(run, { atS, state, settings, clock, endReason, loggedEvents, heardAt: now })
+    previous = { t: status.t, now }
+    return { ...change, ...run.alarm }
+  }
+
+  function isSameRun(status, now) {
+    if (isNamed) return status.run?.id === run.id
+    if (status.run?.id !== null || !continues(run, status)) return false
+    // After a silence, another tab may know better what became of the run.
+    return !isRunning(status.state) || Math.abs(now - previous.now) <= OFFLINE_AFTER_MS
+  }
+
+  return { run, isNamed, changeFrom, isSameRun }
+}

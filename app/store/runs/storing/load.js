@@ -1,0 +1,72 @@
+import { pausesReached, readBlocks } from './events.js'
+import { extendLines, NO_LINES, packLines, unpackLines } from './graphLines.js'
+import { newHeader } from './header.js'
+import { chunkOf, controllerKeys, numbersUnder, runKeys } from './keys.js'
+import { energyMilliJ, readChunks } from './readings.js'
+
+// The list, a header and an overview sum up other records, so one that was lost is rebuilt from those.
+
+export const listEntry = ({ id, mode, startedAt, endReason }) => ({ id, mode, startedAt, endReason })
+
+export const readAllReadings = async (tx, keys) => readChunks(tx, keys, await numbersUnder(tx, keys.chunks))
+
+/** `runs` oldest first, the ids of those lately `deleted`, and the id that the user was `warned` is next to go. */
+export async function loadList(tx, controllerId) {
+  const keys = controllerKeys(controllerId)
+  const stored = await tx.get(keys.list)
+  if (stored) return stored
+  const headers = await tx.getMany((await tx.keys(keys.all)).filter(key => key.endsWith('/head')))
+  const runs = headers.filter(Boolean).map(listEntry)
+  const list = { runs: runs.sort((a, b) => a.startedAt - b.startedAt), deleted: [], warned: null }
+  if (runs.length > 0) tx.put(keys.list, list)
+  return list
+}
+
+/** Where recording stands; see docs/storage.md. */
+export const loadProgress = async (tx, controllerId) =>
+  (await tx.get(controllerKeys(controllerId).progress)) ?? { firstSeenAt: Date.now(), openIds: [], lastId: null }
+
+export async function changeProgress(tx, controllerId, change) {
+  const progress = await loadProgress(tx, controllerId)
+  const changed = { ...progress, ...change(progress) }
+  tx.put(controllerKeys(controllerId).progress, changed)
+  return changed
+}
+
+async function rebuildHeader(tx, controllerId, entry) {
+  const keys = runKeys(controllerId, entry.id)
+  const readings = await readAllReadings(tx, keys)
+  const blocks = await numbersUnder(tx, keys.blocks)
+  const { events } = await readBlocks(tx, keys, blocks)
+  const elapsedS = readings.at(-1)?.atS ?? 0
+  const header = {
+    ...newHeader(entry),
+    elapsedS,
+    endReason: entry.endReason,
+    pausesReachedS: pausesReached({}, events),
+    energyMilliJ: energyMilliJ(readings),
+    readingCount: readings.length,
+    newestChunk: chunkOf(elapsedS),
+    eventCount: events.length,
+    blocks,
+  }
+  tx.put(keys.header, header)
+  return header
+}
+
+/** Undefined for a run that is not stored. */
+export async function loadHeader(tx, controllerId, runId) {
+  const stored = await tx.get(runKeys(controllerId, runId).header)
+  if (stored) return stored
+  const entry = (await loadList(tx, controllerId)).runs.find(({ id }) => id === runId)
+  return entry && rebuildHeader(tx, controllerId, entry)
+}
+
+/** The thinned lines of every chunk but perhaps the newest. */
+export async function loadOverview(tx, keys, header) {
+  const stored = await tx.get(keys.overview)
+  if (stored) return unpackLines(stored)
+  const overview = extendLines(NO_LINES, await readAllReadings(tx, keys), header.elapsedS)
+  tx.put(keys.overview, packLines(overview))
+  return overview
+}
