@@ -9,6 +9,7 @@ import { filesUnder, remove } from '../../scripts/files.js'
 import { expo, ROOT } from '../../scripts/run.js'
 
 const PLATFORMS = ['ios', 'android']
+const COMMITTED_FILES = ['app.json', 'package.json', 'package-lock.json', '.gitignore']
 const VENDOR_SDK = /firebase|play-services|google-services|crashlytics|sentry|facebook-android-sdk|FBSDK|analytics/i
 
 const project = mkdtempSync(path.join(os.tmpdir(), 'distillation-prebuild-'))
@@ -34,7 +35,7 @@ const linked = Object.fromEntries(PLATFORMS.map(platform => [platform, linkedPac
 let manifest, plist
 
 before(async () => {
-  for (const entry of ['app.json', 'package.json', 'assets', 'plugins']) {
+  for (const entry of [...COMMITTED_FILES, 'assets', 'plugins']) {
     cpSync(path.join(ROOT, entry), path.join(project, entry), { recursive: true })
   }
   symlinkSync(installed(), path.join(project, 'node_modules'), 'junction')
@@ -46,6 +47,10 @@ before(async () => {
 after(() => remove(project))
 
 const plistValue = key => new RegExp(`<key>${key}</key>\\s*<(true|false|string)`).exec(plist)?.[1]
+
+test('the checkout is left as it was', () => {
+  for (const file of COMMITTED_FILES) assert.equal(read(file), read(ROOT, file), file)
+})
 
 for (const platform of PLATFORMS) {
   test(`${platform} links every native package, although they are development dependencies`, () => {
