@@ -8,6 +8,7 @@ import release from './release.js'
 import server from './server.js'
 import { SETTINGS_HELP } from './serverSettings.js'
 import { lanOption } from './serving.js'
+import setup from './setup/index.js'
 import standIn from './standIn.js'
 
 const { version } = JSON.parse(fs.readFileSync(new URL('../package.json', import.meta.url), 'utf8'))
@@ -17,6 +18,7 @@ const program = new Command('distillation-controller')
   .version(version)
   .addOption(lanOption())
   .addCommand(server)
+  .addCommand(setup)
   .addCommand(controller)
   .addCommand(standIn)
   .addCommand(release)

@@ -2,104 +2,184 @@ import { randomUUID } from 'node:crypto'
 import { isRunning } from '../protocol/states.js'
 import { FEATURES } from '../protocol/status.js'
 import { STATUS_EVERY_S } from '../protocol/timing.js'
+import { describe } from '../protocol/wording/index.js'
+import { createHardware } from './hardware.js'
 import { createGate } from './link/gate.js'
-import { createRunLog } from './storage/runLog.js'
+import { isStop } from './link/requestQueue.js'
+import { openSession } from './link/session.js'
 import { createMachine } from './rules/machine.js'
+import { createRunLog } from './storage/runLog.js'
 
-/** Changes are saved before they are told. Between them, the run's progress is saved this often, in real time. */
-const SAVE_EVERY_MS = 1000
+// Every change is saved as it happens. Between changes a run's progress is saved this often, to spare an SD card.
+const SAVE_EVERY_S = 30
+// However fast a simulation runs.
+const SHORTEST_SAVE_INTERVAL_MS = 100
+
+function messagesOf(event, report) {
+  const message = { op: 'event', ...event }
+  const { kind = report.alarm, probe = report.alarmProbe } = event.figures ?? {}
+  return event.type === 'alarm' ? [{ op: 'alarm', kind, probe: probe ?? undefined }, message] : [message]
+}
 
 /**
- * The controller from power-on to power-off: the rules, their log, and the messages in and out.
- * `calendarMs()` is only ever reported. `onRunStart(status)` comes before a new run first reads its sensors.
+ * The controller from power-on to power-off: the rules between a `driver`, a `store` and the server. The caller gives
+ * it its seconds. `onRunStart(status)` comes before a new run first reads its probes. `link` is for `openSession`.
  */
-export function bootController({ driver, records, calendarMs, send, log, onRunStart }) {
+export function bootController({ driver, store, calendar, onRunStart, log, ...link }) {
   const bootId = randomUUID()
   const bootedAtMs = performance.now()
   const upMs = () => Math.round(performance.now() - bootedAtMs)
+  const uptime = () => ({ upMs: upMs(), bootId })
 
-  const saved = records.read('state')
-  const machine = createMachine({ fitted: driver.fitted, saved: saved?.machine })
-  const runLog = createRunLog({ records, log, kept: saved?.log })
+  const saved = store.state()
+  const machine = createMachine({ fitted: driver.fitted, saved: saved.machine, calendarMs: calendar.trustedMs })
+  const hardware = createHardware(driver, raiseDriverAlarm)
+  const runLog = createRunLog({ store, calendar, saved: saved.runLog })
+  const gate = createGate({ bootId, upMs, carryOut, saved: saved.gate })
+  let { lost } = saved
+  let report
+  let sample
+  let diskProblem = null
+  let wasCarriedOut = false
+  let missedS = 0
+  let unsavedS = 0
   let savedAtMs = 0
-  let sinceTimedS = 0
+  let sinceTimedStatusS = 0
 
-  const features = Object.values(FEATURES)
-  const status = () => ({ op: 'status', t: calendarMs(), ...machine.report(), upMs: upMs(), bootId, features })
-  const sendStatus = () => send(status())
+  function status() {
+    const run = report.run && { ...report.run, startedAt: runLog.startedAt() }
+    return { op: 'status', t: calendar.nowMs(), ...report, run, ...uptime(), features: Object.values(FEATURES) }
+  }
 
   function save() {
-    records.write('state', { machine: machine.saved, log: runLog.kept })
+    unsavedS = 0
     savedAtMs = upMs()
+    store.save(() => ({ machine: machine.saved, runLog: runLog.saved(), gate: gate.saved, lost }))
   }
 
-  /** Steps the rules, then logs, saves and tells what changed. Returns whether anything did. */
-  function step(dtS) {
-    machine.step(dtS, driver.read())
-    driver.write(machine.outputs())
-    const now = machine.report()
+  function raiseDriverAlarm(problem) {
+    const alarm = { kind: 'driver', code: 'driver', figures: { problem } }
+    machine.raise(alarm)
+    hardware.writeNow(machine.outputs())
+    log(describe(alarm))
+  }
+
+  function watchDisk() {
+    if (store.problem() === diskProblem) return
+    diskProblem = store.problem()
+    if (diskProblem) machine.warn('cannot_save', { problem: diskProblem })
+    else machine.unwarn('cannot_save')
+  }
+
+  /** Logs and saves what the last step brought, and returns the messages that tell of it. */
+  function record({ mustSave }) {
     const events = machine.takeEvents()
-    runLog.record(now, events)
-    if (events.length > 0 || (isRunning(now.state) && upMs() - savedAtMs >= SAVE_EVERY_MS)) save()
-
-    for (const event of events) {
-      if (event.type === 'alarm') send({ op: 'alarm', kind: now.alarm, probe: now.alarmProbe ?? undefined })
-      send({ op: 'event', ...event })
-    }
-    return events.length > 0
+    report = machine.report()
+    runLog.record(report, events, missedS === 0)
+    const wasDated = runLog.dateLatestRun()
+    if (mustSave || wasDated || events.length > 0) save()
+    return events.flatMap(event => messagesOf(event, report))
   }
 
-  function sendHistory(args, id) {
-    if (args.runId === undefined) send({ op: 'history', id, runs: runLog.runs() })
-    else if (runLog.has(args.runId)) send({ op: 'history', id, page: runLog.page(args, machine.report().settings) })
-    else return { reason: 'not_now' }
-    return null
+  /** Brings everything up to date between two ticks. */
+  function refresh() {
+    sample = hardware.read()
+    machine.step(0, sample)
+    hardware.update(machine.outputs())
+    return record({ mustSave: true })
+  }
+
+  function finishSecond(allowTimedStatus) {
+    unsavedS += 1
+    sinceTimedStatusS = (sinceTimedStatusS + 1) % STATUS_EVERY_S
+    watchDisk()
+    const isSaveDue = unsavedS >= SAVE_EVERY_S && upMs() - savedAtMs >= SHORTEST_SAVE_INTERVAL_MS
+    const messages = record({ mustSave: isSaveDue && isRunning(report.state) })
+    const isTimed = allowTimedStatus && sinceTimedStatusS === 0
+    if (isTimed || messages.length > 0) session.report(messages)
+    return isTimed
   }
 
   function carryOut(name, args, id) {
-    if (name === 'get_history') return sendHistory(args, id)
-    const wasIdle = machine.report().state === 'idle'
+    const wasIdle = report.state === 'idle'
     // One id is one run, in the log and on every phone.
     if (name === 'start_run' && wasIdle && runLog.has(args.runId)) return { reason: 'not_now' }
+    if (name === 'reset_alarm' && hardware.isFailing()) return { reason: 'alarm_persists' }
     const refusal = machine.command(name, args, id)
-    if (wasIdle && isRunning(machine.report().state)) {
-      sinceTimedS = 0
-      onRunStart(status())
+    if (refusal) return refusal
+
+    // Before anything is read, saved or logged, since any of those may be slow or fail.
+    if (isStop({ name })) hardware.writeNow(machine.outputs())
+    wasCarriedOut = true
+
+    const startedRun = wasIdle && isRunning(machine.report().state)
+    if (startedRun) {
+      sinceTimedStatusS = 0
+      onRunStart?.(machine.report())
     }
-    step(0)
-    return refusal
+    if (lost && (startedRun || name === 'resume_run' || name === 'set_settings')) {
+      lost = undefined
+      machine.unwarn('state_lost')
+    }
+    return null
   }
 
-  const admit = createGate({ bootId, upMs, carryOut })
-  step(0)
+  function command(request, queueRefusal) {
+    wasCarriedOut = false
+    const refusal = gate.admit(request, queueRefusal)
+    return { refusal, messages: wasCarriedOut ? refresh() : [] }
+  }
+
+  hardware.switchAllOff()
+  if (lost) {
+    machine.warn('state_lost', { lost })
+    log(describe({ code: 'state_lost', figures: { lost } }))
+  }
+  refresh()
+  const session = openSession({ ...link, controller: { status, uptime, command, runLog }, store, log })
 
   return {
+    connected: session.connected,
     status,
-    sendStatus,
-    save,
+    sendStatus: () => session.report(),
 
-    /** Reads the sensors now, between two ticks. */
-    poll() {
-      step(0)
-      sendStatus()
+    /** Reads the probes now, between two ticks. */
+    poll: () => session.report(refresh()),
+
+    /** However many seconds pass at once, they bring at most one timed status. */
+    tick(seconds = 1, allowTimedStatus = true) {
+      for (let second = 0; second < seconds; second++) {
+        calendar.advance?.()
+        hardware.advance()
+        sample = hardware.read()
+        machine.step(1, sample, { outputsWereOff: missedS > 0 })
+        hardware.write(machine.outputs())
+        if (missedS > 0) log(`The controller was held up, and worked no output for ${missedS} s.`)
+        missedS = 0
+        if (finishSecond(allowTimedStatus)) allowTimedStatus = false
+      }
     },
 
-    /** One second of the controller's clock. Returns whether it sent a timed status, which it does only if allowed. */
-    tick(timedAllowed) {
-      const changed = step(1)
-      sinceTimedS = (sinceTimedS + 1) % STATUS_EVERY_S
-      const timed = timedAllowed && sinceTimedS === 0
-      if (changed || timed) sendStatus()
-      return timed
+    /** Seconds in which the process was held up: they count as run time, with nothing read and nothing switched on. */
+    miss(seconds) {
+      for (let second = 0; second < seconds; second++) {
+        machine.step(1, sample, { outputsWereOff: missedS > 0 })
+        missedS += 1
+        finishSecond(false)
+      }
     },
 
-    receive(message) {
-      if (message.op === 'watch') return sendStatus()
-      const { id, name } = message
-      const refusal = admit(message)
-      // Status first, so that a control never shows its old value between the two.
-      if (name !== 'get_history') sendStatus()
-      if (id !== undefined) send(refusal ? { op: 'nack', id, ...refusal } : { op: 'ack', id })
+    /** For a failure outside the driver's own functions, such as in one of its timers. */
+    fail(problem) {
+      raiseDriverAlarm(problem)
+      session.report(record({ mustSave: true }))
+    },
+
+    /** The driver and the store stay the caller's to close. */
+    close() {
+      hardware.switchAllOff()
+      save()
+      session.close()
     },
   }
 }

@@ -1,72 +1,83 @@
 import { join } from 'node:path'
 import WebSocket from 'ws'
 import { controllerId, MAX_FRAME_BYTES, pairingCode, SOCKET_PATH } from '../protocol/messages.js'
+import { simulatedCalendar, systemCalendar } from './calendar.js'
 import { checked } from './checked.js'
-import { startClock } from './clock.js'
+import { startRealClock, startSimulatedClock } from './clock.js'
 import { bootController } from './controller.js'
-import { openLink } from './link/link.js'
 import { createStandIn } from './standIn.js'
-import { openFiles } from './storage/files.js'
-import { keyIn } from './storage/key.js'
-import { createRecords } from './storage/records.js'
+import { openFolder } from './storage/folder.js'
+import { lock } from './storage/lock.js'
+import { openStore } from './storage/store.js'
 
-function socketOpener(server) {
+function linkOptions({ server, id, code }) {
   const url = new URL(server)
   if (url.pathname === '/') url.pathname = SOCKET_PATH
-  return () => new WebSocket(url, { maxPayload: MAX_FRAME_BYTES })
+  return {
+    id: checked(controllerId, id),
+    code: checked(pairingCode, code),
+    openSocket: () => new WebSocket(url, { maxPayload: MAX_FRAME_BYTES }),
+  }
 }
 
-/** Starts a controller on `driver` that joins `server` and keeps its files under `dataDir`. */
-export async function startController({ server, id, code, driver, dataDir, speed = 1, log = () => {} }) {
-  const records = createRecords(openFiles(join(dataDir, 'controllers', id)), log)
-  const hello = { id, code, key: keyIn(records) }
-  let link = null
-  const send = message => link?.send(message)
-  const controller = bootController({ driver, records, calendarMs: Date.now, send, log, onRunStart() {} })
-
-  const connected = new Promise((resolve, onRefused) => {
-    const onWelcome = () => resolve(controller.sendStatus())
-    link = openLink({
-      openSocket: socketOpener(server),
-      hello,
-      onWelcome,
-      onMessage: controller.receive,
-      onRefused,
-      log,
-    })
-  })
-
-  const stopClock = startClock(speed, seconds => {
-    let timedAllowed = true
-    for (let second = 0; second < seconds; second++) {
-      driver.advance?.()
-      if (controller.tick(timedAllowed)) timedAllowed = false
-    }
-  })
-
-  function close() {
-    stopClock()
-    link.close()
-    controller.save()
-    return driver.close()
+/** Gives what `start(folder)` does, with the folder locked until its `close()`. */
+async function startInFolder(path, start) {
+  let unlock
+  try {
+    const folder = openFolder(path)
+    unlock = await lock(path)
+    if (!unlock) throw new Error('Another copy is already running on that folder. Stop it first.')
+    const started = await start(folder)
+    let closing
+    return { ...started, close: () => (closing ??= started.close().finally(unlock)) }
+  } catch (cause) {
+    unlock?.()
+    throw new Error(`The controller in ${path} cannot start. ${cause.message}`, { cause })
   }
-
-  return { connected, status: controller.status, close }
 }
 
 /**
- * Starts a stand-in that joins `server` and keeps its files under `dataDir`; without one it keeps nothing.
- * `log(text)` is told of trouble with the link or the disk.
+ * Starts a controller that joins `server` and keeps its files under `dataDir`. `openDriver()` is called only once no
+ * other copy can be working the hardware. `log(text)` is told of trouble, and `onTick()` that the clock runs.
  */
-export async function startStandIn({ server, dataDir, ...options }) {
-  const id = checked(controllerId, options.id)
-  const code = checked(pairingCode, options.code)
-  const folder = dataDir && join(dataDir, 'stand-ins', id)
-  const openSocket = socketOpener(server)
+export async function startController({ openDriver, dataDir, speed, onRunStart, onTick, log = () => {}, ...options }) {
+  const link = linkOptions(options)
 
-  try {
-    return createStandIn({ ...options, id, code, openSocket, storage: folder && openFiles(folder) })
-  } catch (cause) {
-    throw new Error(`The stand-in cannot start${folder ? ` from ${folder}` : ''}. ${cause.message}`, { cause })
-  }
+  return startInFolder(join(dataDir, 'controllers', link.id), async folder => {
+    const store = openStore(folder, log)
+    const driver = await openDriver()
+    if (speed !== undefined && !driver.advance) {
+      await driver.close()
+      throw new Error('--speed is only for a simulation, and this driver has no advance().')
+    }
+
+    const calendar = driver.advance ? simulatedCalendar(systemCalendar()) : systemCalendar()
+    const controller = bootController({ ...link, driver, store, calendar, onRunStart, log })
+
+    function tick(seconds) {
+      controller.tick(seconds)
+      onTick?.()
+    }
+    const { connected, status, miss, fail } = controller
+    const stopClock = driver.advance ? startSimulatedClock(speed ?? 1, tick) : startRealClock({ tick, miss })
+
+    async function close() {
+      stopClock()
+      try {
+        controller.close()
+        await driver.close()
+      } finally {
+        await store.close()
+      }
+    }
+
+    return { connected, status, fail, close }
+  })
+}
+
+/** Starts the same controller on a simulated still. Without a `dataDir` it keeps nothing. */
+export async function startStandIn({ dataDir, ...options }) {
+  const link = linkOptions(options)
+  const start = folder => createStandIn({ ...options, ...link, folder })
+  return dataDir ? startInFolder(join(dataDir, 'stand-ins', link.id), start) : start()
 }

@@ -1,19 +1,32 @@
 import QuickLRU from 'quick-lru'
-import { COMMAND_ARGS, controlOf, EMERGENCY_STOP } from '../../protocol/commands.js'
+import { controlOf, EMERGENCY_STOP, readArgs } from '../../protocol/commands.js'
 
 const REMEMBERED_IDS = 2000
 const REMEMBERED_SENDERS = 200
+const SAVED_IDS = 50
 
 const ANY_CONTROL = Symbol('any control')
+const EXPIRED = { reason: 'expired' }
 
-/**
- * Lets each command through to `carryOut(name, args, id)` at most once, and never late. The function that it returns
- * gives a command's refusal, or null.
- */
-export function createGate({ bootId, upMs, carryOut }) {
-  // Stops have a memory of their own, so that no burst makes an old one act again after a reset.
-  const stops = new QuickLRU({ maxSize: REMEMBERED_IDS })
+/** After a restart, a repeat of one of these would stop the resumed run or answer a later wait. */
+const SAVED_COMMANDS = ['stop_run', 'continue_run', 'next_jar']
+
+function addSavedId(ids, id) {
+  // Dropping the oldest one at a time would move, and so write again, all the others.
+  if (ids.push(id) > 2 * SAVED_IDS) ids.splice(0, SAVED_IDS)
+}
+
+function acknowledged(ids) {
   const answers = new QuickLRU({ maxSize: REMEMBERED_IDS })
+  for (const id of ids) answers.set(id, null)
+  return answers
+}
+
+/** Lets each command through to `carryOut(name, args, id)` at most once, and never late. `saved` outlasts a restart. */
+export function createGate({ bootId, upMs, carryOut, saved = { stopIds: [], otherIds: [] } }) {
+  // Stops have a list of their own, so that no burst makes an old one act again after a reset.
+  const stops = acknowledged(saved.stopIds)
+  const answers = acknowledged(saved.otherIds)
   const senders = new QuickLRU({ maxSize: REMEMBERED_SENDERS })
 
   const latestSeq = (sender, control) => senders.get(sender)?.get(control) ?? -Infinity
@@ -25,31 +38,40 @@ export function createGate({ bootId, upMs, carryOut }) {
   }
 
   function stop(command) {
+    const { id } = command
     remember(command, ANY_CONTROL)
-    if (!stops.has(command.id)) carryOut(EMERGENCY_STOP, {}, command.id)
-    if (command.id !== undefined) stops.set(command.id, true)
+    if (stops.has(id)) return null
+    if (id !== undefined) {
+      stops.set(id, null)
+      addSavedId(saved.stopIds, id)
+    }
+    carryOut(EMERGENCY_STOP, readArgs(EMERGENCY_STOP, command.args).args, id)
     return null
   }
 
   function judge(command) {
     const { id, name, sender, seq } = command
-    if (!Object.hasOwn(COMMAND_ARGS, name)) return { reason: 'unknown_command' }
-    if (upMs() > command.untilMs || (command.bootId ?? bootId) !== bootId) return { reason: 'expired' }
-    const { success, data: args } = COMMAND_ARGS[name].safeParse(command.args ?? {})
-    if (!success) return { reason: 'out_of_range' }
-    if (name === 'get_history') return carryOut(name, args, id)
+    const { args, refusal: badCommand } = readArgs(name, command.args)
+    if (badCommand?.reason === 'unknown_command') return badCommand
+    if (upMs() > command.untilMs || (command.bootId ?? bootId) !== bootId) return EXPIRED
+    if (badCommand) return badCommand
 
     const control = controlOf(name, args)
-    if (seq < Math.max(latestSeq(sender, ANY_CONTROL), latestSeq(sender, control))) return { reason: 'expired' }
+    if (seq < Math.max(latestSeq(sender, ANY_CONTROL), latestSeq(sender, control))) return EXPIRED
     remember(command, name === 'stop_run' ? ANY_CONTROL : control)
-    return carryOut(name, args, id)
+    const refusal = carryOut(name, args, id)
+    if (!refusal && SAVED_COMMANDS.includes(name)) addSavedId(saved.otherIds, id)
+    return refusal
   }
 
-  return function admit(command) {
-    if (command.name === EMERGENCY_STOP) return stop(command)
-    // Reading the log changes nothing, and a repeat means that the page was lost.
-    if (command.name === 'get_history') return judge(command)
-    if (!answers.has(command.id)) answers.set(command.id, judge(command))
-    return answers.get(command.id)
+  return {
+    saved,
+
+    /** Gives the command's refusal, or null. `refusal` is one that has been decided already, if the command is new. */
+    admit(command, refusal) {
+      if (command.name === EMERGENCY_STOP) return stop(command)
+      if (!answers.has(command.id)) answers.set(command.id, refusal ?? judge(command))
+      return answers.get(command.id)
+    },
   }
 }

@@ -83,6 +83,7 @@ for (const [error, waitMs] of [
   [{ reason: 'too_many_tries', retryAfterS: 30 }, 30000],
   [{ reason: 'replaced' }, 4000],
   [{ reason: 'id_taken' }, 60000],
+  [{ reason: 'not_allowed' }, 15000],
 ]) {
   test(`after ${error.reason} it waits ${waitMs} ms before it asks again`, t => {
     const standIn = openStandIn(t)
@@ -93,6 +94,36 @@ for (const [error, waitMs] of [
     assert.equal(standIn.sockets.length, 2)
   })
 }
+
+for (const [reason, advice] of [
+  ['id_taken', /another controller's key.* release A1B2C3D4E5F6/],
+  ['not_allowed', /does not take new controllers.* allow A1B2C3D4E5F6/],
+]) {
+  test(`a running controller that is refused with ${reason} says why and what to do, once`, t => {
+    const standIn = openStandIn(t)
+    standIn.start('distillation')
+    standIn.sockets[0].emit('close')
+    for (const waitMs of [250, 60000]) {
+      const count = standIn.sockets.length
+      standIn.clock.tick(waitMs)
+      while (standIn.sockets.length === count || standIn.sockets.at(-1).terminated) standIn.clock.next()
+      standIn.sockets.at(-1).hear({ op: 'error', reason })
+    }
+    assert.equal(standIn.logged.filter(line => advice.test(line)).length, 1)
+    assert.equal(standIn.status().state, 'heating')
+  })
+}
+
+test('a ping is answered with the uptime and no status, also when it is repeated', t => {
+  const standIn = openStandIn(t)
+  const { bootId } = standIn.status()
+  for (const upMs of [300, 600]) {
+    standIn.clock.tick(300)
+    standIn.sent.length = 0
+    standIn.do('ping', {}, { id: 'same' })
+    assert.deepEqual(standIn.sent, [{ op: 'ack', id: 'same', upMs, bootId }])
+  }
+})
 
 test('silence sends nothing on an open socket, and ignoring drops only commands', t => {
   const standIn = openStandIn(t)
@@ -124,7 +155,7 @@ test('a core-only controller neither sends nor heeds an extra', t => {
   const standIn = openStandIn(t, { coreOnly: true })
   standIn.sent.length = 0
   standIn.sockets[0].hear({ op: 'watch' })
-  standIn.ask('get_history')
+  for (const name of ['get_history', 'ping', 'take_over', 'next_jar']) standIn.ask(name)
   standIn.ask('test_valve', { valve: 'heads' })
   assert.deepEqual(standIn.sent, [])
 
@@ -133,7 +164,11 @@ test('a core-only controller neither sends nor heeds an extra', t => {
   assert.equal(standIn.status().measured, null)
   standIn.do('emergency_stop')
   standIn.do('reset_alarm')
+  standIn.start('mashing', { pauses: [{ tempC: 65, holdMin: 5, wait: true }], rampPowerPct: 50 })
+  const { pauses, rampPowerPct } = standIn.status().run.program
+  assert.deepEqual([pauses[0].holdMin, Boolean(pauses[0].wait), rampPowerPct === 50], [5, false, false])
   standIn.cause('leak')
+  standIn.fastForward(5)
 
   assert.deepEqual(standIn.sentOf('alarm'), [{ op: 'alarm', kind: 'leak' }])
   assert.deepEqual([...new Set(standIn.sent.map(message => Object.keys(message).join(' ')))].sort(), [

@@ -4,6 +4,7 @@ import FakeTimers from '@sinonjs/fake-timers'
 import { toPhone } from '../../protocol/messages.js'
 import { DEFAULT_PROGRAMS } from '../../protocol/programs.js'
 import { createStandIn } from '../standIn.js'
+import { folderInMemory } from '../storage/folder.js'
 
 export const ID = 'A1B2C3D4E5F6'
 export const CODE = '123456'
@@ -27,8 +28,9 @@ function fakeSocket(sent) {
 /**
  * A joined stand-in under fake timers, with the test as its server. Its clock moves by `fastForward`, or with real
  * time by `clock.tick`. Whatever it sent must reach a phone unchanged by the protocol's schemas.
+ * `storage` is a Map of its files' text, by name.
  */
-export function openStandIn(t, options) {
+export function openStandIn(t, { storage, ...options } = {}) {
   const clock = FakeTimers.install({
     toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance'],
   })
@@ -36,7 +38,14 @@ export function openStandIn(t, options) {
   const logged = []
   const sockets = []
   const openSocket = () => sockets[sockets.push(fakeSocket(sent)) - 1]
-  const created = createStandIn({ id: ID, code: CODE, openSocket, log: text => logged.push(text), ...options })
+  const created = createStandIn({
+    id: ID,
+    code: CODE,
+    openSocket,
+    folder: folderInMemory(storage),
+    log: text => logged.push(text),
+    ...options,
+  })
   let commandCount = 0
 
   t.after(() => {
