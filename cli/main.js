@@ -4,7 +4,7 @@ import { Command } from 'commander'
 import { SetupError } from '../server/setupError.js'
 import controller from './controller.js'
 import { runDemo } from './demo.js'
-import release from './release.js'
+import { allow, release } from './operator.js'
 import server from './server.js'
 import { SETTINGS_HELP } from './serverSettings.js'
 import { lanOption } from './serving.js'
@@ -21,6 +21,7 @@ const program = new Command('distillation-controller')
   .addCommand(setup)
   .addCommand(controller)
   .addCommand(standIn)
+  .addCommand(allow)
   .addCommand(release)
   .helpCommand(true)
   .showHelpAfterError('Add --help to see the commands.')

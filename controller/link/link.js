@@ -15,7 +15,7 @@ const REJECTIONS = {
       `The server knows ID ${id} under another controller's key. Use another ID, or the data folder that this ID was first used with, or run this on the server: distillation-controller release ${id}`,
   },
   not_allowed: {
-    retryMs: 15000,
+    retryMs: 10000,
     explain: id =>
       `The server does not take new controllers from this address. To let this one in, run this on the server: distillation-controller allow ${id}`,
   },

@@ -83,7 +83,7 @@ for (const [error, waitMs] of [
   [{ reason: 'too_many_tries', retryAfterS: 30 }, 30000],
   [{ reason: 'replaced' }, 4000],
   [{ reason: 'id_taken' }, 60000],
-  [{ reason: 'not_allowed' }, 15000],
+  [{ reason: 'not_allowed' }, 10000],
 ]) {
   test(`after ${error.reason} it waits ${waitMs} ms before it asks again`, t => {
     const standIn = openStandIn(t)
