@@ -2,10 +2,11 @@
 const SPIRIT_J_PER_ML = 730
 
 /** About what a home still loses to the room while it boils. */
-const TYPICAL_LOSS_W = 450
+export const TYPICAL_KETTLE_LOSS_W = 300
+export const COLUMN_LOSS_W = 150
 
 /** Roughly the heater power, in %, at which a column makes this much spirit. Above 100, this heater cannot. */
 export function powerNeededFor(mlH, { heaterPowerW }) {
-  const watts = (mlH * SPIRIT_J_PER_ML) / 3600 + TYPICAL_LOSS_W
+  const watts = (mlH * SPIRIT_J_PER_ML) / 3600 + TYPICAL_KETTLE_LOSS_W + COLUMN_LOSS_W
   return Math.ceil((100 * watts) / heaterPowerW)
 }

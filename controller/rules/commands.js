@@ -1,109 +1,127 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
-import { EMERGENCY_STOP } from '../../protocol/commands.js'
-import { conflictsWithSettings } from '../../protocol/conflicts.js'
-import { endReasonOf } from '../../protocol/states.js'
+import { EMERGENCY_STOP, refusalOf, startsManualRun } from '../../protocol/commands.js'
+import { programSchemas } from '../../protocol/programs.js'
+import { FEATURES } from '../../protocol/status.js'
+import { describeRefusal } from '../../protocol/wording/index.js'
+import { changesBetween } from './changes.js'
+import { report } from './report.js'
 
-const MANUAL_COMMANDS = ['set_power', 'set_pid', 'set_rate', 'set_valve', 'test_valve']
+/** Returns `carryOut(name, args, id)` for arguments that fit their schema. It gives a refusal, or null. */
+export function createCommands(context, raise) {
+  const { saved, emit, probes, guard, heater, power, takeoff, cooling, column, cutoff } = context
+  const { jars, waits, alerts, conditions, runner } = context
 
-const isForCooling = (name, args) => name === 'set_valve' && args.valve === 'cooling'
+  function clearRun(code) {
+    saved.run = null
+    takeoff.forgetTasks()
+    column.clearReference()
+    conditions.withdraw(notice => notice.code !== 'shut_tap')
+    runner.setState('idle', { code })
+  }
 
-/** Returns `carryOut(name, args, id)` for arguments that fit their schema. It gives a refusal's reason, or null. */
-export function createCommands(machine) {
-  const { saved, parts } = machine
-  const { heater, takeoff, cooling, note } = parts
+  function start(id, mode, program) {
+    conditions.withdraw(() => true)
+    cutoff.forget()
+    runner.start(id, mode, program)
+  }
 
-  const isManual = () => ['idle', 'manual'].includes(saved.state)
-  const hasEnded = () => endReasonOf(saved.state) !== null
-  const unless = (allowed, reason = 'not_now') => (allowed ? null : reason)
-
-  function switchHeater(goal, pct, detail, value) {
-    if (isDeepStrictEqual(goal, heater.goal()) && pct === heater.powerPct()) return
+  function switchPid(goal, pct, code, value) {
+    if (isDeepStrictEqual(goal, heater.goal())) return
     heater.hold(goal)
     heater.setPower(pct)
-    note('setpoint', detail, value)
+    emit('setpoint', code, goal ?? { pct }, value)
   }
 
-  const COMMANDS = {
-    [EMERGENCY_STOP]: {
-      act: () => machine.raise({ kind: 'manual', detail: 'Emergency stop pressed' }),
+  const ACTIONS = {
+    reset_alarm() {
+      emit('command', 'alarm_reset')
+      saved.alarms = []
+      cooling.windDown()
+      clearRun('reset')
     },
-    reset_alarm: {
-      refuse: () => unless(saved.alarm) ?? unless(!machine.alarmPersists(), 'alarm_persists'),
-      act: machine.clear,
+    start_run: ({ runId, mode, program }) => start(runId, mode, program),
+    stop_run() {
+      emit('command', 'stop_run')
+      runner.end('stopped', 'user_stop', { code: 'stop_pressed' })
     },
-    start_run: {
-      refuse: () => unless(saved.state === 'idle', 'not_idle'),
-      act: ({ runId, mode, program }) => machine.start(runId, mode, program),
+    clear_run: () => clearRun('cleared'),
+    next_stage: runner.skip,
+
+    set_power({ pct, from, stageId }) {
+      if (saved.run.mode === 'manual') return heater.goal() ? switchPid(null, pct, 'pid_off', pct) : power.set(pct)
+      if (from || stageId) power.chooseForStage(pct)
+      else power.chooseFromNowOn(pct, runner.stage().powerPct(runner.progress()))
     },
-    stop_run: { refuse: () => unless(machine.stage()), act: machine.stop },
-    clear_run: { refuse: () => unless(hasEnded()), act: machine.clear },
-    next_stage: {
-      refuse: ({ from = saved.state }) => unless(machine.stage() && !isManual() && from === saved.state),
-      act() {
-        note('command', `Skipped the rest of ${saved.state}`)
-        machine.nextStage()
-      },
+    set_pid({ on, targetC, sensor }) {
+      if (!on) return switchPid(null, 0, 'pid_off')
+      saved.run.isTun = sensor === 'mash'
+      // A new target keeps the limit that a mash had when it was taken over.
+      switchPid({ targetC, sensor }, (heater.goal() && heater.powerPct()) || 100, 'pid_set', targetC)
     },
-    set_power: {
-      refuse: () => unless(!hasEnded() && !machine.stage()?.unheated),
-      act({ pct }) {
-        if (isManual() && heater.goal()) switchHeater(null, pct, 'PID off, heater power set, %', pct)
-        else parts.setPower(pct)
-      },
+    set_rate: ({ mlH }) => takeoff.setRate(mlH),
+    set_valve({ valve, open, stopAfterMl }, id) {
+      if (valve === 'cooling') return cooling.setByHand(open)
+      cutoff.leaveAlone(valve)
+      if (open && stopAfterMl) takeoff.measure(valve, stopAfterMl, id)
+      else takeoff.set(valve, open)
     },
-    set_pid: {
-      refuse: () => unless(isManual()),
-      act({ on, targetC, sensor }) {
-        if (on) switchHeater({ targetC, sensor }, 100, `PID target set on the ${sensor} probe, °C`, targetC)
-        else if (heater.goal()) switchHeater(null, 0, 'PID and heater off')
-      },
+    test_valve: ({ valve }, id) => takeoff.startTest(valve, id),
+    set_settings(changes) {
+      const before = saved.settings
+      saved.settings = { ...before, ...changes }
+      for (const change of changesBetween(before, saved.settings)) emit('command', 'setting_changed', change)
+      takeoff.capRate()
     },
-    set_rate: {
-      refuse: () => unless(isManual() || machine.stage()?.takesRate),
-      act: ({ mlH }) => parts.setRate(mlH),
+
+    hold_takeoff: ({ on }) => waits.hold(on),
+    set_program: ({ program }) => runner.edit(programSchemas[saved.run.mode].parse(program)),
+    take_over: runner.takeOver,
+    resume_run: runner.resume,
+    continue_run: () => runner.answerWait(),
+
+    next_jar: ({ fraction }) =>
+      waits.current()?.valve ? runner.answerWait(fraction) : jars.swap(jars.presentValve(), fraction),
+    set_fraction: ({ jar, fraction }) => jars.setFraction(jar, fraction),
+    set_jar_size({ ml }) {
+      if (ml !== saved.run.jarMl) emit('setpoint', 'jar_size_set', { ml }, ml)
+      saved.run.jarMl = ml
     },
-    set_valve: {
-      refuse({ valve, open, stopAfterMl }) {
-        const measuring = stopAfterMl !== undefined
-        if (valve === 'cooling') return unless(!measuring, 'out_of_range') ?? unless(isManual() || hasEnded())
-        return unless(isManual() && !(open && takeoff.isBlocked(valve, measuring)))
-      },
-      act({ valve, open, stopAfterMl }, id) {
-        if (valve !== 'cooling') {
-          if (open && stopAfterMl) takeoff.measure(valve, stopAfterMl, id)
-          else takeoff.set(valve, open)
-        } else if (open && hasEnded() && !saved.alarm) cooling.runOn()
-        else cooling.set(open)
-      },
+    set_reference({ on }) {
+      if (on) return column.takeReference()
+      if (column.referenceC() !== null) emit('setpoint', 'reference_cleared')
+      column.clearReference()
+      cutoff.dropDelta()
     },
-    test_valve: { refuse: () => unless(isManual()), act: ({ valve }, id) => takeoff.startTest(valve, id) },
-    set_settings: {
-      act(changes) {
-        const settings = { ...saved.settings, ...changes }
-        if (isDeepStrictEqual(settings, saved.settings)) return
-        saved.settings = settings
-        note('command', 'Settings changed')
-        // A rate that a newly measured valve cannot pass must not come back with the next calibration.
-        takeoff.setRate(takeoff.setRateMlH())
-      },
-    },
+    set_cutoff: cutoff.set,
+    set_alert: ({ probe, tempC }) => alerts.set(probe, tempC),
+    dismiss: ({ conditionId }) => conditions.withdraw(({ id }) => id === conditionId),
   }
 
-  function refusalOf(name, args) {
-    const allowedInAlarm = [EMERGENCY_STOP, 'reset_alarm', 'set_settings'].includes(name) || isForCooling(name, args)
-    return (
-      unless(!saved.alarm || allowedInAlarm, 'alarm_active') ??
-      COMMANDS[name].refuse?.(args) ??
-      unless(conflictsWithSettings(name, args, saved.settings).length === 0, 'out_of_range')
-    )
+  /** With no run there is nothing for these to switch off. */
+  const NEED_A_RUN = ['set_power', 'set_jar_size']
+
+  /** What only the rules can tell, since no status shows it. */
+  function ownRefusal(name, args) {
+    if (name === 'reset_alarm' && saved.alarms.some(alarm => guard.persists(alarm))) return { reason: 'alarm_persists' }
+    const probe =
+      (name === 'set_reference' && args.on && 'column') || (name === 'set_alert' && args.tempC !== null && args.probe)
+    return probe && probes.smoothC(probe) === null ? { reason: 'not_now', cause: 'no_reading' } : null
   }
 
   return function carryOut(name, args, id) {
-    const refusal = refusalOf(name, args)
-    if (refusal) return refusal
-    if (saved.state === 'idle' && MANUAL_COMMANDS.includes(name)) machine.start(randomUUID(), 'manual', null)
-    COMMANDS[name].act(args, id)
+    // A stop is never refused, so it waits for no report.
+    if (name === EMERGENCY_STOP) {
+      if (saved.alarms.length === 0) raise({ kind: 'manual', figures: { stopId: id, pressedAt: args?.pressedAt } })
+      return null
+    }
+
+    const status = { ...report(context), features: Object.values(FEATURES) }
+    const refusal = refusalOf(name, args, status) ?? ownRefusal(name, args)
+    if (refusal) return { ...refusal, detail: describeRefusal(refusal, saved.settings) }
+
+    if (startsManualRun(name, args, status)) start(randomUUID(), 'manual', null)
+    if (saved.run || !NEED_A_RUN.includes(name)) ACTIONS[name](args, id)
     return null
   }
 }

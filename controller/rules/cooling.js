@@ -2,43 +2,98 @@ import { COOLING_FROM_C } from '../../protocol/equipment.js'
 
 const RUN_ON_S = 180
 
-/** The cooling-water valve. */
-export function createCooling(probes, note) {
-  let open = false
-  let shutsInS = Infinity
+/** Someone who shuts the water on a hot still has a reason, such as moving a hose, but may forget to open it again. */
+const SHUT_BY_HAND_S = 180
 
-  // A boiler that cannot be read may be hot.
-  const isNeeded = () => (probes.tempC('boiler') ?? Infinity) >= COOLING_FROM_C || probes.columnIsHot()
+/** After a restart, the probes have this long to show that the still is hot. */
+const FIRST_READINGS_S = 15
 
-  function set(next) {
-    if (next !== open) note('valve', `Cooling water ${next ? 'opened' : 'shut'}`)
-    open = next
-    shutsInS = Infinity
+/** A small kettle on a big element boils while its lagging probe still reads low, so the water goes by where it is heading. */
+const LOOK_AHEAD_MIN = 2
+const LOWEST_BOIL_C = 76
+
+const isAboutTap = ({ code }) => code === 'open_tap' || code === 'shut_tap'
+
+/** The cooling water. It runs whenever vapour may come, and a while longer. With no valve, a person works the tap. */
+export function createCooling({ saved, has, probes, heater, conditions, emit }) {
+  let isWanted = false
+  let isNeeded = false
+  // Infinite while the water is on by someone's word, and not for the vapour.
+  let shutsInS = 0
+  let sinceShutByHandS = Infinity
+  let upS = 0
+  let boilerIsHot = false
+  let wasLeaking = false
+
+  const isLeaking = () => probes.leak() || conditions.hasAlarm('leak')
+
+  // In a tun this water feeds the chiller, which a hot kettle is no reason to run.
+  const isStillHot = () => saved.run?.mode !== 'mashing' && (probes.columnIsHot() || (boilerIsHot && !saved.run?.isTun))
+
+  const mayMakeVapour = () => isStillHot() && (heater.powerPct() > 0 || conditions.hasAlarm('relay'))
+
+  function runFor(seconds) {
+    shutsInS = seconds
+    if (seconds > 0 === isWanted) return
+    isWanted = !isWanted
+    if (has('cooling')) return emit('valve', isWanted ? 'water_opened' : 'water_shut_off')
+    conditions.withdraw(isAboutTap)
+    conditions.notify(isWanted ? 'open_tap' : 'shut_tap')
   }
 
-  function runOn() {
-    set(true)
-    shutsInS = RUN_ON_S
+  const set = open => runFor(open ? Infinity : 0)
+
+  /** Whatever water is running keeps running until the alarm is reset. */
+  const meetAlarm = () => set(!isLeaking() && (isWanted || isStillHot() || conditions.hasAlarm('vent')))
+
+  /** A boiler that can no longer be read is taken to be as it was. */
+  function watchBoiler() {
+    const boilerC = probes.tempC('boiler')
+    if (boilerC === null) return
+    const soonC = boilerC + LOOK_AHEAD_MIN * (probes.trend('boiler').rise(60) ?? 0)
+    boilerIsHot = boilerC >= COOLING_FROM_C || soonC >= LOWEST_BOIL_C
   }
 
   return {
-    isOpen: () => open,
     set,
-    runOn,
+    meetAlarm,
+    isOpen: () => isWanted && has('cooling'),
+    leftS: () => (isWanted && !isNeeded && shutsInS < Infinity ? shutsInS : null),
+    warning: () => !isWanted && !isLeaking() && mayMakeVapour() && { code: 'water_shut' },
 
-    openIfNeeded() {
-      if (isNeeded()) set(true)
+    /** After a run, water that is opened by hand still shuts by itself. */
+    setByHand(open) {
+      const hasEnded = saved.state === 'finished' || saved.state === 'stopped'
+      sinceShutByHandS = open ? Infinity : 0
+      if (open && hasEnded) runFor(RUN_ON_S)
+      else set(open)
     },
 
     /** The heater is off for good: a hot still keeps its water for the last of the vapour. */
-    windDown() {
-      if (open && isNeeded()) runOn()
-      else set(false)
+    windDown: () => runFor(isWanted && isStillHot() ? RUN_ON_S : 0),
+
+    /** A new run is not bound by what was done by hand in the last. */
+    beginRun() {
+      sinceShutByHandS = Infinity
+      if (saved.run.isTun) set(false)
     },
 
     step(dtS) {
-      shutsInS -= dtS
-      if (shutsInS <= 0) set(false)
+      upS += dtS
+      sinceShutByHandS += dtS
+      watchBoiler()
+
+      // Only as the leak starts, so that someone who has found it can open the water again.
+      if (probes.leak() && !wasLeaking) set(false)
+      wasLeaking = probes.leak()
+
+      const mayOpen = !isLeaking() && sinceShutByHandS >= SHUT_BY_HAND_S
+      if (mayOpen && !isWanted && upS <= FIRST_READINGS_S) {
+        if (saved.alarms.length > 0) meetAlarm()
+        else if (isStillHot()) runFor(RUN_ON_S)
+      }
+      isNeeded = mayOpen && mayMakeVapour()
+      runFor(isNeeded ? Math.max(shutsInS, RUN_ON_S) : Math.max(0, shutsInS - dtS))
     },
   }
 }

@@ -1,168 +1,155 @@
-import { DEFAULT_SETTINGS, DEFAULT_VALVE_FLOW_ML_H } from '../../protocol/settings.js'
+import { createAlerts } from './alerts.js'
+import { createBoilingPoint } from './boilingPoint.js'
+import { createColumn } from './column.js'
 import { createCommands } from './commands.js'
+import { createConditions } from './conditions.js'
+import { createCooling } from './cooling.js'
+import { createCutoff } from './cutoff.js'
+import { createDepletion } from './depletion.js'
+import { createEvents } from './events.js'
 import { createGuard } from './guard.js'
-import { createParts } from './parts.js'
-import { stagesOf } from './programs/index.js'
+import { createHeater } from './heater.js'
+import { createJars } from './jars.js'
+import { createKettle } from './kettle.js'
+import { createPower } from './power.js'
+import { createProbes } from './probes.js'
 import { report } from './report.js'
+import { createRunner } from './runner.js'
+import { openSaved } from './saved.js'
+import { createTakeoff } from './takeoff.js'
+import { createVapour } from './vapour.js'
+import { createWaits } from './waits.js'
 
-const LIMIT_PROBES = ['boiler', 'vent']
+/** Each is given those above it. */
+const MODULES = {
+  conditions: createConditions,
+  probes: createProbes,
+  kettle: createKettle,
+  heater: ({ probes, kettle }) => createHeater(probes, kettle),
+  guard: createGuard,
+  power: createPower,
+  cooling: createCooling,
+  boilingPoint: createBoilingPoint,
+  vapour: createVapour,
+  column: createColumn,
+  waits: createWaits,
+  jars: createJars,
+  takeoff: createTakeoff,
+  depletion: createDepletion,
+  cutoff: createCutoff,
+  alerts: createAlerts,
+  runner: createRunner,
+}
 
-const factoryFresh = () => ({
-  settings: { ...DEFAULT_SETTINGS, valveFlowMlH: DEFAULT_VALVE_FLOW_ML_H },
-  state: 'idle',
-  alarm: null,
-  run: null,
-})
+const BEEP_EVERY_S = 10
 
 /**
- * The run and its states. It sees only the samples and seconds that `step` is given.
- * `saved` is everything that must outlast a power cut, and is plain JSON.
+ * The controller's rules. They see only the samples and seconds that `step` is given.
+ * `calendarMs()` gives the date, or null if it cannot be believed, and is only ever reported.
  */
-export function createMachine({ fitted, saved = factoryFresh() }) {
-  const events = []
-  const warnings = new Map()
-  // The present stage and those to come; empty unless a run is under way.
-  let stages = []
-  let stageS = 0
-  let stageBegun = false
-  let wasLeaking = false
+export function createMachine({ fitted, saved: stored, calendarMs = () => null }) {
+  const saved = openSaved(stored, fitted)
+  const events = createEvents(saved)
+  const has = part => fitted.includes(part)
+  const context = { saved, fitted, has, calendarMs, emit: events.emit, settings: () => saved.settings }
+  for (const [name, create] of Object.entries(MODULES)) context[name] = create(context)
+  const { conditions, probes, kettle, heater, guard, cooling, vapour, waits, takeoff, runner } = context
 
-  const settings = () => saved.settings
-  const isRunning = () => saved.run?.endReason === null
+  const mayHeat = () => heater.powerPct() > 0 && !waits.cutsHeat()
+  context.heaterPct = () => (mayHeat() && !guard.holdsHeaterOff() ? heater.outputPct() : 0)
 
-  function note(type, detail, value = null) {
-    const { run } = saved
-    events.push({
-      type,
-      detail,
-      value,
-      ...(isRunning() && { runId: run.id, seq: run.eventCount++, atS: run.elapsedS }),
-    })
+  function raise({ kind, code = kind, ...rest }) {
+    if (!conditions.latch({ kind, code, ...rest })) return
+    const figures = { probe: rest.probe, ...rest.figures }
+    if (saved.state !== 'emergency') runner.end('emergency', 'emergency', { code, figures })
+    cooling.meetAlarm()
   }
 
-  function collect(fraction, ml) {
-    saved.run.collectedMl[fraction] += ml
+  function protect(dtS, powerPct) {
+    const stage = runner.stage()
+    const needs = [...(stage?.needs ?? []), ...(stage ? context.cutoff.needs() : [])]
+    if (heater.goal()) needs.push(heater.goal().sensor)
+    if (takeoff.measured()?.done === false || (stage && saved.run.jarMl)) needs.push('column')
+    guard.watch(dtS, { mode: stage && saved.run.mode, powerPct, needs })
+    guard.dangers().forEach(raise)
   }
 
-  const parts = createParts({ settings, note, collect })
-  const { probes, heater, takeoff, cooling } = parts
-  const guard = createGuard(probes, settings)
-
-  function enter(state) {
-    saved.state = state
-    stageS = 0
-    stageBegun = false
-    note('stage_change', state)
+  function countSecond(powerPct, outputsWereOff) {
+    for (const module of [events, conditions, waits]) module.tick()
+    if (!runner.stage()) return
+    saved.run.elapsedS += 1
+    const collectedMl = outputsWereOff ? 0 : takeoff.countSecond()
+    runner.stage().collect(runner.progress(), collectedMl)
+    if (saved.run.mode !== 'mashing') context.depletion.tick(powerPct, collectedMl)
   }
 
-  function end(state, endReason) {
-    parts.cutOut()
-    if (state !== 'emergency') cooling.windDown()
-    stages = []
-    enter(state)
-    if (isRunning()) saved.run.endReason = endReason
+  /** After a power cut the still is hot, and there is no ramp to learn the kettle from again. */
+  function rememberKettle() {
+    const rateCPerS = has('boiler') && kettle.rateCPerS('boiler')
+    if (rateCPerS && !saved.run.isTun) saved.run.kettle = { rateCPerS, lossPct: kettle.lossPct('boiler') }
   }
 
-  function nextStage() {
-    stages.shift().end()
-    if (stages.length > 0) enter(stages[0].state)
-    else end('finished', 'completed')
+  function warnings() {
+    const ofStage = runner.stage()?.warnings(runner.progress()) ?? []
+    return [...guard.warnings(), cooling.warning(), ...ofStage, takeoff.warning(), waits.warning()].filter(Boolean)
   }
 
-  function raise({ detail, value, ...alarm }) {
-    if (saved.alarm) return
-    saved.alarm = alarm
-    note('alarm', detail, value)
-    // Whatever water is running keeps running, with no time limit.
-    cooling.set(cooling.isOpen() && !probes.leak())
-    end('emergency', 'emergency')
+  /** A danger sounds until it is reset, and a stop by hand only at first. A wait beeps now and then. */
+  function buzzerShare() {
+    const [alarm] = saved.alarms
+    if (alarm) return alarm.kind !== 'manual' || (conditions.agoS(alarm) ?? Infinity) < BEEP_EVERY_S ? 0.5 : 0
+    const wait = waits.current()
+    const isNewNotice = saved.notices.some(notice => conditions.agoS(notice) === 0)
+    return isNewNotice || (wait && conditions.agoS(wait) % BEEP_EVERY_S === 0) ? 0.3 : 0
   }
 
-  function protect() {
-    const needed = stages.length > 0 ? [...LIMIT_PROBES, ...stages[0].needs] : []
-    if (heater.goal()) needed.push(heater.goal().sensor)
-    if (takeoff.measured()?.done === false) needed.push('column')
-    const cause = guard.cause(needed)
-    if (cause) raise(cause)
-
-    // Only as the leak starts, so that someone who has found it can open the water again.
-    if (probes.leak() && !wasLeaking) cooling.set(false)
-    wasLeaking = probes.leak()
+  if (saved.run?.endReason === null) {
+    events.emit('connection', 'power_lost')
+    runner.end('stopped', 'connection_lost', { code: 'power_cut' })
   }
 
-  function followProgram(dtS) {
-    const [stage] = stages
-    if (!stageBegun) stage.begin()
-    stageBegun = true
-    if (dtS > 0) stage.tick()
-    stage.steer()
-    if (stageS < stage.lastsS && !stage.isDone()) return
-    nextStage()
-    if (stages.length > 0) followProgram(0)
-  }
-
-  if (isRunning()) {
-    note('connection', 'The controller lost power, which cut the run short')
-    end('stopped', 'connection_lost')
-  }
-
-  const machine = {
+  return {
     saved,
-    parts,
     raise,
-    nextStage,
-    stage: () => stages[0] ?? null,
-    stageS: () => stageS,
-    alarmPersists: () => guard.persists(saved.alarm),
-    stop: () => end('stopped', 'user_stop'),
-    takeEvents: () => events.splice(0),
+    command: createCommands(context, raise),
+    warn: conditions.hold,
+    unwarn: conditions.release,
+    takeEvents: events.take,
+    report: () => report(context),
 
-    start(id, mode, program) {
-      if (mode !== 'manual') cooling.set(false)
-      const collectedMl = { heads: 0, body: 0, tails: 0 }
-      saved.run = { id, mode, program, elapsedS: 0, collectedMl, endReason: null, eventCount: 0 }
-      stages = stagesOf(mode, program, parts)
-      enter(stages[0].state)
-    },
+    /** `dtS` is 1 when a second has passed, and 0 to bring things up to date with a command or a sample. */
+    step(dtS, sample, { outputsWereOff = false } = {}) {
+      const powerPct = outputsWereOff ? 0 : context.heaterPct()
+      if (dtS > 0) countSecond(powerPct, outputsWereOff)
 
-    clear() {
-      if (saved.alarm) cooling.windDown()
-      saved.alarm = null
-      saved.run = null
-      takeoff.forget()
-      enter('idle')
-    },
-
-    /** `dtS` is 1 when a second has passed, and 0 to bring the outputs up to date with a command or a sensor. */
-    step(dtS, sample) {
-      if (dtS > 0 && isRunning()) {
-        saved.run.elapsedS += dtS
-        stageS += dtS
-        parts.pass(stages[0].fraction())
-      }
       probes.read(dtS, sample)
-      guard.watch(dtS, heater.outputPct())
-      protect()
-      if (isRunning()) followProgram(dtS)
-      parts.drive(dtS)
+      kettle.watch(dtS, powerPct)
+      protect(dtS, powerPct)
+      if (dtS > 0) context.alerts.tick()
+      if (dtS > 0 && runner.stage()) {
+        context.column.tick()
+        rememberKettle()
+      }
+      if (runner.stage()) runner.step(dtS)
+
+      heater.step(dtS)
+      vapour.watch(dtS, context.heaterPct())
+      cooling.step(dtS)
+      if (dtS > 0 && runner.stage()) takeoff.planSecond()
+      conditions.setWarnings(dtS, warnings())
     },
 
-    /** What to write to the driver for the coming second. */
+    /** What to write to the driver: the share of the coming second for which each fitted output is on. */
     outputs() {
-      const shares = { ...parts.outputs(), contactor: Number(isRunning()), buzzer: 0 }
-      return Object.fromEntries(Object.entries(shares).filter(([name]) => fitted.includes(name)))
+      const shares = {
+        heater: context.heaterPct() / 100,
+        valveA: takeoff.shareOf('A'),
+        valveB: takeoff.shareOf('B'),
+        cooling: Number(cooling.isOpen()),
+        contactor: Number(mayHeat()),
+        buzzer: buzzerShare(),
+      }
+      return Object.fromEntries(Object.entries(shares).filter(([name]) => has(name)))
     },
-
-    /** Null, or the refusal. */
-    command(name, args, id) {
-      const reason = carryOut(name, args, id)
-      return reason && { reason }
-    },
-
-    warn: (code, figures) => warnings.set(code, figures),
-    unwarn: code => warnings.delete(code),
-    report: () => report(machine),
   }
-  const carryOut = createCommands(machine)
-  return machine
 }

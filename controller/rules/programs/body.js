@@ -1,53 +1,110 @@
-import { TAILS_FROM_C } from '../../../protocol/programs.js'
-
-/** The smallest delta is under two of a probe's steps, so single readings are too coarse to act on. */
-const SMOOTHING_S = 10
-
-/** After skipped stages, a column that vapour has only just reached is no reference. */
-const SETTLED_AFTER_S = 120
+import { TAILS_SHORT_C } from '../../../protocol/programs.js'
 
 const SLOWER = 0.9
+const SLOWEST_SHARE = 0.1
+
+/** A column that is not back after this long has run out of alcohol. */
 const LONG_PAUSE_S = 20 * 60
 
-/** A rectification's body: take-off stops whenever the column drifts up, and goes on more slowly once it is back. */
-export function bodyStage({ headsMl, bodyRateMlH, bodyDeltaC }, parts) {
-  const { probes, takeoff, settings, vapourForS, note, setRate } = parts
-  let columnC = null
-  let referenceC = null
-  let pausedS = 0
+/** After this long under full reflux, a column that has not moved for the last of it has settled. */
+const SETTLES_AFTER_S = 8 * 60
+const UNMOVED_FOR_S = 5 * 60
+const UNMOVED_C = 0.03
 
-  const isPaused = () => !takeoff.isOpen('takeoff')
+/** This far short of boiling water, no error of a probe can make a spent boiler look rich. */
+const CLEARLY_RICH_C = 6.5
 
-  function takeReference() {
-    columnC = probes.tempC('column')
-    if (vapourForS() < SETTLED_AFTER_S) return
-    referenceC = columnC
-    note('setpoint', 'Column reference taken, °C', referenceC)
+/** How much higher a column may settle and still be pure: from the weather, and over a rich boiler from losing its heads. */
+const SETTLES_WITHIN_C = 0.5
+const SETTLES_WITHIN_RICH_C = 2
+
+/** Once the boiler is no longer clearly rich, a column that needs the rate cut to this share has little left to give. */
+const EXHAUSTED_SHARE = 1 / 3
+
+/** A column that has been this much cooler for a while is the better reference; else falling pressure would hide a drift. */
+const COOLER_C = 0.1
+
+/** Take-off stops whenever the column drifts up, and goes on more slowly once it is back. */
+export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
+  const { probes, takeoff, column, boilingPoint, vapour, progressOf } = context
+  const tailsFromC = () => boilingPoint.waterC() - TAILS_SHORT_C
+  const isClearlyRich = () => probes.smoothC('boiler') < boilingPoint.waterC() - CLEARLY_RICH_C
+  const isPaused = () => progressOf('body').pausedS !== undefined
+  const trend = () => probes.trend('column')
+
+  function takeReference(code) {
+    column.takeReference(code)
+    boilingPoint.setAzeotrope(column.referenceC())
   }
 
-  function followColumn() {
-    columnC += (probes.tempC('column') - columnC) / SMOOTHING_S
-    pausedS = isPaused() ? pausedS + 1 : 0
-    if (!isPaused() && columnC >= referenceC + bodyDeltaC) takeoff.set('takeoff', false, 'the column drifted up')
-    if (isPaused() && columnC <= referenceC + bodyDeltaC / 2) {
-      setRate(Math.round(takeoff.rateMlH() * SLOWER))
-      takeoff.set('takeoff', true, 'the column is back')
-    }
+  function hasSettledHigher({ pausedS }) {
+    if (pausedS < SETTLES_AFTER_S || vapour.presentForS() < SETTLES_AFTER_S) return false
+    const isUnmoved = trend().rise(UNMOVED_FOR_S) > -UNMOVED_C && column.isSteady()
+    return isUnmoved && column.driftC() <= (isClearlyRich() ? SETTLES_WITHIN_RICH_C : SETTLES_WITHIN_C)
   }
+
+  function hasSettledLower() {
+    const coolerC = column.referenceC() - Math.max(trend().mean(UNMOVED_FOR_S), trend().mean(60))
+    return coolerC >= COOLER_C && coolerC <= SETTLES_WITHIN_RICH_C && column.isSteady()
+  }
+
+  function slowDown(progress) {
+    const slowestMlH = Math.min(takeoff.rateMlH(), Math.ceil(bodyRateMlH * SLOWEST_SHARE))
+    takeoff.setRate(Math.max(slowestMlH, Math.round(takeoff.rateMlH() * SLOWER)))
+    if (!isClearlyRich()) progress.slowedTo = (progress.slowedTo ?? 1) * SLOWER
+  }
+
+  function watchFlowing(progress) {
+    if (column.driftC() >= Math.max(bodyDeltaC, probes.toleranceC('column'))) {
+      progress.pausedS = 0
+      takeoff.set('takeoff', false, { code: 'drift_pause', figures: { driftC: column.driftC() } })
+    } else if (hasSettledLower()) takeReference('reference_moved')
+  }
+
+  function watchPaused(progress, hasNewReference) {
+    progress.pausedS += 1
+    if (column.driftC() <= bodyDeltaC / 2) {
+      if (!hasNewReference) slowDown(progress)
+      takeoff.set('takeoff', true, { code: 'drift_over' })
+    } else if (hasSettledHigher(progress)) takeReference('reference_moved')
+    else return
+    delete progress.pausedS
+  }
+
+  let lastReferenceC = column.referenceC()
 
   return {
-    state: 'body',
-    takesRate: true,
-    fraction: () => 'body',
-    begin() {
-      const { headsValve, bodyValve } = settings()
-      if (headsMl > 0 && headsValve === bodyValve) note('valve', `Change the jar at outlet ${bodyValve}`)
-      takeReference()
-      setRate(bodyRateMlH)
-      takeoff.set('takeoff', true)
+    tailsFromC,
+
+    tick(progress) {
+      const hasNewReference = Math.abs(column.referenceC() - lastReferenceC) > UNMOVED_C
+      lastReferenceC = column.referenceC()
+      if (column.referenceC() === null) {
+        delete progress.pausedS
+        if (column.isReadyForReference(progress.seconds)) takeReference()
+      } else if (isPaused()) watchPaused(progress, hasNewReference)
+      else watchFlowing(progress)
     },
-    tick: () => (referenceC === null ? takeReference() : followColumn()),
-    isDone: () => probes.tempC('boiler') >= TAILS_FROM_C || pausedS >= LONG_PAUSE_S,
-    details: () => ({ takeoffPaused: isPaused(), referenceC }),
+
+    steer(progress) {
+      if (column.referenceC() === null && progress.seconds === 0 && column.isSteady()) takeReference()
+      takeoff.set('takeoff', column.referenceC() !== null && !isPaused())
+    },
+
+    outcome({ pausedS, slowedTo }) {
+      if (probes.hasReached('boiler', tailsFromC())) return { code: 'body_over', figures: { boilerC: tailsFromC() } }
+      if (pausedS >= LONG_PAUSE_S) return { code: 'column_stayed_up', figures: { waitedS: LONG_PAUSE_S } }
+      return slowedTo < EXHAUSTED_SHARE ? { code: 'column_exhausted', figures: { mlH: takeoff.rateMlH() } } : null
+    },
+
+    next({ pausedS }) {
+      const hasTails = tails !== 'none'
+      if (column.referenceC() === null) return { code: 'opens_when_steady' }
+      if (!isPaused()) return { code: 'body_ends_at', figures: { boilerC: tailsFromC(), hasTails } }
+      const columnC = column.referenceC() + bodyDeltaC / 2
+      return { code: 'reopens_at', figures: { columnC, leftS: LONG_PAUSE_S - pausedS, hasTails } }
+    },
+
+    details: () => ({ takeoffPaused: isPaused(), deltaC: bodyDeltaC }),
   }
 }

@@ -1,42 +1,54 @@
-import { TAILS_FROM_C } from '../../../protocol/programs.js'
+import { DEFAULT_OPTIONS } from '../../../protocol/programs.js'
 import { distillation } from './distillation.js'
+import { manual } from './manual.js'
 import { mashing } from './mashing.js'
 import { rectification } from './rectification.js'
-
-const manual = (program, { probes, cooling }) => [
-  {
-    state: 'manual',
-    takesRate: true,
-    // Water that is still running on from the last run is now the user's to shut.
-    begin: () => cooling.set(cooling.isOpen()),
-    fraction: () => (probes.tempC('boiler') >= TAILS_FROM_C ? 'tails' : 'body'),
-  },
-]
 
 const PROGRAMS = { distillation, rectification, mashing, manual }
 
 const nothing = () => null
 
-/** What a stage is unless it says otherwise. */
+/**
+ * What a stage is unless it says otherwise. Each has a `state`, and a `key` if that is not unique.
+ *
+ * Stages are built again when the program is edited or resumed, so they keep what must last in their `progress`, which
+ * every function here is given first. Its `seconds` stand still during a wait, and `answered` lists the waits that were
+ * answered. Causes, waits, warnings and next steps are `{code, figures}`, and are worded in `protocol/wording/`.
+ */
 const PLAIN_STAGE = {
-  // Probes that it depends on, besides those of the limits.
+  // Probes that it steers by, besides those of the limits.
   needs: [],
-  takesRate: false,
-  unheated: false,
-  lastsS: Infinity,
+  // The heater's power, or its limit under PID.
+  powerPct: () => 0,
+  isSkipped: () => false,
+  // Whether it goes on where it was if it is entered again after it has ended.
+  keepsProgress: false,
+
+  // `begin` comes again after an edit. `tick` and `collect` come once a second; `steer` also after every command.
   begin: nothing,
-  // `tick` comes once a second; `steer` also after every command.
   tick: nothing,
+  collect: nothing,
   steer: nothing,
-  isDone: () => false,
   end: nothing,
-  // What the take-off valve's pulses count as, or null where the stage counts for itself.
-  fraction: nothing,
-  rateMlH: nothing,
+
+  // What it needs from a person. A wait for a jar also has that jar's `valve`.
+  waitFor: nothing,
+  // Why it is over. `endsRun` and `missedAim` may be added, or `gaveUp` for a run that is stopped and not completed.
+  outcome: nothing,
+  // Its own account of an ending that comes from outside it.
+  explain: ending => ending,
+  // The key of a stage to go back to after an edit, given the program as it was. After a power cut, that is `resumeAt`.
+  afterEdit: nothing,
+
+  lastsS: Infinity,
   leftS: nothing,
+  next: nothing,
+  warnings: () => [],
   details: nothing,
 }
 
-/** A mode's stages, in order. */
-export const stagesOf = (mode, program, parts) =>
-  PROGRAMS[mode](program, parts).map(stage => ({ ...PLAIN_STAGE, ...stage }))
+export const withDefaults = (mode, program) => ({ ...DEFAULT_OPTIONS[mode], ...program })
+
+/** A run's stages, in order. */
+export const stagesOf = ({ mode, program }, context) =>
+  PROGRAMS[mode](withDefaults(mode, program), context).map(stage => ({ ...PLAIN_STAGE, key: stage.state, ...stage }))

@@ -1,0 +1,58 @@
+/** A column is steady once it has had vapour, and has moved less than this, for this long. */
+const STEADY_C = 0.05
+const STEADY_FOR_S = 120
+
+/** One that never comes to rest is as steady by now as it will get. */
+const LONGEST_SETTLING_S = 20 * 60
+
+/** A top that is this much cooler than its boiler is under reflux. */
+const REFLUX_GAP_C = 3
+
+/** The top of the column: whether it is steady, and how far it has drifted from its reference. */
+export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
+  // `{rawC, pressureShiftC}` as it was taken. Without its offset, so that a new calibration is not taken for drift.
+  let reference = null
+
+  function isSteady() {
+    if (vapour.presentForS() < STEADY_FOR_S || vapour.supplyMlH() === 0) return false
+    const riseC = probes.trend('column').rise(STEADY_FOR_S)
+    return riseC !== null && Math.abs(riseC) < STEADY_C
+  }
+
+  /** With a barometer, the reference moves with the weather. */
+  function referenceC() {
+    if (!reference) return null
+    const shiftC = boilingPoint.pressureShiftC('column')
+    const weatherC = shiftC === null || reference.pressureShiftC === null ? 0 : shiftC - reference.pressureShiftC
+    return reference.rawC + settings().offsets.column + weatherC
+  }
+
+  return {
+    isSteady,
+    referenceC,
+    isReadyForReference: waitedS => isSteady() || Math.min(waitedS, vapour.presentForS()) >= LONGEST_SETTLING_S,
+
+    driftC() {
+      const columnC = probes.smoothC('column')
+      return reference && columnC !== null ? columnC - referenceC() : null
+    },
+
+    /** `code` says why. A steady column gives the mean of the last minute, which is finer than a probe's step. */
+    takeReference(code = 'reference_taken') {
+      const columnC = isSteady() ? probes.trend('column').mean(60) : probes.smoothC('column')
+      reference = { rawC: columnC - settings().offsets.column, pressureShiftC: boilingPoint.pressureShiftC('column') }
+      emit('setpoint', code, { referenceC: columnC }, columnC)
+    },
+
+    clearReference() {
+      reference = null
+    },
+
+    /** The coolest that a steady column under reflux has been is the azeotrope, which tells the altitude. */
+    tick() {
+      const columnC = probes.smoothC('column')
+      if (columnC === null || vapour.isPotStill() || columnC >= (boilingPoint.azeotropeC() ?? Infinity)) return
+      if (isSteady() && probes.smoothC('boiler') - columnC >= REFLUX_GAP_C) boilingPoint.setAzeotrope(columnC)
+    },
+  }
+}

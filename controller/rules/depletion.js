@@ -1,0 +1,138 @@
+import { liquidAbvBoilingAt, vapourAbvAt } from '../../protocol/equilibrium.js'
+import { heatCapacityJPerMlK, latentHeatJPerMl } from '../heat.js'
+
+/** Assumed when a hot start leaves no ramp from which to judge the kettle. */
+const TYPICAL_KETTLE_ML = 20000
+
+/** The vessel's own heat capacity, for each ml that it holds. */
+const VESSEL_J_PER_ML_K = 0.4
+
+/** A lagging probe goes on rising for this long after the boil has begun. */
+const PROBE_CATCHES_UP_S = 300
+
+const MARK_EVERY_S = 30
+const MAX_MARKS = 2000
+
+// Weak wash loses two fifths of its alcohol with each twentieth that is drawn off it. So a boiler that gains less
+// than FLAT_C over that share is within about LEFT_C of boiling water, at any pressure and with any probe.
+const WINDOW_SHARE = 0.05
+const FLAT_C = 0.22
+const LEFT_C = 0.3
+
+/** A boiler that has climbed this much had alcohol in it. */
+const HAD_ALCOHOL_C = 2
+
+// The kettle's size rests on the wattage in Settings. In case that is wrong, the window is kept within these parts of
+// all that it took to get this far.
+const SHORTEST_WINDOW = 0.05
+const LONGEST_WINDOW = 0.22
+
+// A rich boiler barely moves either. Up to 2,500 m, and with a probe 5 °C out, only spirit boils below these.
+const RICH_BOILER_C = 86
+const STRONG_VAPOUR_C = 84
+
+/** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
+const NEARLY_DRY_SHARE = 0.75
+
+/** Plain water may be boiled on purpose, so by hand it is allowed to go down this far. */
+const WATER_SHARE = 0.45
+
+/** A boiler that falls this far has been given a fresh charge. */
+const REFILLED_C = 5
+
+/**
+ * How far the kettle has been boiled down, and whether its alcohol is gone. The boiler's climb is judged against what
+ * has left it, and not against time or any one temperature.
+ */
+export function createDepletion({ saved, settings, probes, kettle, boilingPoint, vapour, takeoff }) {
+  // The share of the first filling that has gone, as counted at the valves and as worked out from the heat.
+  let meteredShare, boiledShare
+  // The sum of each second's loss as a share of what was then left.
+  let drawn
+  let boilingS, marks, isFlat
+
+  function reset() {
+    meteredShare = boiledShare = drawn = boilingS = 0
+    marks = []
+    isFlat = false
+  }
+
+  const sensor = () => (saved.run.isTun || probes.tempC('boiler') === null ? 'mash' : 'boiler')
+  const climbC = () => (marks.length > 0 ? marks.at(-1).tempC - marks[0].tempC : 0)
+  const hadAlcohol = () => climbC() >= HAD_ALCOHOL_C
+  const holdsSpirit = () => probes.columnIsHot() && (probes.tempC('column') ?? Infinity) < STRONG_VAPOUR_C
+
+  function kettleMl() {
+    const rateCPerS = kettle.rateCPerS(sensor())
+    if (!rateCPerS) return TYPICAL_KETTLE_ML
+    const firstAbv = marks.length > 0 ? liquidAbvBoilingAt(marks[0].tempC) : 0
+    return settings().heaterPowerW / rateCPerS / (heatCapacityJPerMlK(firstAbv) + VESSEL_J_PER_ML_K)
+  }
+
+  /** The wattage cancels out against the kettle's size, so this share holds even if the setting is wrong. */
+  function boiledOffMl(powerPct, tempC) {
+    const watts = (settings().heaterPowerW * Math.max(0, powerPct - vapour.lossPct(sensor()))) / 100
+    const abv = saved.run.isTun || isFlat ? 0 : vapourAbvAt(boilingPoint.atSeaLevelC(tempC))
+    return watts / latentHeatJPerMl(abv)
+  }
+
+  /** By hand, the valves are believed only while the column shows that the rest of the vapour is coming back. */
+  function isMetered() {
+    if (takeoff.runsFreely() || !probes.columnIsHot()) return false
+    return saved.run.mode !== 'manual' || holdsSpirit()
+  }
+
+  function addMark() {
+    const tempC = probes.trend(sensor()).mean(60) - (boilingPoint.pressureShiftC(sensor()) ?? 0)
+    if (tempC < marks.at(-1)?.tempC - REFILLED_C && !probes.columnIsHot()) marks = []
+    if (marks.length >= MAX_MARKS) marks = marks.filter((mark, index) => index % 2 === 0)
+    marks.push({ drawn, tempC: Math.max(tempC, marks.at(-1)?.tempC ?? tempC) })
+
+    const fitted = Math.min(LONGEST_WINDOW * drawn, Math.max(SHORTEST_WINDOW * drawn, WINDOW_SHARE))
+    const window = hadAlcohol() ? fitted : WINDOW_SHARE
+    const before = marks.findLast(mark => mark.drawn <= drawn - window)
+    isFlat = before !== undefined && marks.at(-1).tempC - before.tempC < FLAT_C
+  }
+
+  function isSpent() {
+    if (!isFlat || (isMetered() && holdsSpirit())) return false
+    return probes.smoothC(sensor()) >= RICH_BOILER_C || climbC() >= 2 * HAD_ALCOHOL_C
+  }
+
+  reset()
+
+  return {
+    reset,
+    isSpent,
+    hadAlcohol,
+
+    /** Takes the second just gone: its power, and the ml counted into jars. */
+    tick(powerPct, collectedMl) {
+      const tempC = probes.smoothC(sensor())
+      if (tempC === null || powerPct === 0 || !(vapour.isPresent() || kettle.isBoiling(sensor()))) return
+
+      const metered = takeoff.runsFreely() ? 0 : collectedMl / kettleMl()
+      const boiled = isMetered() ? 0 : boiledOffMl(powerPct, tempC) / kettleMl()
+      // Where valves may be sending some of it back, the boiler is given twice as long to show a climb.
+      const lost = Math.max(metered, takeoff.runsFreely() ? boiled : boiled / 2)
+      meteredShare += isMetered() ? metered : 0
+      boiledShare += boiled
+      drawn += lost / Math.max(1 - NEARLY_DRY_SHARE, 1 - meteredShare - boiledShare)
+
+      boilingS += 1
+      if (boilingS >= PROBE_CATCHES_UP_S && boilingS % MARK_EVERY_S === 0) addMark()
+      if (sensor() === 'boiler' && vapour.isPresent()) boilingPoint.checkAgainst(tempC)
+    },
+
+    /** Why the run must end, whatever its stage is waiting for; or null. */
+    ending() {
+      const figures = { boilerC: probes.smoothC(sensor()) }
+      const boiledDown = { code: 'boiled_down', figures: { pct: Math.round(20 * boiledShare) * 5 }, missedAim: true }
+      if (boiledShare >= NEARLY_DRY_SHARE) return boiledDown
+      if (!isSpent()) return null
+      if (hadAlcohol()) return { code: 'spent', figures, waterC: figures.boilerC + LEFT_C }
+      if (saved.run.mode !== 'manual') return { code: 'spent', figures }
+      return boiledShare + meteredShare >= WATER_SHARE ? boiledDown : null
+    },
+  }
+}

@@ -1,0 +1,32 @@
+/** One hot reading of the column is not yet vapour. */
+const VAPOUR_FOR_S = 15
+
+/** A boiler that gains less than this in this long will never boil. */
+const STALLED_C = 0.3
+const STALLED_AFTER_S = 50 * 60
+
+/** A stage that should be collecting, and has had nothing for this long, is given up. */
+const DRY_SPELL_S = 2 * 3600
+const NO_VAPOUR_WARNING_S = 10 * 60
+
+/** Why a still's heating is over: vapour has come, or it never will. */
+export function heatingOutcome({ probes, vapour, heater }, progress) {
+  if (vapour.presentForS() >= VAPOUR_FOR_S)
+    return { code: 'vapour_came', figures: { boilerC: probes.smoothC('boiler') } }
+  const riseC = progress.seconds >= STALLED_AFTER_S ? probes.trend('boiler').rise(STALLED_AFTER_S) : null
+  if (riseC === null || riseC >= STALLED_C) return null
+  const figures = { boilerC: probes.smoothC('boiler'), pct: heater.powerPct() }
+  return { code: 'no_vapour_came', figures, gaveUp: true }
+}
+
+/** Watches a stage that should be collecting for a flow that has stopped for good. */
+export function createFlowWatch({ waits, vapour }) {
+  let dryS = 0
+  return {
+    collect(ml) {
+      dryS = ml > 0 || waits.blocksTakeoff() ? 0 : dryS + 1
+    },
+    warning: () => dryS >= NO_VAPOUR_WARNING_S && !vapour.isPresent() && { code: 'no_vapour' },
+    outcome: () => (dryS >= DRY_SPELL_S ? { code: 'nothing_flowed', figures: { waitedS: dryS }, gaveUp: true } : null),
+  }
+}
