@@ -1,52 +1,102 @@
-import { SENSORS } from '../../protocol/equipment.js'
+import { createRelayCheck } from './checks/relay.js'
+import { createVapourCheck } from './checks/vapour.js'
+import { createWarmingCheck } from './checks/warming.js'
+import { LIQUID_PROBES } from './kettle.js'
 
-const IN_THE_LIQUID = ['boiler', 'mash']
+const LIMIT_SETTINGS = { boiler: 'boilerMaxC', vent: 'ventMaxC' }
 
-/** Nothing in the kettle boils below this, so below it a heated liquid must get warmer. */
-const LOWEST_BOIL_C = 78
+/** A bus that is read every 5 s may show an overheat 4 s late, which leaves this long to cut the heater. */
+const HEATER_OFF_AFTER_S = 2
 
-/** Less than this may only be making up for losses. */
-const SUSTAINED_PCT = 10
+/** Finds causes for an alarm, as `{kind, probe, code, figures}`. docs/safety.md says what each check rests on. */
+export function createGuard({ probes, kettle, settings }) {
+  const limits = Object.keys(LIMIT_SETTINGS)
+    .filter(probes.has)
+    .map(sensor => ({ sensor, overS: 0, overC: null }))
+  const liquidProbes = LIQUID_PROBES.filter(probes.has)
+  const relayChecks = liquidProbes.map(sensor => createRelayCheck(sensor, { probes, kettle }))
+  let runChecks = null
+  let relied = []
+  let faults = []
+  let warnings = []
 
-/** Seconds' worth of full power that a reading may sit through without moving at all. */
-const FROZEN_AFTER_S = { warming: 180, boiling: Infinity }
+  const limitC = sensor => settings()[LIMIT_SETTINGS[sensor]]
 
-/** Finds causes for an alarm, as `{kind, probe, detail, value}`. */
-export function createGuard(probes, settings) {
-  const unmoved = Object.fromEntries(SENSORS.map(sensor => [sensor, { rawC: null, heatS: 0 }]))
-
-  function overLimit(kind, limitC, name) {
-    const value = probes.tempC(kind)
-    return value > limitC ? { kind, detail: `${name} above its limit, °C`, value } : null
+  function followLimit(limit, dtS) {
+    const readingC = probes.readingC(limit.sensor) ?? (probes.isLost(limit.sensor) ? null : limit.overC)
+    limit.overC = readingC > limitC(limit.sensor) ? readingC : null
+    if (limit.overC === null) limit.overS = 0
+    else if (probes.readingC(limit.sensor) !== null) limit.overS += dtS
   }
 
-  const hazard = () =>
-    (probes.leak() ? { kind: 'leak', detail: 'Water leak' } : null) ??
-    overLimit('boiler', settings().boilerMaxC, 'Boiler') ??
-    overLimit('vent', settings().ventMaxC, 'Vent condenser')
+  /** A reading that has stood for longer than the bus takes has been read twice. */
+  function overLimit({ sensor, overS, overC }) {
+    const isFilteredOver = probes.isSettled(sensor) && probes.tempC(sensor) > limitC(sensor)
+    if (!isFilteredOver && (overS === 0 || overS <= probes.busPeriodS())) return null
+    return { kind: sensor, code: sensor, figures: { tempC: overC ?? probes.tempC(sensor), limitC: limitC(sensor) } }
+  }
 
-  function probeFault(probe) {
-    if (probes.tempC(probe) === null) return { kind: 'sensor', probe, detail: `No reading from the ${probe} probe` }
-    const warming = IN_THE_LIQUID.includes(probe) && probes.tempC(probe) < LOWEST_BOIL_C
-    if (unmoved[probe].heatS < FROZEN_AFTER_S[warming ? 'warming' : 'boiling']) return null
-    return { kind: 'sensor', probe, detail: `The ${probe} probe is stuck`, stuckAtC: probes.rawC(probe) }
+  const leak = () => probes.leak() && { kind: 'leak', code: 'leak', figures: {} }
+  const hazards = () => [leak(), ...limits.map(overLimit)].filter(Boolean)
+  const lost = probe => ({ kind: 'sensor', probe, code: 'probe_lost', figures: { probe } })
+
+  /** By hand, with no probe named, one probe that follows the heat is enough: the other may lie on the bench. */
+  function warmingFaults(run) {
+    const found = runChecks.warming.map(check => check(run))
+    if (!found.some(Boolean)) return []
+    const steersBy = sensor =>
+      run.needs.includes(sensor) || (sensor === 'boiler' && !['manual', 'mashing'].includes(run.mode))
+    if (liquidProbes.some(steersBy)) return found.filter((fault, index) => fault && steersBy(liquidProbes[index]))
+    return found.every(Boolean) ? [found.find(({ code }) => code !== 'probe_cold') ?? found[0]] : []
+  }
+
+  function checkRun(run) {
+    runChecks ??= {
+      warming: liquidProbes.map(sensor => createWarmingCheck(sensor, { probes, kettle })),
+      vapour: createVapourCheck({ probes, kettle }),
+    }
+    faults.push(...warmingFaults(run))
+    const doubted = run.mode === 'mashing' ? null : runChecks.vapour()
+    if (doubted && relied.includes(doubted.probe)) faults.push(doubted)
+    else if (doubted) warnings.push({ code: 'probe_doubted', figures: { probe: doubted.probe } })
   }
 
   return {
-    watch(dtS, powerPct) {
-      const mayBoil = probes.tempC('boiler') >= LOWEST_BOIL_C
-      for (const sensor of SENSORS) {
-        const rawC = probes.rawC(sensor)
-        const heated = powerPct >= SUSTAINED_PCT && (mayBoil || IN_THE_LIQUID.includes(sensor))
-        if (rawC !== unmoved[sensor].rawC || powerPct === 0) unmoved[sensor] = { rawC, heatS: 0 }
-        else if (heated) unmoved[sensor].heatS += (dtS * powerPct) / 100
+    /**
+     * Called in every state, with a null `mode` outside a run. `needs` are the probes that the run steers by, `goal` is
+     * the PID's, and `boilsOff` says that all the vapour leaves the still.
+     */
+    watch(dtS, run) {
+      for (const limit of limits) followLimit(limit, dtS)
+      relied = run.mode ? [...limits.map(({ sensor }) => sensor), ...run.needs] : []
+      if (!run.mode) runChecks = null
+      if (dtS === 0) {
+        faults = faults.filter(({ kind }) => kind === 'relay')
+        return
       }
+      faults = relayChecks
+        .map(check => check())
+        .filter(Boolean)
+        .slice(0, 1)
+      warnings = []
+      if (run.mode) checkRun(run)
     },
 
-    /** Only the `needed` probes can raise an alarm by failing. */
-    cause: needed => hazard() ?? needed.map(probeFault).find(Boolean) ?? null,
+    /** Gravest first. */
+    dangers() {
+      const lostProbes = relied.filter((probe, index) => probes.isLost(probe) && relied.indexOf(probe) === index)
+      return [...hazards(), ...faults, ...lostProbes.map(lost)]
+    },
 
-    persists: ({ probe, stuckAtC }) =>
-      hazard() !== null || (probe !== undefined && [null, stuckAtC].includes(probes.rawC(probe))),
+    warnings: () => warnings,
+
+    /** While a reading over a limit waits for the next one. */
+    holdsHeaterOff: () => limits.some(({ overS }) => overS >= HEATER_OFF_AFTER_S),
+
+    persists({ code, probe, figures }) {
+      if (hazards().length > 0 || faults.some(fault => fault.code === code)) return true
+      if (code === 'probe_stuck' && probes.readingC(probe) === figures?.tempC) return true
+      return Boolean(probe) && probes.isLost(probe)
+    },
   }
 }

@@ -1,29 +1,30 @@
-/** Full power until this far short of the target, then the loop. */
+/** Where the kettle's model does not hold (above the liquid, or at the boil), a plain PI loop with this band does. */
 const BAND_C = 4
-const PCT_PER_C = 100 / BAND_C
 const INTEGRAL_S = 1500
 
-/** The integral only has to cover the kettle's losses; more would be paid back as overshoot. */
-const MAX_INTEGRAL_PCT = 25
+/** The integral only has to cover losses; more would be paid back as overshoot. */
+const MAX_INTEGRAL = 0.25
 
 const clamp = (value, max) => Math.min(max, Math.max(0, value))
 
 /** The heater's output: `powerPct` itself, or whatever up to it holds a temperature. */
-export function createHeater(probes) {
+export function createHeater(probes, kettle) {
   let powerPct = 0
   let goal = null
-  let integralPct = 0
+  let integral = 0
   let outputPct = 0
 
-  function regulate(dtS) {
-    const tempC = probes.tempC(goal.sensor)
-    if (tempC === null) return 0
-    const shortC = goal.targetC - tempC
-    const wantedPct = PCT_PER_C * shortC + integralPct
+  function plainLoop(shortC, dtS) {
+    const wanted = shortC / BAND_C + integral
     // While the output is at its ceiling, integrating would only wind up.
-    if (wantedPct < powerPct)
-      integralPct = clamp(integralPct + (PCT_PER_C * shortC * dtS) / INTEGRAL_S, MAX_INTEGRAL_PCT)
-    return clamp(wantedPct, powerPct)
+    if (100 * wanted < powerPct) integral = clamp(integral + (shortC * dtS) / BAND_C / INTEGRAL_S, MAX_INTEGRAL)
+    return wanted
+  }
+
+  function regulate({ sensor, targetC }, dtS) {
+    const tempC = probes.tempC(sensor)
+    if (tempC === null) return 0
+    return clamp(100 * (kettle.heatFor(sensor, targetC) ?? plainLoop(targetC - tempC, dtS)), powerPct)
   }
 
   return {
@@ -38,11 +39,11 @@ export function createHeater(probes) {
     /** Takes `{targetC, sensor}`, or null to turn the loop off. */
     hold(next) {
       goal = next
-      integralPct = 0
+      integral = 0
     },
 
     step(dtS) {
-      outputPct = Math.round(goal ? regulate(dtS) : powerPct)
+      outputPct = Math.round(goal ? regulate(goal, dtS) : powerPct)
     },
   }
 }

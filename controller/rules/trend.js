@@ -1,22 +1,62 @@
-/** How a temperature moved over the last `windowS` seconds, given one sample a second. */
-export function createTrend(windowS) {
-  const samples = []
+const KEPT_S = 3600
 
-  /** Null until a whole window has been seen. */
-  const riseC = () => (samples.length > windowS ? samples.at(-1) - samples[0] : null)
+/** The last hour of a value that is added once a second. Each question gives null until enough has been seen. */
+export function createTrend() {
+  // Running totals, so that a mean over any span costs the same.
+  const totals = new Float64Array(KEPT_S + 1)
+  let count = 0
+
+  const totalAt = agoS => totals[(count - agoS) % totals.length]
+
+  function mean(spanS, agoS = 0) {
+    if (spanS + agoS > Math.min(count, KEPT_S)) return null
+    return (totalAt(agoS) - totalAt(agoS + spanS)) / spanS
+  }
 
   return {
-    add(tempC) {
-      samples.push(tempC)
-      if (samples.length > windowS + 1) samples.shift()
+    mean,
+
+    add(value) {
+      const total = totalAt(0) + value
+      count += 1
+      totals[count % totals.length] = total
     },
 
-    movedLessThan: deltaC => riseC() !== null && Math.abs(riseC()) < deltaC,
+    /** The change over a span. It compares the means of its halves, so that noise and a probe's steps average out. */
+    rise(spanS, agoS = 0) {
+      const halfS = Math.floor(spanS / 2)
+      const earlier = mean(halfS, agoS + halfS)
+      return earlier === null ? null : 2 * (mean(halfS, agoS) - earlier)
+    },
+  }
+}
 
-    /** Null unless it is clearly heading there. */
-    secondsTo(targetC) {
-      const seconds = ((targetC - samples.at(-1)) * windowS) / riseC()
-      return Math.abs(riseC()) >= 0.25 && seconds >= 0 ? seconds : null
+const ESTIMATE_SMOOTHING_S = 60
+
+/** An estimate is shown once its guesses agree within this share of it, and until they differ by twice as much. */
+const AGREEMENT = 0.08
+const AGREEMENT_S = 30
+
+/** Makes a steady countdown out of a guess each second. It is null while the guesses disagree. */
+export function createEstimate() {
+  let leftS = null
+  let agreedForS = 0
+
+  const isSteady = () => agreedForS >= ESTIMATE_SMOOTHING_S
+
+  return {
+    leftS: () => (isSteady() ? Math.max(0, leftS) : null),
+
+    add(guessS) {
+      if (guessS === null || leftS === null) {
+        leftS = guessS
+        agreedForS = 0
+        return
+      }
+      leftS -= 1
+      const allowedS = Math.max(AGREEMENT_S, AGREEMENT * leftS) * (isSteady() ? 2 : 1)
+      agreedForS = Math.abs(guessS - leftS) <= allowedS ? agreedForS + 1 : 0
+      leftS += (guessS - leftS) / ESTIMATE_SMOOTHING_S
     },
   }
 }

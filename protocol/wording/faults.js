@@ -2,6 +2,7 @@ import { formatTemperature } from './format.js'
 import { capitalised, partName } from './names.js'
 
 const probeFailed = ({ probe }) => `${capitalised(partName(probe))} failed`
+const probeOutOfPlace = ({ probe }) => `${capitalised(partName(probe))} is out of its place`
 
 /** Alarms that the equipment gives cause for. Each has a `title`, and may have a `text` of facts and an `advice`. */
 export const FAULT_ALARMS = {
@@ -17,7 +18,50 @@ export const FAULT_ALARMS = {
     advice: 'Vapour may be escaping. Air the room and check the water.',
   },
   probe_lost: { title: probeFailed, text: 'It gives no reading.', advice: 'Check the probe and its lead.' },
-  probe_stuck: { title: probeFailed, text: 'Its reading is stuck.', advice: 'Check the probe and its lead.' },
+  probe_stuck: {
+    title: probeFailed,
+    text: ({ tempC }) => `Its reading is stuck at ${formatTemperature(tempC)}, whatever the heater does.`,
+    advice: 'Check the probe and its lead, and that the element heats.',
+  },
+  probe_cold: {
+    title: ({ probe }) => `${capitalised(partName(probe))} is not warming`,
+    text: ({ tempC }) => `The heater has been on, and it still reads ${formatTemperature(tempC)}.`,
+    advice: 'Check that it is in the kettle, which may be hot, and that the element heats.',
+  },
+  probe_out: {
+    title: probeOutOfPlace,
+    text: ({ fromC, tempC }) =>
+      `With the heater on, it fell from ${formatTemperature(fromC)} to ${formatTemperature(tempC)}.`,
+    advice: 'Put it back in the kettle, which may be hot.',
+  },
+  probe_low: {
+    title: probeFailed,
+    text: ({ tempC, above, aboveC }) =>
+      `It reads ${formatTemperature(tempC)}, but the ${partName(above)} above it reads ${formatTemperature(aboveC)}.`,
+    advice: 'Check that it is in its place, and its lead.',
+  },
+  column_cold: {
+    title: probeOutOfPlace,
+    text: ({ tempC }) => `The boiler seems to boil, but it reads ${formatTemperature(tempC)}.`,
+    advice: 'Check that it is in the column and that no vapour escapes; then the boiler probe and the element.',
+  },
+  heater_dead: {
+    title: 'The heater is not heating',
+    text: ({ probe, tempC }) => `It is switched on, but the ${probe} has cooled to ${formatTemperature(tempC)}.`,
+    advice: 'Check its fuse, its relay and the element, and that the lid is on.',
+  },
+  relay_on: {
+    title: 'The heater will not turn off',
+    text: ({ probe, tempC }) =>
+      `The ${probe} is at ${formatTemperature(tempC)} and gets heat that was not asked for. The relay may have failed on.`,
+    advice: 'Go to the equipment and cut the power by hand.',
+  },
 }
 
-export const FAULT_WARNINGS = {}
+export const FAULT_WARNINGS = {
+  probe_doubted: {
+    title: ({ probe }) => `${capitalised(partName(probe))} reads too low`,
+    text: 'Vapour should have reached it. The run goes on without it.',
+    advice: 'Check that it is in its place.',
+  },
+}

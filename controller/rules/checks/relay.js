@@ -1,0 +1,57 @@
+import { RATE_C_PER_S } from '../kettleModel.js'
+import { ROOM_MAX_C } from './warming.js'
+
+/** Heat that is left in the element, and hot water poured in, give a climb that fades. A live element's does not. */
+const EVEN_WITHIN = 0.7
+
+/** Three spans in a row must each show a climb. They are as long as this kettle takes for so many degrees. */
+const SPAN = { degrees: 2.5, minS: 40, maxS: 300 }
+const SPANS_FOR_ANY_KETTLE_S = [100, 420]
+const LEAST_CLIMB_C = 0.6
+
+/** The best-wrapped boiler has cooled by more than this, that long after its heat was cut. */
+const STAYS_HOT = { spanS: 720, afterS: 120, fallC: 0.08 }
+
+/** Finds heat that nobody asked for. It watches in every state, since a relay that has failed on outlasts the run. */
+export function createRelayCheck(sensor, { probes, kettle }) {
+  const trend = probes.trend(sensor)
+  const { heat } = kettle
+  let offS = 0
+  let wasBoiling = false
+
+  function climbsUnasked(spanS, rate) {
+    const unaskedC = agoS =>
+      trend.rise(spanS, agoS) - 1.5 * (rate ?? RATE_C_PER_S.fastest) * heat.mean(spanS, agoS) * spanS
+    const leastC = Math.max(LEAST_CLIMB_C, 2 * probes.toleranceC(sensor), 0.25 * rate * spanS)
+    if (unaskedC(0) < leastC) return false
+    const climbsC = [0, spanS, 2 * spanS].map(unaskedC)
+    const isBeyondTheElement = rate !== null && climbsC[0] > 2 * rate * spanS
+    return !isBeyondTheElement && Math.min(...climbsC) >= Math.max(leastC, EVEN_WITHIN * Math.max(...climbsC))
+  }
+
+  function climbs() {
+    const rate = kettle.rateCPerS(sensor)
+    if (rate === null) return SPANS_FOR_ANY_KETTLE_S.some(spanS => climbsUnasked(spanS, null))
+    return climbsUnasked(Math.round(Math.min(SPAN.maxS, Math.max(SPAN.minS, SPAN.degrees / rate))), rate)
+  }
+
+  function goesOnBoiling() {
+    // A coarse probe takes longer to show its first step down.
+    const spanS = Math.min(2400, Math.round(STAYS_HOT.spanS * Math.max(1, probes.toleranceC(sensor) / 0.15)))
+    if (!wasBoiling || offS < spanS + STAYS_HOT.afterS) return false
+    const hasFrozen = probes.wasNoisy(sensor) && probes.unchangedS(sensor) > 30
+    if (trend.mean(120, spanS - 120) - trend.mean(120) > STAYS_HOT.fallC + probes.toleranceC(sensor) / 2)
+      wasBoiling = false
+    return wasBoiling && !hasFrozen
+  }
+
+  /** Called each second. Gives an alarm's cause, or null. */
+  return function check() {
+    offS = heat.mean(1) > 0 ? 0 : offS + 1
+    if (offS === 0) wasBoiling = kettle.isBoiling(sensor)
+    const tempC = probes.tempC(sensor)
+    if (tempC === null) wasBoiling = false
+    const isHeated = tempC > ROOM_MAX_C && (goesOnBoiling() || climbs())
+    return isHeated ? { kind: 'relay', code: 'relay_on', figures: { probe: sensor, tempC } } : null
+  }
+}

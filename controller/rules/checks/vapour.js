@@ -1,0 +1,63 @@
+/** Vapour is no hotter than where it came from. This allows for two probes that err in opposite ways. */
+const HOTTER_BY_C = 6
+const HOTTER_FOR_S = 150
+
+/** The vapour's way up, as pairs of a probe and one above it. */
+const BELOW_AND_ABOVE = [
+  ['boiler', 'column'],
+  ['boiler', 'takeoff'],
+  ['column', 'takeoff'],
+]
+
+/** This share of full power may condense on the way, and never reach the column's probe. */
+const COLUMN_LOSS = 0.12
+
+/** Seconds of boiling at full power that warm any column, and that one which was hot may then stay cold. */
+const COLD_FOR_S = { atFirst: 660, onceHot: 180 }
+
+/** Finds a probe that the others show to be wrong, by where the vapour must be. */
+export function createVapourCheck({ probes, kettle }) {
+  const pairs = BELOW_AND_ABOVE.filter(pair => pair.every(probes.has)).map(([below, above]) => ({
+    below,
+    above,
+    forS: 0,
+  }))
+  let coldForS = 0
+  let wasHot = false
+
+  const fault = (probe, code, figures) => ({
+    kind: 'sensor',
+    probe,
+    code,
+    figures: { probe, tempC: probes.tempC(probe), ...figures },
+  })
+
+  /** Not while the one below is still catching up, or the one above is cooling after a top-up. */
+  function isInverted({ below, above }) {
+    const belowC = probes.tempC(below)
+    if (belowC === null || probes.tempC(above) < belowC + HOTTER_BY_C || !probes.isHot(above)) return false
+    return probes.trend(below).rise(60) < 1 && probes.trend(above).rise(120) > -0.5
+  }
+
+  function followColumn() {
+    const isHot = probes.isHot('column')
+    const isBoiling = kettle.isBoiling()
+    const risingHeat = kettle.spareHeat('boiler', kettle.heat.mean(1)) - COLUMN_LOSS
+    wasHot = isBoiling && risingHeat > 0 && (wasHot || isHot)
+    if (isHot || !isBoiling || probes.trend('column').rise(120) > 2) coldForS = 0
+    // A boiler that is cooling makes no vapour, and is for the warming check to judge.
+    else if (probes.trend('boiler').rise(240) > -0.1) coldForS += Math.max(0, risingHeat)
+  }
+
+  /** Called each second of a run. Gives an alarm's cause, or null. */
+  return function check() {
+    for (const pair of pairs) pair.forS = isInverted(pair) ? pair.forS + 1 : 0
+    const inverted = pairs.find(({ forS }) => forS >= HOTTER_FOR_S)
+    if (inverted)
+      return fault(inverted.below, 'probe_low', { above: inverted.above, aboveC: probes.tempC(inverted.above) })
+
+    if (probes.tempC('column') === null) return null
+    followColumn()
+    return coldForS >= COLD_FOR_S[wasHot ? 'onceHot' : 'atFirst'] ? fault('column', 'column_cold') : null
+  }
+}

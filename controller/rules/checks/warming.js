@@ -1,0 +1,131 @@
+import { RATE_C_PER_S } from '../kettleModel.js'
+import { LOWEST_BOIL_C } from '../liquid.js'
+
+/** No room is warmer than this. */
+export const ROOM_MAX_C = 35
+
+/**
+ * Heat that the reading has not followed. It is too much in seconds at full power, by when the slowest kettle over a hot
+ * plate has begun to warm, or sooner in the degrees that it should have given this kettle.
+ */
+const MAX_UNANSWERED = { seconds: 340, degrees: 10, soonestS: 140 }
+
+/** A degree gained answers for as much heat as the slowest kettle needs for one, or for three of this kettle's. */
+const ANSWERS_PER_DEGREE = { seconds: 400, degrees: 3 }
+
+/** No kettle cools faster than this by itself. Something cold has gone in, or the probe has come out. */
+const isPlunging = (fallCPerS, lossCPerS) => fallCPerS > Math.max(0.002, 2 * lossCPerS)
+
+/** With less than this share of full power, a lifted lid or a draught can take all of it. */
+const AMPLE_HEAT = 0.4
+
+/** A boiler that cools for two such spans under heat has none. Weather moves it by a fraction of this. */
+const COOLING_SPANS = [
+  { spanS: 240, fallC: 0.2 },
+  { spanS: 600, fallC: 0.25 },
+]
+
+const NEAR_GOAL_C = 0.5
+const NOISE_STOPPED_S = 300
+const LAG_S = 120
+
+/** Finds a probe in the liquid that does not follow the heat: it is out of its place or frozen, or the element is dead. */
+export function createWarmingCheck(sensor, { probes, kettle }) {
+  const trend = probes.trend(sensor)
+  const { heat } = kettle
+  let unansweredS = 0
+  let unansweredC = 0
+  let lowC = Infinity
+  let peakC = -Infinity
+  let tempC = null
+  let standingHeatC = 0
+
+  const toleranceC = () => probes.toleranceC(sensor)
+  const rate = () => kettle.roughRateCPerS(sensor) ?? RATE_C_PER_S.slowest
+  const lossCPerS = () => (rate() * kettle.lossPct(sensor)) / 100
+  const isAt = goal => goal?.sensor === sensor && tempC >= goal.targetC - NEAR_GOAL_C
+
+  const ofProbe = (code, figures) => ({
+    kind: 'sensor',
+    probe: sensor,
+    code,
+    figures: { probe: sensor, tempC, ...figures },
+  })
+  const stuck = () => ofProbe('probe_stuck', { tempC: probes.tempC(sensor) })
+  const deadHeater = () => ({ kind: 'heater', code: 'heater_dead', figures: { probe: sensor, tempC } })
+
+  function forget() {
+    unansweredS = unansweredC = 0
+    lowC = peakC = tempC
+  }
+
+  function countHeat() {
+    const spare = kettle.spareHeat(sensor, heat.mean(1))
+    const plunges = isPlunging((-trend.rise(90) - toleranceC()) / 90, lossCPerS())
+    const isCooledByHand = plunges && tempC > ROOM_MAX_C
+    lowC = Math.min(lowC, tempC)
+    const gainC = tempC - lowC >= Math.max(0.3, 1.5 * toleranceC()) ? tempC - lowC : 0
+    if (gainC > 0) lowC = peakC = tempC
+
+    const seconds = plunges ? 0 : spare
+    const degrees = rate() * spare * (isCooledByHand ? 0.5 : 1)
+    unansweredS = Math.max(0, unansweredS + seconds - gainC * ANSWERS_PER_DEGREE.seconds)
+    unansweredC = Math.max(0, unansweredC + degrees - gainC * ANSWERS_PER_DEGREE.degrees)
+  }
+
+  function notWarming({ mode }) {
+    const { seconds, degrees, soonestS } = MAX_UNANSWERED
+    if (unansweredS < seconds && unansweredC < Math.max(degrees, soonestS * rate())) return null
+    const fallC = peakC - tempC
+    if (fallC > Math.max(6, (peakC - ROOM_MAX_C) / 2)) return ofProbe('probe_out', { fromC: peakC })
+    const hasCooled = fallC > Math.max(0.15, toleranceC())
+    if (tempC <= ROOM_MAX_C && !hasCooled) return ofProbe('probe_cold')
+    if (!hasCooled && probes.unchangedS(sensor) >= LAG_S) return stuck()
+    const hasLid = mode === 'mashing' || mode === 'manual'
+    if (hasLid && heat.mean(1) < AMPLE_HEAT && tempC > ROOM_MAX_C) return null
+    return hasCooled ? deadHeater() : stuck()
+  }
+
+  function coolsFromTheBoil() {
+    // An open tun can lose most of its heat with the lid off, but only with no heat does it cool as fast as this.
+    const leastCPerS = sensor === 'mash' ? 0.7 * lossCPerS() : 0
+    return COOLING_SPANS.some(({ spanS, fallC }) => {
+      const leastC = Math.max(fallC, toleranceC(), leastCPerS * spanS)
+      const fell = agoS => -trend.rise(spanS, agoS) >= leastC
+      const wasHeated = agoS => kettle.spareHeat(sensor, heat.mean(spanS, agoS)) > 0
+      const keepsFalling = () => trend.rise(spanS) < trend.rise(spanS, spanS) / 2 && trend.rise(spanS / 2) < 0
+      return fell(0) && fell(spanS) && keepsFalling() && wasHeated(0) && wasHeated(spanS) && wasHeated(2 * spanS)
+    })
+  }
+
+  /** A reading that stays the same is sound only while the heat stays the same, and about meets the losses. */
+  function ignoresTheHeat() {
+    const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
+    if (spanS < LAG_S) return false
+    const byChangeC = (rate() * Math.abs(heat.rise(spanS, LAG_S / 2)) * spanS) / 4
+    const byCoolingC = (lossCPerS() / 2 - rate() * (heat.mean(spanS) ?? 1)) * spanS
+    return Math.max(byChangeC, byCoolingC) > 1.5 + 2 * toleranceC()
+  }
+
+  /** What boils below water is rich in alcohol, and gets hotter as that leaves. */
+  function richBoilStands({ goal, boilsOff }) {
+    const losesVapour = boilsOff || (goal?.sensor === sensor && !isAt(goal) && !probes.columnIsHot())
+    if (probes.unchangedS(sensor) === 0) standingHeatC = 0
+    if (losesVapour && tempC < LOWEST_BOIL_C.mash) standingHeatC += rate() * kettle.spareHeat(sensor, heat.mean(1))
+    return standingHeatC > 10 + 80 * toleranceC()
+  }
+
+  /** Called each second of a run. Gives an alarm's cause, or null. */
+  return function check(run) {
+    if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return null
+    tempC = probes.smoothC(sensor)
+    const mayBoil = kettle.mayBoil(sensor)
+    if (mayBoil || isAt(run.goal) || lowC === Infinity) forget()
+    else countHeat()
+
+    if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
+    if (!mayBoil) return notWarming(run) ?? (tempC > ROOM_MAX_C && ignoresTheHeat() ? stuck() : null)
+    if (richBoilStands(run)) return stuck()
+    return coolsFromTheBoil() ? deadHeater() : null
+  }
+}
