@@ -65,12 +65,13 @@ export function createMachine({ fitted, saved: stored, calendarMs = () => null }
     cooling.meetAlarm()
   }
 
-  function protect(dtS, powerPct) {
+  function protect(dtS) {
     const stage = runner.stage()
     const needs = [...(stage?.needs ?? []), ...(stage ? context.cutoff.needs() : [])]
     if (heater.goal()) needs.push(heater.goal().sensor)
     if (takeoff.measured()?.done === false || (stage && saved.run.jarMl)) needs.push('column')
-    guard.watch(dtS, { mode: stage && saved.run.mode, powerPct, needs })
+    const mode = stage && saved.run.mode
+    guard.watch(dtS, { mode, needs, goal: heater.goal(), boilsOff: mode === 'distillation' && takeoff.runsFreely() })
     guard.dangers().forEach(raise)
   }
 
@@ -124,7 +125,7 @@ export function createMachine({ fitted, saved: stored, calendarMs = () => null }
 
       probes.read(dtS, sample)
       kettle.watch(dtS, powerPct)
-      protect(dtS, powerPct)
+      protect(dtS)
       if (dtS > 0) context.alerts.tick()
       if (dtS > 0 && runner.stage()) {
         context.column.tick()

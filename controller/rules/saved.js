@@ -53,7 +53,14 @@ const factoryFresh = fitted => ({
 
 function alarmFromVersion1({ kind, probe, stuckAtC }) {
   const probeCode = stuckAtC === undefined ? 'probe_lost' : 'probe_stuck'
-  return { id: newId(), kind, probe, code: kind === 'sensor' ? probeCode : kind, figures: { stuckAtC }, at: null }
+  return {
+    id: newId(),
+    kind,
+    probe,
+    code: kind === 'sensor' ? probeCode : kind,
+    figures: { tempC: stuckAtC },
+    at: null,
+  }
 }
 
 const fromVersion1 = ({ settings, state, alarm, run }, fresh) => ({

@@ -18,7 +18,7 @@ const SENTENCES = byCode(EVENTS, CAUSES, NEXT_STEPS, MASH_SENTENCES)
 const REFUSALS = byCode(REFUSAL_WORDS)
 
 const EVENT_TYPE_NAMES = {
-  stage_change: 'Stage',
+  stage_change: 'Stage change',
   setpoint: 'Setpoint',
   valve: 'Valve',
   alarm: 'Alarm',

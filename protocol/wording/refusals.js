@@ -3,7 +3,7 @@ import { listed, partName } from './names.js'
 
 /** By a refusal's `cause`, or else its `reason`. Each is a clause, to follow "… failed: " or "Unavailable: ". */
 export const REFUSAL_WORDS = {
-  not_idle: () => 'the controller is not idle',
+  not_idle: () => 'a run is in progress, or has not been cleared with Done',
   alarm_active: () => 'the alarm must be reset first',
   alarm_persists: () => 'its cause is still there',
   out_of_range: () => 'the value is beyond what the controller allows',

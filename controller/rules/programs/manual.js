@@ -73,6 +73,7 @@ export function manual(program, context) {
 
       warnings: () => [
         ...(isCollectingBody() ? [driftWarning(), tailsWarning()] : []),
+        fullJarWarning(context),
         isStill() && depletion.isSpent() && heater.powerPct() > 0 && { code: 'only_water' },
       ],
 
