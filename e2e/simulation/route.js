@@ -60,7 +60,7 @@ export function createRoute({ address, relay, random, watch }) {
 
     const connection = {
       send: frame => back.carry(() => tell('message', String(frame)), String(frame)),
-      ping: () => back.carry(() => open && out.carry(() => session?.heard())),
+      ping: () => back.carry(() => open && out.carry(() => session?.pong())),
       close() {
         back.carry(endAtDevice)
         queueMicrotask(endAtRelay)
