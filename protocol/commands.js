@@ -25,9 +25,6 @@ import { DEFAULT_SETTINGS, settingsSchema } from './settings.js'
 import { endReasonOf, PROGRAM_MODES, TAKEOFF_STATES } from './states.js'
 import { FEATURES } from './status.js'
 
-export { shortId } from './fields.js'
-export { REFUSALS } from './refusals.js'
-
 export const EMERGENCY_STOP = 'emergency_stop'
 
 const none = z.object({})
@@ -269,8 +266,6 @@ function refusalOfProductValve({ valve, open, stopAfterMl }, status) {
     unless(stopAfterMl === undefined || !isUnderWayElsewhere(status.measured, valve), 'measuring')
   )
 }
-
-export const COMMAND_ARGS = Object.fromEntries(Object.entries(COMMANDS).map(([name, { args }]) => [name, args]))
 
 /** The condition for what the run is waiting for, if anything. */
 export const waitOf = ({ conditions }) => conditions?.find(({ kind }) => kind === 'wait')

@@ -9,9 +9,6 @@ export const MAX_PAUSES = 10
 export const TAILS_SHORT_C = 3.5
 export const END_SHORT_C = 1
 
-export const TAILS_FROM_C = WATER_BOILS_C - TAILS_SHORT_C
-export const RECTIFICATION_END_C = WATER_BOILS_C - END_SHORT_C
-
 /** Tails go to a jar of their own by the body's valve, stay in the boiler, or leave by the heads' valve. */
 export const TAILS_CHOICES = ['jar', 'none', 'heads']
 

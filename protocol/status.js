@@ -4,8 +4,6 @@ import { amount, calendarMs, extra, label, listOf, orUnknown, shortId, statement
 import { settingsSchema } from './settings.js'
 import { END_REASONS, isRunning, UNKNOWN } from './states.js'
 
-export { extra } from './fields.js'
-
 /** What a controller may list in `features`; the app hides what is not listed. */
 export const FEATURES = {
   history: 'history',

@@ -34,10 +34,10 @@ export function createConditions({ saved, settings, emit, calendarMs }) {
     saved.notices = saved.notices.filter(notice => !matches(notice))
   }
 
-  function reportOne(kind, condition, more) {
+  function reportOne(kind, condition, dismissible = false) {
     const { id, code, probe, at } = condition
-    const figures = { probe, ...condition.figures }
-    return { ...statementOf({ code, figures }, settings()), id, kind, agoS: agoS(condition), at, ...more }
+    const { figures, detail } = statementOf({ code, figures: { probe, ...condition.figures } }, settings())
+    return { id, kind, code, figures, detail, agoS: agoS(condition), at, dismissible }
   }
 
   return {
@@ -86,7 +86,7 @@ export function createConditions({ saved, settings, emit, calendarMs }) {
       ...saved.alarms.map(alarm => reportOne('alarm', alarm)),
       ...(wait ? [reportOne('wait', wait)] : []),
       ...[...warnings.values()].map(warning => reportOne('warning', warning)),
-      ...saved.notices.map(notice => reportOne('warning', notice, { dismissible: true })),
+      ...saved.notices.map(notice => reportOne('warning', notice, true)),
     ],
   }
 }

@@ -1,4 +1,5 @@
 import { liquidAbvBoilingAt, vapourAbvAt } from '../../protocol/equilibrium.js'
+import { clampTo } from '../../protocol/ranges.js'
 import { heatCapacityJPerMlK, latentHeatJPerMl } from '../heat.js'
 
 /** Assumed when a hot start leaves no ramp from which to judge the kettle. */
@@ -31,6 +32,9 @@ const LONGEST_WINDOW = 0.22
 const RICH_BOILER_C = 86
 const STRONG_VAPOUR_C = 84
 
+/** Even a rich boiler climbs within this many windows, if anything is really leaving it. */
+const BLOCKED_WINDOWS = 6
+
 /** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
 const NEARLY_DRY_SHARE = 0.75
 
@@ -49,12 +53,11 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   let meteredShare, boiledShare
   // The sum of each second's loss as a share of what was then left.
   let drawn
-  let boilingS, marks, isFlat
+  let boilingS, marks, flatWindows
 
   function reset() {
-    meteredShare = boiledShare = drawn = boilingS = 0
+    meteredShare = boiledShare = drawn = boilingS = flatWindows = 0
     marks = []
-    isFlat = false
   }
 
   const sensor = () => (saved.run.isTun || probes.tempC('boiler') === null ? 'mash' : 'boiler')
@@ -72,7 +75,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   /** The wattage cancels out against the kettle's size, so this share holds even if the setting is wrong. */
   function boiledOffMl(powerPct, tempC) {
     const watts = (settings().heaterPowerW * Math.max(0, powerPct - vapour.lossPct(sensor()))) / 100
-    const abv = saved.run.isTun || isFlat ? 0 : vapourAbvAt(boilingPoint.atSeaLevelC(tempC))
+    const abv = saved.run.isTun || isSpent() ? 0 : vapourAbvAt(boilingPoint.atSeaLevelC(tempC))
     return watts / latentHeatJPerMl(abv)
   }
 
@@ -88,15 +91,15 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     if (marks.length >= MAX_MARKS) marks = marks.filter((mark, index) => index % 2 === 0)
     marks.push({ drawn, tempC: Math.max(tempC, marks.at(-1)?.tempC ?? tempC) })
 
-    const fitted = Math.min(LONGEST_WINDOW * drawn, Math.max(SHORTEST_WINDOW * drawn, WINDOW_SHARE))
-    const window = hadAlcohol() ? fitted : WINDOW_SHARE
-    const before = marks.findLast(mark => mark.drawn <= drawn - window)
-    isFlat = before !== undefined && marks.at(-1).tempC - before.tempC < FLAT_C
+    const lastCooler = marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= FLAT_C)
+    const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: LONGEST_WINDOW * drawn }, WINDOW_SHARE)
+    flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : WINDOW_SHARE)
   }
 
+  /** A column that still reads as spirit speaks against it, so the boiler must then be level for longer. */
   function isSpent() {
-    if (!isFlat || (isMetered() && holdsSpirit())) return false
-    return probes.smoothC(sensor()) >= RICH_BOILER_C || climbC() >= 2 * HAD_ALCOHOL_C
+    const isLevel = flatWindows >= (isMetered() && holdsSpirit() ? 2 : 1)
+    return isLevel && (probes.smoothC(sensor()) >= RICH_BOILER_C || climbC() >= 2 * HAD_ALCOHOL_C)
   }
 
   reset()
@@ -127,12 +130,13 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     /** Why the run must end, whatever its stage is waiting for; or null. */
     ending() {
       const figures = { boilerC: probes.smoothC(sensor()) }
-      const boiledDown = { code: 'boiled_down', figures: { pct: Math.round(20 * boiledShare) * 5 }, missedAim: true }
-      if (boiledShare >= NEARLY_DRY_SHARE) return boiledDown
-      if (!isSpent()) return null
+      const nearlyDry = { code: 'nearly_dry', figures: { pct: Math.round(20 * boiledShare) * 5 }, missedAim: true }
+      if (boiledShare >= NEARLY_DRY_SHARE) return nearlyDry
+      const isBlocked = flatWindows >= BLOCKED_WINDOWS && saved.run.mode !== 'manual'
+      if (!isSpent()) return isBlocked ? { code: 'no_progress', figures, gaveUp: true } : null
       if (hadAlcohol()) return { code: 'spent', figures, waterC: figures.boilerC + LEFT_C }
       if (saved.run.mode !== 'manual') return { code: 'spent', figures }
-      return boiledShare + meteredShare >= WATER_SHARE ? boiledDown : null
+      return boiledShare + meteredShare >= WATER_SHARE ? nearlyDry : null
     },
   }
 }

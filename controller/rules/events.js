@@ -1,13 +1,12 @@
 import { MAX_DETAIL_LENGTH } from '../../protocol/history.js'
 import { describe } from '../../protocol/wording/index.js'
+import { hundredths } from './rounding.js'
 
 /** These still belong to a run that has ended. */
 const AFTERMATH = ['water_opened', 'water_shut_off', 'shut_tap', 'alarm_reset', 'fraction_set']
 
 /** These do even once it has been cleared, since the water runs on for some minutes. */
 const LAST_WATER = ['water_shut_off', 'shut_tap']
-
-export const hundredths = value => (typeof value === 'number' ? Math.round(value * 100) / 100 + 0 : value)
 
 /** Something that the rules have to say, as it goes on the wire. */
 export function statementOf({ code, figures: exact = {} }, settings) {

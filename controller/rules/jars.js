@@ -1,6 +1,6 @@
 import { outletOf, partOf } from '../../protocol/equipment.js'
 import { MAX_JARS } from '../../protocol/status.js'
-import { hundredths } from './events.js'
+import { hundredths, tenths } from './rounding.js'
 
 /** Where a still with no valve pours. */
 const SPOUT = 'spout'
@@ -18,10 +18,19 @@ const emptyJar = number => ({
   columnToC: null,
 })
 
-export function reportJar({ ethanolMl, lastS, valve, pouredAs, isNamed, ...jar }) {
-  const abv = ethanolMl === null || jar.ml === 0 ? null : Math.round((100 * ethanolMl) / jar.ml)
-  return { ...jar, ml: Math.round(jar.ml * 10) / 10, abv, toS: valve ? null : lastS }
-}
+export const reportJar = jar => ({
+  number: jar.number,
+  fraction: jar.fraction,
+  outlet: jar.outlet,
+  ml: tenths(jar.ml),
+  abv: jar.ethanolMl === null || jar.ml === 0 ? null : Math.round((100 * jar.ethanolMl) / jar.ml),
+  fromS: jar.fromS,
+  toS: jar.valve ? null : jar.lastS,
+  boilerFromC: jar.boilerFromC,
+  boilerToC: jar.boilerToC,
+  columnFromC: jar.columnFromC,
+  columnToC: jar.columnToC,
+})
 
 /**
  * The run's jars. Each product valve fills at most one at a time, which has that `valve` until it is closed.
@@ -44,7 +53,7 @@ export function createJars({ saved, settings, has, emit, probes, vapour }) {
   /** An empty jar is not worth a record, and stays to be used for whatever comes next. */
   function close(jar) {
     if (!jar?.valve || jar.ml === 0) return
-    for (const field of ['valve', 'pouredAs', 'isNamed']) delete jar[field]
+    jar.valve = null
     emit('valve', 'jar_closed', reportJar(jar), jar.ml)
   }
 

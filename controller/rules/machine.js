@@ -104,6 +104,16 @@ export function createMachine({ fitted, saved: stored, calendarMs = () => null }
     return isNewNotice || (wait && conditions.agoS(wait) % BEEP_EVERY_S === 0) ? 0.3 : 0
   }
 
+  const SHARES = {
+    heater: () => context.heaterPct() / 100,
+    valveA: () => takeoff.shareOf('A'),
+    valveB: () => takeoff.shareOf('B'),
+    cooling: () => Number(cooling.isOpen()),
+    contactor: () => Number(mayHeat()),
+    buzzer: buzzerShare,
+  }
+  const fittedOutputs = Object.keys(SHARES).filter(has)
+
   if (saved.run?.endReason === null) {
     events.emit('connection', 'power_lost')
     runner.end('stopped', 'connection_lost', { code: 'power_cut' })
@@ -142,15 +152,9 @@ export function createMachine({ fitted, saved: stored, calendarMs = () => null }
 
     /** What to write to the driver: the share of the coming second for which each fitted output is on. */
     outputs() {
-      const shares = {
-        heater: context.heaterPct() / 100,
-        valveA: takeoff.shareOf('A'),
-        valveB: takeoff.shareOf('B'),
-        cooling: Number(cooling.isOpen()),
-        contactor: Number(mayHeat()),
-        buzzer: buzzerShare(),
-      }
-      return Object.fromEntries(Object.entries(shares).filter(([name]) => has(name)))
+      const shares = {}
+      for (const output of fittedOutputs) shares[output] = SHARES[output]()
+      return shares
     },
   }
 }

@@ -1,8 +1,7 @@
 import { outletOf, PRODUCT_VALVES } from '../../protocol/equipment.js'
-import { hundredths, statementOf } from './events.js'
+import { statementOf } from './events.js'
 import { reportJar } from './jars.js'
-
-const tenths = value => (value === null ? null : Math.round(value * 10) / 10)
+import { hundredths, tenths } from './rounding.js'
 
 const NO_STAGE = { stages: [], stageIndex: null, stageId: null, stageLeftS: null, cause: null, next: null }
 

@@ -1,7 +1,6 @@
 import { outletOf, OUTLETS, partOf, PRODUCT_VALVES, VALVE_TEST_S } from '../../protocol/equipment.js'
 import { createPulses } from './pulses.js'
-
-const ROUNDING_ML = 1e-6
+import { ROUNDING_ML } from './rounding.js'
 
 /** A valve may draw on what the column holds for this long before it is short of condensate. */
 const STARVED_AFTER_S = 20

@@ -1,5 +1,5 @@
 import { AZEOTROPE_BOILS_C, liquidAbvBoilingAt, vapourAbvAt, WATER_BOILS_C } from '../../protocol/equilibrium.js'
-import { COLUMN_LOSS_W, TYPICAL_KETTLE_LOSS_W } from '../../protocol/supply.js'
+import { COLUMN_LOSS_W, POT_HEAD_LOSS_W, TYPICAL_KETTLE_LOSS_W } from '../../protocol/supply.js'
 import { latentHeatJPerMl } from '../heat.js'
 
 /** A reading this far outside the boiling range of spirit and water is not that of their vapour. */
@@ -34,7 +34,7 @@ export function createVapour({ saved, settings, has, probes, kettle, boilingPoin
 
   function estimateSupplyMlH() {
     const boilingW = (settings().heaterPowerW * (powerPct - lossPct('boiler'))) / 100
-    const toCondenserW = Math.max(0, boilingW - (isPotStill() ? 0 : COLUMN_LOSS_W))
+    const toCondenserW = Math.max(0, boilingW - (isPotStill() ? POT_HEAD_LOSS_W : COLUMN_LOSS_W))
     return (3600 * toCondenserW) / latentHeatJPerMl(vapourAbvAt(vapourSeaLevelC() ?? AZEOTROPE_BOILS_C))
   }
 

@@ -40,8 +40,9 @@ export const CAUSES = {
   no_vapour_came: ({ boilerC, pct }) =>
     `No vapour came. The boiler stayed at ${degrees(boilerC)}, so ${formatPower(pct)} power is too little for this still.`,
   nothing_flowed: ({ waitedS }) => `Nothing was collected for ${formatSpan(waitedS)}, so the heater was switched off.`,
-  boiled_down: ({ pct }) =>
-    `About ${pct}% of the kettle had boiled away, so the run ended before the element was bare.`,
+  nearly_dry: ({ pct }) => `About ${pct}% of the kettle had boiled away, so the run ended before the element was bare.`,
+  no_progress: ({ boilerC }) =>
+    `The boiler stayed at ${degrees(boilerC)} however much was counted, so the valve may be blocked.`,
   unanswered: ({ waitedS }) => `Nobody answered in ${formatSpan(waitedS)}, so the run ended unfinished.`,
   hold_expired: ({ waitedS }) => `Take-off was on hold for ${formatSpan(waitedS)}, so the run ended unfinished.`,
 }

@@ -54,8 +54,14 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
     if (!isClearlyRich()) progress.slowedTo = (progress.slowedTo ?? 1) * SLOWER
   }
 
+  /** The smallest delta is within a poor probe's noise, so the last minute as a whole must show most of it. */
+  function hasDrifted() {
+    const deltaC = Math.max(bodyDeltaC, probes.toleranceC('column'))
+    return column.driftC() >= deltaC && trend().mean(60) - column.referenceC() >= 0.75 * deltaC
+  }
+
   function watchFlowing(progress) {
-    if (column.driftC() >= Math.max(bodyDeltaC, probes.toleranceC('column'))) {
+    if (hasDrifted()) {
       progress.pausedS = 0
       takeoff.set('takeoff', false, { code: 'drift_pause', figures: { driftC: column.driftC() } })
     } else if (hasSettledLower()) takeReference('reference_moved')

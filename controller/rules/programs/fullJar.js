@@ -1,4 +1,4 @@
-const ROUNDING_ML = 1e-6
+import { ROUNDING_ML } from '../rounding.js'
 
 /** A pot still's volume is only an estimate, and it drips on after the heat is cut, so it stops this far short. */
 const POT_MARGIN = 0.1

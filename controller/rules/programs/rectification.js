@@ -1,5 +1,6 @@
 import { WATER_BOILS_C } from '../../../protocol/equilibrium.js'
 import { END_SHORT_C } from '../../../protocol/programs.js'
+import { ROUNDING_ML } from '../rounding.js'
 import { bodyRules } from './body.js'
 import { fractionStage } from './fraction.js'
 import { heatingOutcome } from './stalls.js'
@@ -12,8 +13,6 @@ const ABOVE_LOSSES_PCT = 35
 
 /** Vapour this much hotter than pure spirit is mostly water. */
 const WEAK_VAPOUR_C = 14
-
-const ROUNDING_ML = 1e-6
 
 export function rectification(program, context) {
   const { headsMl, headsRateMlH, bodyRateMlH, stabiliseMin, workingPowerPct, tails } = program
