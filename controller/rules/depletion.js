@@ -2,8 +2,9 @@ import { liquidAbvBoilingAt, vapourAbvAt } from '../../protocol/equilibrium.js'
 import { clampTo } from '../../protocol/ranges.js'
 import { heatCapacityJPerMlK, latentHeatJPerMl } from '../heat.js'
 
-/** Assumed when a hot start leaves no ramp from which to judge the kettle. */
+/** Assumed when a hot start leaves no ramp from which to judge the kettle. It may be out by this factor either way. */
 const TYPICAL_KETTLE_ML = 20000
+const TYPICAL_WITHIN = 4
 
 /** The vessel's own heat capacity, for each ml that it holds. */
 const VESSEL_J_PER_ML_K = 0.4
@@ -63,6 +64,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   const sensor = () => (saved.run.isTun || probes.tempC('boiler') === null ? 'mash' : 'boiler')
   const climbC = () => (marks.length > 0 ? marks.at(-1).tempC - marks[0].tempC : 0)
   const hadAlcohol = () => climbC() >= HAD_ALCOHOL_C
+  const doubt = () => (kettle.rateCPerS(sensor()) ? 1 : TYPICAL_WITHIN)
   const holdsSpirit = () => probes.columnIsHot() && (probes.tempC('column') ?? Infinity) < STRONG_VAPOUR_C
 
   function kettleMl() {
@@ -120,7 +122,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
       const lost = Math.max(metered, takeoff.runsFreely() ? boiled : boiled / 2)
       meteredShare += isMetered() ? metered : 0
       boiledShare += boiled
-      drawn += lost / Math.max(1 - NEARLY_DRY_SHARE, 1 - meteredShare - boiledShare)
+      drawn += lost / Math.max(1 - NEARLY_DRY_SHARE, 1 - (meteredShare + boiledShare) / doubt())
 
       boilingS += 1
       if (boilingS >= PROBE_CATCHES_UP_S && boilingS % MARK_EVERY_S === 0) addMark()
@@ -130,13 +132,13 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     /** Why the run must end, whatever its stage is waiting for; or null. */
     ending() {
       const figures = { boilerC: probes.smoothC(sensor()) }
-      const nearlyDry = { code: 'nearly_dry', figures: { pct: Math.round(20 * boiledShare) * 5 }, missedAim: true }
-      if (boiledShare >= NEARLY_DRY_SHARE) return nearlyDry
+      const nearlyDry = { code: 'nearly_dry', missedAim: true }
+      if (boiledShare >= NEARLY_DRY_SHARE * doubt()) return nearlyDry
       const isBlocked = flatWindows >= BLOCKED_WINDOWS && saved.run.mode !== 'manual'
       if (!isSpent()) return isBlocked ? { code: 'no_progress', figures, gaveUp: true } : null
       if (hadAlcohol()) return { code: 'spent', figures, waterC: figures.boilerC + LEFT_C }
       if (saved.run.mode !== 'manual') return { code: 'spent', figures }
-      return boiledShare + meteredShare >= WATER_SHARE ? nearlyDry : null
+      return boiledShare + meteredShare >= WATER_SHARE / doubt() ? nearlyDry : null
     },
   }
 }

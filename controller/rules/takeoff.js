@@ -140,7 +140,7 @@ export function createTakeoff({ saved, settings, has, emit, vapour, jars, waits 
       const isStarved = openValves().length > 0 && !runsFreely() && flowMlH() < drawMlH()
       starvedS = isStarved && vapour.isPresent() ? starvedS + 1 : 0
       if (runsFreely() || starvedS >= STARVED_AFTER_S) saved.run.estimated ||= !saved.run.isTun
-      if (runsFreely()) return count('takeoff', flowMlH() / 3600)
+      if (runsFreely()) return count('takeoff', (flowMlH() * (1 + vapour.unseenS())) / 3600)
 
       const mlPerS = mlPerOpenS()
       let totalMl = 0

@@ -13,6 +13,8 @@ export function createVapour({ saved, settings, has, probes, kettle, boilingPoin
   let powerPct = 0
   let presentForS = 0
   let supplyMlH = 0
+  let unseenS = 0
+  let boilingForS = 0
 
   const topProbe = ['column', 'takeoff'].find(has)
   const isPotStill = () => saved.run?.startMode === 'distillation' || !(has('valveA') || has('valveB'))
@@ -51,7 +53,13 @@ export function createVapour({ saved, settings, has, probes, kettle, boilingPoin
       powerPct = nextPowerPct
       presentForS = isPresent() ? presentForS + dtS : 0
       supplyMlH = isPresent() ? estimateSupplyMlH() : 0
+      if (topProbe || dtS === 0) return
+      unseenS = Math.max(0, kettle.boilingForS() - boilingForS - dtS)
+      boilingForS = kettle.boilingForS()
     },
+
+    /** With only a boiler probe, the boil shows minutes after it began. In the second that it shows, this is how long it had gone on. */
+    unseenS: () => unseenS,
 
     /** In % ABV. A degree of altitude is worth ten points, so it is null unless the boiling point is known. */
     strength() {

@@ -40,7 +40,7 @@ export const CAUSES = {
   no_vapour_came: ({ boilerC, pct }) =>
     `No vapour came. The boiler stayed at ${degrees(boilerC)}, so ${formatPower(pct)} power is too little for this still.`,
   nothing_flowed: ({ waitedS }) => `Nothing was collected for ${formatSpan(waitedS)}, so the heater was switched off.`,
-  nearly_dry: ({ pct }) => `About ${pct}% of the kettle had boiled away, so the run ended before the element was bare.`,
+  nearly_dry: () => 'Much of the kettle may have boiled away, so the run ended before the element was bare.',
   no_progress: ({ boilerC }) =>
     `The boiler stayed at ${degrees(boilerC)} however much was counted, so the valve may be blocked.`,
   unanswered: ({ waitedS }) => `Nobody answered in ${formatSpan(waitedS)}, so the run ended unfinished.`,

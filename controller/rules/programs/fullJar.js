@@ -1,12 +1,15 @@
+import { clampTo } from '../../../protocol/ranges.js'
 import { ROUNDING_ML } from '../rounding.js'
 
 /** A pot still's volume is only an estimate, and it drips on after the heat is cut, so it stops this far short. */
-const POT_MARGIN = 0.1
+const POT_MARGIN_ML = 150
+const POT_MARGIN_SHARE = { min: 0.1, max: 0.3 }
 
 const WARN_AHEAD_S = 5 * 60
 
 function usableRoomMl({ saved, jars, takeoff }, valve) {
-  const marginMl = takeoff.isUnmetered() ? POT_MARGIN * (saved.run.jarMl ?? 0) : 0
+  const { jarMl } = saved.run
+  const marginMl = jarMl && takeoff.isUnmetered() ? jarMl * clampTo(POT_MARGIN_SHARE, POT_MARGIN_ML / jarMl) : 0
   return jars.roomMl(valve) - marginMl
 }
 
