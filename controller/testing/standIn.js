@@ -13,7 +13,10 @@ export function assertNear(actual, expected, tolerance) {
   assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`)
 }
 
-function fakeSocket(sent) {
+export const installFakeClock = () =>
+  FakeTimers.install({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance'] })
+
+export function fakeSocket(sent) {
   const socket = Object.assign(new EventEmitter(), {
     answersPings: true,
     terminated: false,
@@ -31,9 +34,7 @@ function fakeSocket(sent) {
  * `storage` is a Map of its files' text, by name.
  */
 export function openStandIn(t, { storage, ...options } = {}) {
-  const clock = FakeTimers.install({
-    toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance'],
-  })
+  const clock = installFakeClock()
   const sent = []
   const logged = []
   const sockets = []
