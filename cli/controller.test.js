@@ -7,11 +7,10 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import seedrandom from 'seedrandom'
 import { eventually, pairedPhone } from '../server/testing/client.js'
-import { cli, launch, newFolder, serve } from '../server/testing/processes.js'
+import { cli, newFolder, serve } from '../server/testing/processes.js'
 import { CODE, ID } from '../server/testing/samples.js'
 
-const fileOf = relative => fileURLToPath(new URL(relative, import.meta.url))
-const TUN = ['--driver', fileOf('../controller/testing/tunDriver.js')]
+const TUN = ['--driver', fileURLToPath(new URL('../controller/testing/tunDriver.js', import.meta.url))]
 
 const commandFor = (server, flags) => ['controller', '--server', server.url, '--id', ID, '--code', CODE, ...flags]
 
@@ -131,9 +130,8 @@ const canMount = spawnSync('unshare', ['-rm', 'true']).status === 0
 test('a limit and an alarm that met a full disk are saved once there is room', { skip: !canMount }, async t => {
   const { server, start, pair } = await setUp(t)
   const DATA_DIR = newFolder()
-  const onSmallDisk = ['-rm', 'sh', '-c', 'mount -t tmpfs -o size=64k none "$DATA_DIR" && exec "$@"', 'sh']
-  const command = [...onSmallDisk, process.execPath, fileOf('main.js'), ...commandFor(server, TUN)]
-  const first = launch(t, 'unshare', command, { DATA_DIR })
+  const onSmallDisk = ['unshare', '-rm', 'sh', '-c', 'mount -t tmpfs -o size=64k none "$DATA_DIR" && exec "$@"', 'sh']
+  const first = cli(t, commandFor(server, TUN), { DATA_DIR }, onSmallDisk)
   const phone = await pair()
   const disk = `/proc/${first.child.pid}/root${DATA_DIR}`
 

@@ -15,10 +15,10 @@ const SAVE_EVERY_S = 30
 // However fast a simulation runs.
 const SHORTEST_SAVE_INTERVAL_MS = 100
 
-function messagesOf(event, report) {
+function messagesOf(event) {
   const message = { op: 'event', ...event }
-  const { kind = report.alarm, probe = report.alarmProbe } = event.figures ?? {}
-  return event.type === 'alarm' ? [{ op: 'alarm', kind, probe: probe ?? undefined }, message] : [message]
+  if (event.type !== 'alarm') return [message]
+  return [{ op: 'alarm', kind: event.figures.kind, probe: event.figures.probe ?? undefined }, message]
 }
 
 /**
@@ -78,7 +78,7 @@ export function bootController({ driver, store, calendar, onRunStart, log, ...li
     runLog.record(report, events, missedS === 0)
     const wasDated = runLog.dateLatestRun()
     if (mustSave || wasDated || events.length > 0) save()
-    return events.flatMap(event => messagesOf(event, report))
+    return events.flatMap(messagesOf)
   }
 
   /** Brings everything up to date between two ticks. */

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
 import { DEFAULT_PROGRAMS } from '../../protocol/programs.js'
-import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
 import { openStandIn } from '../testing/standIn.js'
 
 const mash = runId => ['start_run', { runId, mode: 'mashing', program: DEFAULT_PROGRAMS.mashing }]
@@ -32,6 +31,20 @@ test('a stop that is repeated after a reset and thousands of commands does not a
   for (let count = 0; count < 5000; count++) standIn.ask('stop_run')
   standIn.do('emergency_stop', {}, { id: 'stop' })
   assert.equal(standIn.status().state, 'idle')
+})
+
+test('an answer to a wait that is repeated after a power cut does not answer the next wait', t => {
+  const standIn = openStandIn(t)
+  const isWaiting = ({ run }) => run.waitingFor !== null
+  standIn.start('mashing', { pauses: [{ tempC: 35, holdMin: 2, wait: true, waitAfter: true }] })
+  standIn.until(isWaiting)
+  standIn.do('continue_run', {}, { id: 'grain is in' })
+  standIn.fastForward(30)
+  standIn.cutPower()
+  standIn.do('resume_run')
+  standIn.until(isWaiting)
+  standIn.do('continue_run', {}, { id: 'grain is in' })
+  assert.ok(isWaiting(standIn.status()))
 })
 
 test('a stop is obeyed whatever its fields', t => {
@@ -103,6 +116,7 @@ test('two starts at once make one run, and a run id is used once', t => {
 
 test('bad commands are refused and change nothing', t => {
   const standIn = openStandIn(t)
+  const settings = structuredClone(standIn.status().settings)
   for (const name of ['make_tea', 'constructor', '__proto__']) assert.equal(standIn.ask(name), 'unknown_command')
   const bad = [
     power(101),
@@ -117,5 +131,5 @@ test('bad commands are refused and change nothing', t => {
   for (const command of bad) assert.equal(standIn.ask(...command), 'out_of_range')
   for (const frame of ['', '{', 'null', '{"op":"cmd"}']) standIn.sockets[0].emit('message', frame)
   assert.equal(standIn.status().state, 'idle')
-  assert.deepEqual(standIn.status().settings, { ...DEFAULT_SETTINGS, valveFlowMlH: 6000 })
+  assert.deepEqual(standIn.status().settings, settings)
 })

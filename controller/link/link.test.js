@@ -134,6 +134,7 @@ test('silence sends nothing on an open socket, and ignoring drops only commands'
 
   standIn.clear('silence')
   standIn.cause('ignore')
+  standIn.do('ping')
   standIn.sent.length = 0
   assert.equal(standIn.ask('set_power', { pct: 50 }), undefined)
   standIn.clock.tick(10000)

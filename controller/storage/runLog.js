@@ -14,7 +14,7 @@ const numberIn = name => Number(/^(?:run|log)-(\d+)\.json$/.exec(name)?.[1] ?? -
 
 function readingOf(status, probesWereRead) {
   const values = probesWereRead
-    ? { ...status, rateMlH: status.flowMlH ?? status.rateMlH, leak: Boolean(status.leak) }
+    ? { ...status, rateMlH: status.flowMlH, leak: Boolean(status.leak) }
     : { powerPct: 0, rateMlH: 0, leak: false }
   return READING_COLUMNS.map(column => (column === 'atS' ? status.run.elapsedS : (values[column] ?? null)))
 }

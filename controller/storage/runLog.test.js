@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
 import { MAX_FRAME_BYTES } from '../../protocol/messages.js'
+import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
 import { openStandIn } from '../testing/standIn.js'
-import { LOG_LIMITS } from './runLog.js'
+import { folderInMemory } from './folder.js'
+import { createRunLog, LOG_LIMITS } from './runLog.js'
+import { openStore } from './store.js'
 
 const timesOf = pages => pages.flatMap(({ readings }) => readings.map(([atS]) => atS))
 const eventsOf = pages => pages.flatMap(({ events }) => events)
@@ -21,8 +24,9 @@ test('the log holds a reading every 5 s and one at the end, and the events as th
   const standIn = openStandIn(t)
   standIn.start('distillation', {}, 'wash')
   standIn.clock.tick(2000)
-  standIn.fastForward(3001)
+  standIn.fastForward(2999)
   standIn.cause('leak')
+  standIn.fastForward(2)
   const live = standIn.sentOf('event').map(({ op, ...event }) => event)
   const pages = standIn.pages('wash')
 
@@ -30,7 +34,13 @@ test('the log holds a reading every 5 s and one at the end, and the events as th
   assert.deepEqual(pages[0].readings[0], [0, 20, 20, 20, 20, 20, 100, 0, false])
   assert.deepEqual(pages.at(-1).readings.at(-1).slice(6), [0, 0, true])
   assert.deepEqual(eventsOf(pages), live)
-  assert.deepEqual([live[0].detail, live.at(-1).detail], ['heating', 'emergency'])
+  assert.deepEqual(standIn.details('stage_change'), ['heating', 'collecting', 'emergency'])
+  const { collectedMl, endCause, jars } = standIn.status().run
+  assert.ok(collectedMl.body > 0)
+  assert.deepEqual(
+    pages.map(page => page.jars),
+    [undefined, undefined, jars],
+  )
   assert.deepEqual(standIn.loggedRuns(), [
     {
       id: 'wash',
@@ -42,6 +52,12 @@ test('the log holds a reading every 5 s and one at the end, and the events as th
       endReason: 'emergency',
       alarm: 'leak',
       alarmProbe: null,
+      startMode: 'distillation',
+      startedAt: 0,
+      endCause,
+      missedAim: false,
+      collectedMl,
+      estimated: true,
     },
   ])
 })
@@ -136,15 +152,75 @@ test('the log keeps the latest runs, and erases the pages of those that it drops
   assert.equal(storage.size, 2 + 2 * (LOG_LIMITS.maxRuns - 1))
 })
 
-test('ten runs of 24 h are kept whole, and a run of days keeps its last three', t => {
-  const standIn = openStandIn(t)
-  const ids = Array.from({ length: 11 }, (_, index) => runFor(standIn, (index < 10 ? 24 : 80) * 3600))
+test('ten runs of 24 h are kept whole, and a run of days keeps its last three', () => {
+  const runLog = createRunLog({ store: openStore(folderInMemory(), assert.fail) })
+  const ids = Array.from({ length: 11 }, (_, index) => `run-${index}`)
+  for (const id of ids) {
+    for (const elapsedS of everyFive(0, (id === 'run-10' ? 80 : 24) * 3600)) {
+      runLog.record({ settings: DEFAULT_SETTINGS, run: { id, elapsedS } }, [], true)
+    }
+  }
+
+  function timesIn(runId) {
+    const pages = []
+    for (let next = { fromS: 0, fromSeq: 0 }; next; next = pages.at(-1).next) {
+      runLog.readPage({ runId, ...next }, DEFAULT_SETTINGS, page => pages.push(page))
+    }
+    return timesOf(pages)
+  }
   assert.deepEqual(
-    standIn.loggedRuns().map(({ id }) => id),
+    runLog.runs().map(({ id }) => id),
     ids.slice(1),
   )
-  assert.equal(timesOf(standIn.pages(ids[1])).length, 17281)
-  assert.equal(Math.round(timesOf(standIn.pages(ids[10]))[0] / 3600), 8)
+  assert.equal(timesIn('run-1').length, 17281)
+  assert.equal(Math.round(timesIn('run-10')[0] / 3600), 8)
+})
+
+test('the log follows a run that is edited, cut short, resumed and taken over, to the last shutting of its water', t => {
+  const standIn = openStandIn(t)
+  const program = { endBoilerC: 97, powerPct: 80 }
+  const logged = () => standIn.loggedRuns()[0]
+  standIn.start('distillation', {}, 'wash')
+  standIn.fastForward(3000)
+  standIn.do('set_program', { program })
+  standIn.cutPower()
+  assert.deepEqual([logged().endReason, logged().program], ['connection_lost', program])
+
+  standIn.do('resume_run')
+  standIn.fastForward(300)
+  standIn.do('take_over')
+  standIn.fastForward(300)
+  assert.deepEqual([logged().endReason, logged().mode, logged().startMode], [null, 'manual', 'distillation'])
+
+  standIn.do('stop_run')
+  standIn.do('emergency_stop')
+  standIn.do('reset_alarm')
+  standIn.until(({ valves }) => !valves.cooling)
+  const live = standIn.sentOf('event').map(({ op, ...event }) => event)
+  const pages = standIn.pages('wash')
+  assert.deepEqual(timesOf(pages), everyFive(0, 3600))
+  for (const event of live.filter(({ runId }) => runId)) assert.deepEqual(eventsOf(pages)[event.seq], event)
+  assert.match(eventsOf(pages).at(-1).detail, /water shut/)
+  assert.deepEqual(
+    [logged().endReason, logged().alarm, logged().eventCount],
+    ['user_stop', null, eventsOf(pages).length],
+  )
+})
+
+test('the longest runs still fit their frames', t => {
+  const standIn = openStandIn(t)
+  const pausesAt = tempC => Array(10).fill({ tempC, holdMin: 240, wait: false, waitAfter: false })
+  for (let count = 0; count < LOG_LIMITS.maxRuns; count++) {
+    standIn.ask('emergency_stop')
+    standIn.ask('reset_alarm')
+    standIn.start('mashing', { pauses: pausesAt(200 / 3) }, String(count).padStart(64, 'é'))
+  }
+  for (let count = 0; count < 60; count++)
+    standIn.do('set_program', { program: { pauses: pausesAt(40 + count / 3), chillC: 22 } })
+  assert.ok(standIn.loggedRuns().length >= LOG_LIMITS.minRuns)
+  standIn.pages(standIn.loggedRuns().at(-1).id)
+  for (const message of standIn.sentOf('history'))
+    assert.ok(Buffer.byteLength(JSON.stringify(message)) < MAX_FRAME_BYTES)
 })
 
 test('field case: a power cut ends the run as cut short, and the heater stays off', t => {
