@@ -39,6 +39,7 @@ const PLAIN_STAGE = {
   explain: ending => ending,
   // The key of a stage to go back to after an edit, given the program as it was. After a power cut, that is `resumeAt`.
   afterEdit: nothing,
+  movesTo: nothing,
 
   lastsS: Infinity,
   leftS: nothing,
