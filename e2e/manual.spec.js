@@ -210,7 +210,7 @@ test('PID holds the mash, and ending the run leaves nothing on', async ({ app, s
   await expect(app.shown('temp-mash')).toHaveText(/^67\.[2-8]$/)
   await app.toggle('Heads valve').click()
   await expect(app.toggle('Heads valve')).toBeChecked()
-  await app.press('Stop run')
+  await app.stopRun()
   await expect(app.shown('power')).toHaveText('0%')
   for (const name of ['PID', 'Heads valve']) await expect(app.toggle(name)).not.toBeChecked()
   await expect(app.text('Unavailable: the last run must first be cleared').first()).toBeVisible()

@@ -1,7 +1,13 @@
 import { useWindowDimensions } from 'react-native'
-import { SHORT_BELOW, widths } from '../style/tokens'
+import { heights, widths } from '../style/tokens'
 
+/** `isSideways` is a phone on its side. Its width tells it from an upright one with the keyboard open. */
 export default function useScreenSize() {
   const { width, height } = useWindowDimensions()
-  return { isWide: width >= widths.twoColumnsFrom, isShort: height < SHORT_BELOW }
+  return {
+    isNarrow: width < widths.narrowBelow,
+    isWide: width >= widths.twoColumnsFrom,
+    isShort: height < heights.shortBelow,
+    isSideways: height < heights.sidewaysBelow && width > heights.sidewaysBelow,
+  }
 }

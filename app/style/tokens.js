@@ -37,6 +37,6 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 }
 /** Wet hands need at least this. */
 export const TOUCH_SIZE = 48
 
-export const SHORT_BELOW = 700
+export const heights = { shortBelow: 700, sidewaysBelow: 480 }
 
-export const widths = { column: 640, twoColumnsFrom: 900, wide: 1240 }
+export const widths = { narrowBelow: 360, column: 640, twoColumnsFrom: 900, wide: 1240 }

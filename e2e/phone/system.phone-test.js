@@ -30,6 +30,11 @@ test('the header clears the status bar, and Emergency stop the home bar and the 
   const endCoordinates = { screenX: 0, screenY: 508, width: 390, height: 336 }
   DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', { endCoordinates })
   await soon(() => expect(room).toHaveStyle({ paddingBottom: 336 }))
+
+  // Android gives the height between its system bars as the top of a closed keyboard.
+  const closed = { ...endCoordinates, screenY: 844 - INSETS.top - INSETS.bottom, height: 0 }
+  DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide', { endCoordinates: closed })
+  await soon(() => expect(room).toHaveStyle({ paddingBottom: 0 }))
 })
 
 test('an alarm covers a form and its question, neither of which is a native modal', async () => {

@@ -55,5 +55,10 @@ export function appOn(page) {
       await press('Start')
       await expect(page.getByTestId('mode')).toHaveText(mode)
     },
+
+    async stopRun() {
+      await press('Stop run')
+      await press('Stop the run')
+    },
   }
 }

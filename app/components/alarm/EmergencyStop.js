@@ -1,8 +1,10 @@
 import AlertOctagonIcon from '@mdi/svg/svg/alert-octagon.svg'
+import { useRef } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { usePairedController, usePairedControllers } from '../../hooks/storeQueries'
-import { colors, radii, space, widths } from '../../style/tokens'
+import useScreenSize from '../../hooks/useScreenSize'
+import { colors, radii, space, TOUCH_SIZE, widths } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 
@@ -12,15 +14,24 @@ export default function EmergencyStop({ controllerId }) {
   const hasSeveral = usePairedControllers(all => all.length > 1)
   const controller = usePairedController(controllerId)
   const name = hasSeveral ? controller?.name : undefined
+  const { isSideways } = useScreenSize()
+
+  // Another controller's alarm may rename the button while a finger is on it.
+  const touchedId = useRef(null)
+  function stop() {
+    sessions.get(touchedId.current ?? controllerId).emergencyStop()
+    touchedId.current = null
+  }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isSideways && styles.lowContainer]}>
       <Pressable
         role='button'
         aria-label='Emergency stop'
         accessibilityHint={name}
-        onPress={() => sessions.get(controllerId).emergencyStop()}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        onPressIn={() => (touchedId.current = controllerId)}
+        onPress={stop}
+        style={({ pressed }) => [styles.button, isSideways && styles.lowButton, pressed && styles.pressed]}
       >
         <Icon source={AlertOctagonIcon} size={28} color={colors.onAlarm} />
         <View style={styles.text}>
@@ -58,6 +69,8 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: colors.alarm,
   },
+  lowContainer: { paddingVertical: space.xs },
+  lowButton: { minHeight: TOUCH_SIZE },
   pressed: { backgroundColor: colors.alarmDeep },
   text: { flexShrink: 1 },
 })

@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, radii, space, TOUCH_SIZE } from '../../style/tokens'
 import AppText from './AppText'
 import Icon from './Icon'
 import Spinner from './Spinner'
+import Tappable from './Tappable'
 
 /**
  * `kind` is `accent` for a screen's main action, `plain`, or `bare`. With `iconOnly` the label is only spoken;
@@ -21,17 +22,16 @@ export default function ActionButton({
 }) {
   const color = disabled ? colors.quiet : colors.ink
   return (
-    <Pressable
+    <Tappable
       role='button'
       aria-label={ariaLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={({ pressed }) => [
+      style={[
         styles.button,
         styles[kind],
         iconOnly && styles.square,
         disabled && (kind === 'bare' ? styles.faded : styles.disabled),
-        pressed && styles.faded,
         style,
       ]}
       {...rest}
@@ -42,7 +42,7 @@ export default function ActionButton({
           {label}
         </AppText>
       )}
-    </Pressable>
+    </Tappable>
   )
 }
 

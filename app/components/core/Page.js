@@ -1,17 +1,20 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
+import useScreenSize from '../../hooks/useScreenSize'
 import { colors, space, widths } from '../../style/tokens'
 
-/** A screen's scrolling body. `top` and `bottom` stay in view; `wide` uses a computer's width. */
+/** A screen's scrolling body. `bottom` stays in view, and so does `top` where there is room; `wide` uses a computer's width. */
 export default function Page({ wide, top, bottom, children }) {
   const column = [styles.column, wide && styles.wide]
+  const { isSideways } = useScreenSize()
   return (
     <View role='main' style={styles.page}>
-      {top && (
+      {top && !isSideways && (
         <View style={styles.top}>
           <View style={[column, styles.pinned]}>{top}</View>
         </View>
       )}
       <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={column}>
+        {isSideways && top}
         {children}
       </ScrollView>
       {bottom && (

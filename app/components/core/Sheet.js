@@ -1,12 +1,14 @@
 import CloseIcon from '@mdi/svg/svg/close.svg'
 import { Portal } from '@rn-primitives/portal'
 import { useEffect, useId, useState } from 'react'
-import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { useGuardedChange } from '../../context/TapGuardContext'
 import useDialog from '../../hooks/useDialog'
 import { colors, radii, space, widths } from '../../style/tokens'
 import ActionButton from './ActionButton'
 import AppText from './AppText'
 import Row from './Row'
+import Tappable from './Tappable'
 
 const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }
 
@@ -17,13 +19,14 @@ const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web'
 export default function Sheet({ title, onClose, children }) {
   const id = useId()
   const dialog = useDialog(onClose)
+  useGuardedChange()
   const [drop] = useState(() => new Animated.Value(80))
   useEffect(() => Animated.timing(drop, RISE).start(), [drop])
 
   return (
     <Portal name={id}>
       <View key={id} style={styles.layer}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <Animated.View style={[styles.card, { transform: [{ translateY: drop }] }]}>
           <View role='dialog' aria-label={title} style={styles.dialog} {...dialog}>
             <Row style={styles.head}>

@@ -1,24 +1,11 @@
-import { Pressable, StyleSheet } from 'react-native'
+import Tappable from './Tappable'
 
 /** A switch or radio button. The web build presses only buttons with Space, so that key is added here. */
-export default function Toggleable({ checked, disabled, onPress, style, ...rest }) {
+export default function Toggleable({ checked, disabled, onPress, ...rest }) {
   const pressWithSpace = event => {
     if (event.key !== ' ' || disabled) return
     event.preventDefault()
     if (!event.repeat) onPress()
   }
-  return (
-    <Pressable
-      aria-checked={checked}
-      disabled={disabled}
-      onPress={onPress}
-      onKeyDown={pressWithSpace}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
-      {...rest}
-    />
-  )
+  return <Tappable aria-checked={checked} disabled={disabled} onPress={onPress} onKeyDown={pressWithSpace} {...rest} />
 }
-
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.55 },
-})

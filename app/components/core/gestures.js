@@ -1,10 +1,10 @@
 import { useMemo } from 'react'
-import { Pressable } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
+import Tappable from './Tappable'
 
 export const GestureRoot = GestureHandlerRootView
 
-/** A Pressable that calls `onLongPress`, and then not `onPress`, for a long press. */
+/** A Tappable that calls `onLongPress`, and then not `onPress`, for a long press. */
 export function LongPressable({ onLongPress, ...rest }) {
   const longPress = useMemo(
     () => Gesture.LongPress().runOnJS(true).withTestId('hold').onStart(onLongPress),
@@ -12,7 +12,7 @@ export function LongPressable({ onLongPress, ...rest }) {
   )
   return (
     <GestureDetector gesture={longPress}>
-      <Pressable {...rest} />
+      <Tappable {...rest} />
     </GestureDetector>
   )
 }

@@ -1,6 +1,6 @@
 import { Fragment } from 'react'
-import { Pressable } from 'react-native'
+import Tappable from './Tappable'
 
 // Gesture-handler would add itself and Reanimated, a third more, to the page's first download.
 export const GestureRoot = Fragment
-export const LongPressable = Pressable
+export const LongPressable = Tappable

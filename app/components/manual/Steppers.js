@@ -9,6 +9,7 @@ export default function Steppers({ fine, coarse, show = String, unit, disabled, 
       {[-coarse, -fine, fine, coarse].map(step => (
         <ActionButton
           key={step}
+          repeatable
           label={`${step < 0 ? '−' : '+'}${show(Math.abs(step))}`}
           ariaLabel={`${step < 0 ? 'Down' : 'Up'} ${show(Math.abs(step))} ${unit}`}
           disabled={disabled}

@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ScreenOnProvider } from '../../context/ScreenOnContext'
 import { useServices } from '../../context/ServicesContext'
+import { TapGuardProvider, useGuardedChange } from '../../context/TapGuardContext'
 import { usePairedController } from '../../hooks/storeQueries'
+import useScreenSize from '../../hooks/useScreenSize'
 import useShownAlarm from '../../hooks/useShownAlarm'
 import linking from '../../navigation/linking'
 import Screens from '../../navigation/Screens'
@@ -24,22 +26,15 @@ const OWN_TITLE = { enabled: false }
 // A head start for the first screen's sockets and fonts.
 const FETCH_AFTER_MS = 500
 
-/** The foot of every screen: banners, then Emergency stop wherever there is a controller to stop. */
-function BottomBar({ controllerId, background, children }) {
-  const { bottom, left, right } = useSafeAreaInsets()
-  return (
-    <View
-      role='region'
-      aria-label='Safety'
-      style={[
-        styles.bar,
-        { backgroundColor: background, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
-      ]}
-    >
-      {children}
-      {controllerId && <EmergencyStop controllerId={controllerId} />}
-    </View>
-  )
+// These show their controller's waits and warnings themselves.
+const SCREENS_WITH_CONDITIONS = ['Dashboard', 'Manual']
+
+const SIDEWAYS_STOP = { width: 250, height: 56 }
+
+/** Guards the place last touched whenever something else comes to fill the screen. */
+function SceneGuard({ scene }) {
+  useGuardedChange(scene)
+  return null
 }
 
 /** What lies round every screen. Sheets and alarms cover only the space above the one Emergency stop. */
@@ -50,6 +45,8 @@ export default function Shell() {
   const [dark, setDark] = useState(false)
   const controller = usePairedController(route?.params?.controllerId)
   const { alarms, shown, setAside, bringBack } = useShownAlarm()
+  const { bottom, left, right } = useSafeAreaInsets()
+  const { isSideways } = useScreenSize()
 
   const followRoute = () => setRoute(navigation.getCurrentRoute())
   const onReady = () => {
@@ -58,39 +55,51 @@ export default function Shell() {
     setTimeout(() => preloadLazyComponents(queryClient), FETCH_AFTER_MS)
   }
 
-  // Another controller's alarm must not take the button from under a finger, unless that one has not stopped itself.
-  const stopsAlarmed = shown && (!controller || !shown.latched)
-  const stopId = stopsAlarmed ? shown.controllerId : controller?.id
+  const stopId = shown?.controllerId ?? controller?.id
+  const inViewId = SCREENS_WITH_CONDITIONS.includes(route?.name) && !shown ? controller?.id : undefined
   const calmBackground = dark ? colors.night : colors.card
   const background = shown ? colors.alarmDeep : calmBackground
+  const foot = { backgroundColor: background, paddingBottom: bottom, paddingLeft: left, paddingRight: right }
+  // Notices stand above Emergency stop, or beside it on a phone on its side.
+  const stopWidth = SIDEWAYS_STOP.width + right
+  const besideStop = { minHeight: SIDEWAYS_STOP.height + bottom, paddingRight: stopWidth }
+  const noticesRoom = stopId && (isSideways ? besideStop : styles.aboveStop)
 
   return (
     <KeyboardAvoider>
       <StatusBar style={background === colors.card ? 'dark' : 'light'} />
-      <View style={styles.fill}>
-        {/* Not collapsable, or hiding it would move the native screens to a new parent view. */}
-        <View collapsable={false} style={styles.fill} aria-hidden={shown !== undefined} inert={shown !== undefined}>
-          <ScreenOnProvider routeName={controller && route.name} controllerId={controller?.id} onDarkChange={setDark}>
-            <NavigationContainer
-              ref={navigation}
-              linking={linking}
-              theme={themeForNavigator}
-              documentTitle={OWN_TITLE}
-              onReady={onReady}
-              onStateChange={followRoute}
-            >
-              <Screens />
-            </NavigationContainer>
-            <PortalHost />
-          </ScreenOnProvider>
+      <TapGuardProvider>
+        <View style={styles.fill}>
+          {/* Not collapsable, or hiding it would move the native screens to a new parent view. */}
+          <View collapsable={false} style={styles.fill} aria-hidden={shown !== undefined} inert={shown !== undefined}>
+            <ScreenOnProvider routeName={controller && route.name} controllerId={controller?.id} onDarkChange={setDark}>
+              <NavigationContainer
+                ref={navigation}
+                linking={linking}
+                theme={themeForNavigator}
+                documentTitle={OWN_TITLE}
+                onReady={onReady}
+                onStateChange={followRoute}
+              >
+                <Screens />
+              </NavigationContainer>
+              <PortalHost />
+            </ScreenOnProvider>
+          </View>
+          {/* In a fragment it is removed after the screens stop being inert, so it can hand the focus back. */}
+          <>{shown && <AlarmScreen key={shown.controllerId} alarm={shown} onSetAside={() => setAside(shown)} />}</>
+          <Toast />
         </View>
-        {/* In a fragment it is removed after the screens stop being inert, so it can hand the focus back. */}
-        <>{shown && <AlarmScreen key={shown.controllerId} alarm={shown} onSetAside={() => setAside(shown)} />}</>
-        <Toast />
-      </View>
-      <BottomBar controllerId={stopId} background={background}>
-        <Banners alarms={alarms.filter(alarm => alarm !== shown)} onShowAlarm={bringBack} />
-      </BottomBar>
+        <View role='region' aria-label='Notices' style={[styles.notices, foot, noticesRoom]}>
+          <Banners alarms={alarms.filter(alarm => alarm !== shown)} inViewId={inViewId} onShowAlarm={bringBack} />
+        </View>
+        <SceneGuard scene={`${route?.key}/${shown?.controllerId}/${dark}`} />
+      </TapGuardProvider>
+      {stopId && (
+        <View role='region' aria-label='Safety' style={[foot, isSideways && [styles.corner, { width: stopWidth }]]}>
+          <EmergencyStop controllerId={stopId} />
+        </View>
+      )}
       {alarms.length > 0 && <Siren name={(shown ?? alarms[0]).name} sounding={alarms.some(alarm => !alarm.silenced)} />}
     </KeyboardAvoider>
   )
@@ -98,5 +107,7 @@ export default function Shell() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: { maxHeight: '40%' },
+  notices: { maxHeight: '35%' },
+  aboveStop: { paddingBottom: 0 },
+  corner: { position: 'absolute', right: 0, bottom: 0, paddingLeft: 0 },
 })
