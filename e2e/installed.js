@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { existsSync } from 'node:fs'
+import { existsSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
 import { chromium, expect } from '@playwright/test'
@@ -40,10 +40,15 @@ test('with no arguments it runs the main job', async t => {
   assert.deepEqual(missing, [])
 })
 
-test('its subcommands run the server and a stand-in alone', async t => {
+test('its subcommands run the server, a stand-in and a controller alone', async t => {
   const [, address] = await command(t, 'server').printed(/"url":"http:\/\/(.+?)"/)
   assert.equal((await fetch(`http://${address}/healthz`)).status, 200)
   await command(t, 'stand-in', '--server', `ws://${address}/ws`, '--id', 'A1B2C3D4E5F6', '--code', '123456').printed(
     /is online/,
   )
+
+  const recording = path.join(newFolder(), 'mash.csv')
+  writeFileSync(recording, '0,20\n60,21\n')
+  const link = ['--server', `ws://${address}/ws`, '--id', 'A1B2C3D4E5F7', '--code', '123456']
+  await command(t, 'controller', ...link, '--replay', recording, '--columns', 'time=1,mash=2').printed(/is online/)
 })

@@ -6,7 +6,12 @@ const TEMPERATURE_UNITS = { C: same, mC: value => value / 1000, F: value => ((va
 
 /** For each thing that a column can hold, its units and how they convert. The first is the default. */
 const UNITS = {
-  time: { s: same, ms: value => value / 1000, min: value => value * 60 },
+  time: {
+    s: same,
+    ms: value => value / 1000,
+    min: value => value * 60,
+    day: value => Math.round(value * 864e5) / 1000,
+  },
   ...Object.fromEntries(SENSORS.map(sensor => [sensor, TEMPERATURE_UNITS])),
   pressure: { hPa: same },
   leak: { flag: value => value !== 0 },

@@ -1,13 +1,10 @@
+import { usualIntervalS } from './recording.js'
+
 const OUTPUTS = ['heater', 'valveA', 'valveB', 'cooling']
 
 // A row stands for this long, or for this many of the recording's usual intervals. Past that is a gap, with no reading.
 const ROW_LASTS_S = 60
 const ROW_LASTS_INTERVALS = 3
-
-function usualIntervalS(rows) {
-  const intervalsS = rows.slice(1).map(({ atS }, index) => atS - rows[index].atS)
-  return intervalsS.sort((a, b) => a - b)[Math.floor(intervalsS.length / 2)] ?? 0
-}
 
 /**
  * A driver whose probes follow a recording, whatever the outputs do. It shows the first row until `play()`, which
