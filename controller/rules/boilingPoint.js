@@ -58,8 +58,16 @@ export function createBoilingPoint({ saved, settings, probes, emit }) {
 
   const waterC = () => known()?.waterC ?? WATER_BOILS_C
 
+  /** What a boiling mixture's temperature would be at sea level. */
+  function atSeaLevelC(tempC) {
+    const shiftC = WATER_BOILS_C - waterC()
+    const spiritShare = (waterC() - tempC) / (WATER_BOILS_C - AZEOTROPE_BOILS_C)
+    return tempC + shiftC * (1 - spiritShare * (1 - AZEOTROPE_PER_WATER))
+  }
+
   return {
     known,
+    atSeaLevelC,
     waterC,
     azeotropeC: () => azeotropeC,
     isMeasured: () => ['setting', 'barometer'].includes(known()?.source),
@@ -70,11 +78,10 @@ export function createBoilingPoint({ saved, settings, probes, emit }) {
       return source === 'column' ? Math.abs(azeotropeC - AZEOTROPE_BOILS_C) <= PROBE_ERROR_C : source !== undefined
     },
 
-    /** What a boiling mixture's temperature would be at sea level. */
-    atSeaLevelC(tempC) {
-      const shiftC = WATER_BOILS_C - waterC()
-      const spiritShare = (waterC() - tempC) / (WATER_BOILS_C - AZEOTROPE_BOILS_C)
-      return tempC + shiftC * (1 - spiritShare * (1 - AZEOTROPE_PER_WATER))
+    /** A tenth of a degree is worth a point of strength at the top, and pure spirit shows how high the probe reads. */
+    columnErrorC() {
+      const highByC = azeotropeC === null ? 0 : atSeaLevelC(azeotropeC) - AZEOTROPE_BOILS_C
+      return highByC > 0 && highByC <= PROBE_ERROR_C ? highByC : 0
     },
 
     /** How far the air's pressure has moved a boiling point from sea level's. Null with no barometer. */

@@ -12,6 +12,7 @@ const REFLUX_GAP_C = 3
 export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
   // `{rawC, pressureShiftC}` as it was taken. Without its offset, so that a new calibration is not taken for drift.
   let reference = null
+  let referenceAgeS = 0
 
   function isSteady() {
     if (vapour.presentForS() < STEADY_FOR_S || vapour.supplyMlH() === 0) return false
@@ -27,20 +28,42 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
     return reference.rawC + settings().offsets.column + weatherC
   }
 
+  function driftC() {
+    const columnC = probes.smoothC('column')
+    return reference && columnC !== null ? columnC - referenceC() : null
+  }
+
+  /** A reading that sits between two of the probe's steps flips by one of them for nothing. */
+  const unsureC = () => 1.5 * probes.toleranceC('column')
+
+  /** Where the delta is near what the probe can show, the last minute as a whole must agree. */
+  function judgedDrifts(deltaC) {
+    const minuteC = probes.trend('column').mean(60)
+    return deltaC < 2 * unsureC() && minuteC !== null ? [driftC(), minuteC - referenceC()] : [driftC()]
+  }
+
+  /** A column is back once it has regained half of the delta, and more than its probe could make up. */
+  function backAtC(deltaC) {
+    const withinC = Math.min(deltaC / 2, deltaC - unsureC())
+    return referenceC() + Math.max(withinC, probes.toleranceC('column') / 2)
+  }
+
   return {
     isSteady,
     referenceC,
+    referenceAgeS: () => referenceAgeS,
     isReadyForReference: waitedS => isSteady() || Math.min(waitedS, vapour.presentForS()) >= LONGEST_SETTLING_S,
 
-    driftC() {
-      const columnC = probes.smoothC('column')
-      return reference && columnC !== null ? columnC - referenceC() : null
-    },
+    driftC,
+    backAtC,
+    hasDrifted: deltaC => judgedDrifts(deltaC).every(drift => drift !== null && drift >= Math.max(deltaC, unsureC())),
+    isBack: deltaC => judgedDrifts(deltaC).every(drift => drift !== null && referenceC() + drift <= backAtC(deltaC)),
 
     /** `code` says why. A steady column gives the mean of the last minute, which is finer than a probe's step. */
     takeReference(code = 'reference_taken') {
       const columnC = isSteady() ? probes.trend('column').mean(60) : probes.smoothC('column')
       reference = { rawC: columnC - settings().offsets.column, pressureShiftC: boilingPoint.pressureShiftC('column') }
+      referenceAgeS = 0
       emit('setpoint', code, { referenceC: columnC }, columnC)
     },
 
@@ -50,6 +73,7 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
 
     /** The coolest that a steady column under reflux has been is the azeotrope, which tells the altitude. */
     tick() {
+      referenceAgeS += 1
       const columnC = probes.smoothC('column')
       if (columnC === null || vapour.isPotStill() || columnC >= (boilingPoint.azeotropeC() ?? Infinity)) return
       if (isSteady() && probes.smoothC('boiler') - columnC >= REFLUX_GAP_C) boilingPoint.setAzeotrope(columnC)

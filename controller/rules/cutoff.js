@@ -28,12 +28,12 @@ export function createCutoff({ probes, column, takeoff, conditions, emit }) {
     emit('setpoint', next ? 'cutoff_set' : 'cutoff_cleared', { ...next })
   }
 
-  /** Once it has tripped, the column must regain half of the delta. */
   function limitPassed() {
     if (limits.boilerC !== null && (tripped === 'boiler' || probes.hasReached('boiler', limits.boilerC)))
       return 'boiler'
     if (limits.deltaC === null || column.driftC() === null) return null
-    return column.driftC() >= (tripped ? limits.deltaC / 2 : limits.deltaC) ? 'drift' : null
+    const isUp = tripped ? !column.isBack(limits.deltaC) : column.hasDrifted(limits.deltaC)
+    return isUp ? 'drift' : null
   }
 
   function shutOpenValves() {

@@ -28,7 +28,11 @@ export function createVapour({ saved, settings, has, probes, kettle, boilingPoin
   }
 
   /** With no reflux, the vapour is whatever the boiler gives off, and the head's probe only lags behind it. */
-  const vapourSeaLevelC = () => seaLevelC(topProbe && !(isPotStill() && has('boiler')) ? topProbe : 'boiler')
+  function vapourSeaLevelC() {
+    if (!topProbe || (isPotStill() && has('boiler'))) return seaLevelC('boiler')
+    const topC = seaLevelC(topProbe)
+    return topC === null ? null : topC - boilingPoint.columnErrorC()
+  }
 
   /** The share of full power, in %, that the kettle loses to the room. */
   const lossPct = sensor =>

@@ -54,41 +54,30 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
     if (!isClearlyRich()) progress.slowedTo = (progress.slowedTo ?? 1) * SLOWER
   }
 
-  /** The smallest delta is within a poor probe's noise, so the last minute as a whole must show most of it. */
-  function hasDrifted() {
-    const deltaC = Math.max(bodyDeltaC, probes.toleranceC('column'))
-    return column.driftC() >= deltaC && trend().mean(60) - column.referenceC() >= 0.75 * deltaC
-  }
-
   function watchFlowing(progress) {
-    if (hasDrifted()) {
+    if (column.hasDrifted(bodyDeltaC)) {
       progress.pausedS = 0
       takeoff.set('takeoff', false, { code: 'drift_pause', figures: { driftC: column.driftC() } })
     } else if (hasSettledLower()) takeReference('reference_moved')
   }
 
-  function watchPaused(progress, hasNewReference) {
+  function watchPaused(progress) {
     progress.pausedS += 1
-    if (column.driftC() <= bodyDeltaC / 2) {
-      if (!hasNewReference) slowDown(progress)
+    if (column.isBack(bodyDeltaC)) {
+      // A reference that the user took during the pause says that the rate was not at fault.
+      if (column.referenceAgeS() > progress.pausedS) slowDown(progress)
       takeoff.set('takeoff', true, { code: 'drift_over' })
     } else if (hasSettledHigher(progress)) takeReference('reference_moved')
     else return
     delete progress.pausedS
   }
 
-  let lastReferenceC = column.referenceC()
-
   return {
-    tailsFromC,
-
     tick(progress) {
-      const hasNewReference = Math.abs(column.referenceC() - lastReferenceC) > UNMOVED_C
-      lastReferenceC = column.referenceC()
       if (column.referenceC() === null) {
         delete progress.pausedS
         if (column.isReadyForReference(progress.seconds)) takeReference()
-      } else if (isPaused()) watchPaused(progress, hasNewReference)
+      } else if (isPaused()) watchPaused(progress)
       else watchFlowing(progress)
     },
 
@@ -107,7 +96,7 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
       const hasTails = tails !== 'none'
       if (column.referenceC() === null) return { code: 'opens_when_steady' }
       if (!isPaused()) return { code: 'body_ends_at', figures: { boilerC: tailsFromC(), hasTails } }
-      const columnC = column.referenceC() + bodyDeltaC / 2
+      const columnC = column.backAtC(bodyDeltaC)
       return { code: 'reopens_at', figures: { columnC, leftS: LONG_PAUSE_S - pausedS, hasTails } }
     },
 

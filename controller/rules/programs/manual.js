@@ -62,8 +62,7 @@ export function manual(program, context) {
         const limits = cutoff.report()
         if (!limits) return { code: 'by_hand', figures: { ...heater.goal() } }
         const { deltaC, boilerC } = limits
-        if (cutoff.isWaitingForColumn())
-          return { code: 'reopens_at', figures: { columnC: column.referenceC() + deltaC / 2 } }
+        if (cutoff.isWaitingForColumn()) return { code: 'reopens_at', figures: { columnC: column.backAtC(deltaC) } }
         const hasReference = deltaC !== null && column.referenceC() !== null
         return {
           code: 'shuts_at',

@@ -1,5 +1,5 @@
 import { WATER_BOILS_C } from '../../../protocol/equilibrium.js'
-import { END_SHORT_C } from '../../../protocol/programs.js'
+import { END_SHORT_C, TAILS_SHORT_C } from '../../../protocol/programs.js'
 import { ROUNDING_ML } from '../rounding.js'
 import { bodyRules } from './body.js'
 import { fractionStage } from './fraction.js'
@@ -17,7 +17,6 @@ const WEAK_VAPOUR_C = 14
 export function rectification(program, context) {
   const { headsMl, headsRateMlH, bodyRateMlH, stabiliseMin, workingPowerPct, tails } = program
   const { saved, probes, takeoff, jars, vapour, boilingPoint, progressOf } = context
-  const { tailsFromC, ...body } = bodyRules(program, context)
 
   const headsLeftMl = () => Math.max(0, headsMl - (saved.run.progress.heads?.ml ?? 0))
   const wantsMoreHeads = before => (headsMl > before.headsMl && headsLeftMl() > ROUNDING_ML ? 'heads' : null)
@@ -62,7 +61,9 @@ export function rectification(program, context) {
     },
     outcome({ ml = 0 }) {
       if (headsLeftMl() <= ROUNDING_ML) return { code: 'heads_taken', figures: { ml } }
-      return probes.hasReached('boiler', tailsFromC()) ? { code: 'too_weak', figures: { boilerC: tailsFromC() } } : null
+      // Heads boil cool, so the column cannot tell the altitude yet.
+      const boilerC = (boilingPoint.isMeasured() ? boilingPoint.waterC() : WATER_BOILS_C) - TAILS_SHORT_C
+      return probes.hasReached('boiler', boilerC) ? { code: 'too_weak', figures: { boilerC } } : null
     },
     leftS: () => (takeoff.flowMlH() > 0 ? (3600 * headsLeftMl()) / takeoff.flowMlH() : null),
     next: () => ({ code: 'body_after_heads', figures: { headsMl } }),
@@ -95,7 +96,7 @@ export function rectification(program, context) {
   }
 
   const bodyStage = {
-    ...body,
+    ...bodyRules(program, context),
     fraction: 'body',
     valve: 'takeoff',
     rateMlH: bodyRateMlH,
