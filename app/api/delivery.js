@@ -2,8 +2,9 @@ import debounce from 'lodash.debounce'
 import { commandFrame, controlOf } from '../../protocol/commands.js'
 import { ACK_WAIT_MS, COMMAND_TRIES } from '../../protocol/timing.js'
 
-const LIFETIME_MS = ACK_WAIT_MS * COMMAND_TRIES
-// The controller stops accepting a command this long before the app gives up on it.
+/** From the tap until the app gives up. */
+export const LIFETIME_MS = ACK_WAIT_MS * COMMAND_TRIES
+// A command is refused from this long before the app gives up on it.
 const EXPIRY_MARGIN_MS = 500
 const SETTLE_MS = 250
 
@@ -12,52 +13,66 @@ const ENDS_EARLIER = ['stop_run', 'clear_run', 'reset_alarm']
 
 /**
  * Delivers ordinary commands, one at a time for each control. `send` resolves to `{status, reason}`, where `status`
- * is `acked`, `failed` or `cancelled`. `whyBlocked()` gives the reason why nothing may be sent now, if there is one.
+ * is `acked`, `failed` or `cancelled`; `onCommand` gets those too, after `pending`. `whyBlocked()` gives the reason why
+ * nothing may be sent now, if there is one.
  */
 export function createDelivery({ link, clock, freshness, nextEnvelope, whyBlocked, onChange, onCommand }) {
   const byControl = new Map()
 
-  function report({ name, args, frame, sentAt }, outcome) {
-    onCommand({ id: frame.id, name, args, sentAt, ...outcome })
+  const all = () => [...byControl.values()]
+  const waitedMs = command => clock.steady() - command.tappedAt.steady
+
+  function report({ frame: { id, name, args }, sentAt }, outcome) {
+    onCommand({ id, name, args, sentAt, ...outcome })
   }
 
   function settle(command, outcome) {
     byControl.delete(command.control)
     clearTimeout(command.timer)
     command.debounced?.cancel()
-    if (outcome.status !== 'cancelled') report(command, outcome)
+    report(command, outcome)
     command.resolve(outcome)
     onChange()
   }
 
   const fail = (command, reason) => settle(command, { status: 'failed', reason })
 
-  /** Sends the try that is due, if the socket allows. Timers fire late after sleep, so the clock has the last word. */
-  function transmit(command) {
-    const inTime = clock.now() - command.queuedAt < LIFETIME_MS
-    if (command.due && inTime && link.send(command.frame)) command.due = false
+  /** A retry keeps the first try's deadline at the controller. One at the server holds only for its socket. */
+  function transmit(command, leftMs) {
+    const { untilMs, bootId, relayByMs } = freshness.expiry(leftMs)
+    if (command.lastTry === 0) Object.assign(command.frame, { untilMs, bootId })
+    link.send({ ...command.frame, relayByMs })
   }
 
-  function attempt(command, triesLeft) {
-    if (triesLeft === 0) return fail(command, 'no_answer')
-    command.due = true
-    command.timer = setTimeout(() => {
-      link.reconnectIfQuiet(LIFETIME_MS)
-      attempt(command, triesLeft - 1)
-    }, ACK_WAIT_MS)
-    return transmit(command)
+  /** Does whatever is due. Timers may fire late or not at all, so the clocks decide. */
+  function advance(command) {
+    const dueTry = 1 + Math.floor(waitedMs(command) / ACK_WAIT_MS)
+    if (dueTry > COMMAND_TRIES) return fail(command, command.lastTry > 0 ? 'no_answer' : 'offline')
+
+    const leftMs = LIFETIME_MS - EXPIRY_MARGIN_MS - (clock.now() - command.tappedAt.now)
+    if (command.lastTry < dueTry && leftMs > 0 && link.isUp()) {
+      transmit(command, leftMs)
+      command.lastTry = dueTry
+    }
+    clearTimeout(command.timer)
+    command.timer = setTimeout(() => onTimeout(command), Math.ceil(dueTry * ACK_WAIT_MS - waitedMs(command)))
+  }
+
+  function onTimeout(command) {
+    link.reconnectIfQuiet(LIFETIME_MS)
+    advance(command)
   }
 
   function begin(command) {
+    command.debounced = null
     const reason = whyBlocked()
     if (reason) return fail(command, reason)
-    Object.assign(command.frame, freshness.expiry(LIFETIME_MS - EXPIRY_MARGIN_MS))
     report(command, { status: 'pending' })
-    return attempt(command, COMMAND_TRIES)
+    advance(command)
   }
 
   function cancelAll() {
-    for (const command of [...byControl.values()]) settle(command, { status: 'cancelled' })
+    for (const command of all()) settle(command, { status: 'cancelled' })
   }
 
   return {
@@ -69,7 +84,8 @@ export function createDelivery({ link, clock, freshness, nextEnvelope, whyBlocke
 
       return new Promise(resolve => {
         const frame = commandFrame({ ...nextEnvelope(), name, args })
-        const command = { control, name, args, frame, resolve, queuedAt: clock.now(), sentAt: Date.now() }
+        const tappedAt = { now: clock.now(), steady: clock.steady() }
+        const command = { control, frame, resolve, tappedAt, sentAt: Date.now(), lastTry: 0 }
         byControl.set(control, command)
         if (debounced) {
           command.debounced = debounce(begin, SETTLE_MS)
@@ -80,16 +96,21 @@ export function createDelivery({ link, clock, freshness, nextEnvelope, whyBlocke
     },
 
     answer({ op, id, ...refusal }) {
-      const command = [...byControl.values()].find(({ frame }) => frame.id === id)
+      const command = all().find(({ frame }) => frame.id === id)
       if (command) settle(command, op === 'ack' ? { status: 'acked' } : { status: 'failed', ...refusal })
     },
 
-    /** For when the socket is back: sends the tries that it could not take. */
-    resume: () => [...byControl.values()].forEach(transmit),
+    /** Sends the tries that are due, and gives up on what is overdue. */
+    catchUp() {
+      for (const command of all()) {
+        if (!command.debounced) advance(command)
+        else if (waitedMs(command) >= SETTLE_MS) command.debounced.flush()
+      }
+    },
 
     cancelAll,
 
-    /** The commands that are not yet confirmed, by control. */
-    pending: () => Object.fromEntries([...byControl].map(([control, { name, args }]) => [control, { name, args }])),
+    /** The commands that await their answers, by control. */
+    pending: () => Object.fromEntries(all().map(({ control, frame: { name, args } }) => [control, { name, args }])),
   }
 }

@@ -1,12 +1,14 @@
 import { OFFLINE_AFTER_MS, reconnectDelayMs } from '../../protocol/timing.js'
 import { openSocket } from './socket.js'
 
-const OPEN_WAIT_MS = 8000
+// Tries that time out wait for these in turn. Short ones find a returning server soon, and the long one a slow link.
+const OPEN_WAITS_MS = [8000, 8000, 8000, 40000]
+const INSTANT_RETRY_EVERY_MS = 10000
 
 /**
- * Keeps an authenticated socket to one controller's server. A page cannot ping, so silence is how a half-open socket
- * is found. `onPhase` gets `up`, `down`, `unknown` (a suspect socket is being replaced) and, for good, `revoked`.
- * It waits its turn in the `connectQueue`, unless `isUrgent`.
+ * Keeps an authenticated socket to one controller's server, and replaces one that has gone silent. `onPhase` gets `up`,
+ * `down`, `unknown` (a suspect socket is being replaced) and `revoked`. Unless `isUrgent`, it waits its turn in the
+ * `connectQueue`, and gives up on a revoked token.
  */
 export function createLink({
   WebSocket,
@@ -16,6 +18,7 @@ export function createLink({
   random,
   connectQueue,
   isUrgent,
+  onOpen,
   onPhase,
   onMessage,
   onUnreadable,
@@ -23,10 +26,18 @@ export function createLink({
   let token = null
   let socket = null
   let isUp = false
+  let isRevoked = false
   let failures = 0
+  let timeouts = 0
   let heardAt = clock.now()
+  let retriedInstantlyAt = -Infinity
+  // A socket that was slow to open is given that much longer to bring its first frame.
+  let graceMs = 0
   let timer
   let leaveQueue
+
+  const quietMs = () => clock.now() - heardAt - graceMs
+  const setPhase = phase => onPhase(isRevoked ? 'revoked' : phase)
 
   function setTimer(ms, action) {
     clearTimeout(timer)
@@ -43,26 +54,28 @@ export function createLink({
 
   function connect() {
     if (isUrgent()) open()
-    else leaveQueue = connectQueue.enqueue(open)
+    else if (!isRevoked) leaveQueue = connectQueue.enqueue(open)
   }
 
   function open() {
     heardAt = clock.now()
-    setTimer(OPEN_WAIT_MS, retryLater)
-    socket = openSocket({
-      WebSocket,
-      server,
-      onOpen: authenticate,
-      onMessage: receive,
-      onUnreadable,
-      onClose: retryLater,
+    graceMs = 0
+    setTimer(OPEN_WAITS_MS[timeouts % OPEN_WAITS_MS.length], () => {
+      timeouts += 1
+      retry()
     })
+    socket = openSocket({ WebSocket, server, onOpen: authenticate, onMessage: receive, onUnreadable, onClose: retry })
   }
 
-  function retryLater() {
+  /** Android holds back a background app's timers, so a working socket that drops is replaced without one. */
+  function retry() {
+    const isInstant = failures === 0 && isUp && clock.now() - retriedInstantlyAt > INSTANT_RETRY_EVERY_MS
     disconnect()
-    setTimer(reconnectDelayMs(failures++, random), connect)
-    onPhase('down')
+    if (isInstant) {
+      retriedInstantlyAt = clock.now()
+      connect()
+    } else setTimer(reconnectDelayMs(failures++, random), connect)
+    setPhase('down')
   }
 
   function reconnect() {
@@ -70,40 +83,41 @@ export function createLink({
     const wasUp = isUp
     disconnect()
     connect()
-    if (wasUp) onPhase('unknown')
+    if (wasUp) setPhase('unknown')
   }
 
-  const quietMs = () => clock.now() - heardAt
-
-  function markHeard() {
+  function markHeard(extraMs = 0) {
     heardAt = clock.now()
-    setTimer(OFFLINE_AFTER_MS, reconnect)
+    graceMs = extraMs
+    setTimer(OFFLINE_AFTER_MS + graceMs, reconnect)
   }
 
   function authenticate() {
     leaveQueue?.()
     isUp = true
-    markHeard()
+    timeouts = 0
+    markHeard(Math.min(quietMs(), OPEN_WAITS_MS.at(-1)))
     socket.send({ op: 'auth', id, token })
-    onPhase('up')
-  }
-
-  function close() {
-    token = null
-    disconnect()
+    onOpen()
+    setPhase('up')
   }
 
   function revoke() {
-    close()
-    onPhase('revoked')
+    isRevoked = true
+    failures += 1
+    retry()
   }
 
   function receive(message) {
     // The app was suspended, so whatever waited in this socket is old.
     if (quietMs() > OFFLINE_AFTER_MS) return reconnect()
     if (message.op === 'error' && message.reason === 'bad_token') return revoke()
-    if (message.op !== 'error') failures = 0
     markHeard()
+    if (message.op !== 'error') failures = 0
+    if (message.op !== 'error' && isRevoked) {
+      isRevoked = false
+      setPhase('up')
+    }
     return onMessage(message)
   }
 
@@ -112,18 +126,22 @@ export function createLink({
     start(secret) {
       token = secret
       if (token) connect()
-      else revoke()
+      else onPhase('revoked')
     },
     /** Whether the frame was handed to an open socket. */
     send(frame) {
       if (isUp) socket.send(frame)
       return isUp
     },
+    reconnect,
     /** Tries at once if it is waiting to, and replaces a socket that has been quiet for `ms`. */
     reconnectIfQuiet(ms) {
       if (!socket || quietMs() >= ms) reconnect()
     },
     isUp: () => isUp,
-    close,
+    close() {
+      token = null
+      disconnect()
+    },
   }
 }

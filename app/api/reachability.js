@@ -1,28 +1,35 @@
-import { OFFLINE_AFTER_MS } from '../../protocol/timing.js'
+import { OFFLINE_AFTER_MS, STATUS_EVERY_S } from '../../protocol/timing.js'
 
 // How long an app that has just woken gets to reconnect before it calls the controller offline.
 const WAKING_MS = 3000
 const TIMER_SLACK_MS = 1000
+const STILL_ARRIVING_MS = 2 * STATUS_EVERY_S * 1000
+// A server that turns this device away does so again at every try, and those come sooner than this.
+const REFUSAL_STANDS_MS = 10000
 
 /** Decides whether a controller's values are live and, if not, why. `onLost` and `onRegained` come in turn. */
 export function createReachability({ clock, freshness, onChange, onLost, onRegained }) {
-  const inputs = { server: 'unknown', present: null, network: true }
+  const inputs = { server: 'unknown', present: null, network: true, refusal: null }
   let connectingUntil = clock.now() + OFFLINE_AFTER_MS
   let contact = 'never'
+  let refusedAt = null
   let timer
   let dueAt = Infinity
 
   const isLive = () => inputs.server !== 'revoked' && freshness.ageMs() < OFFLINE_AFTER_MS
+  const isArrivingLate = () => freshness.sinceArrivalMs() < STILL_ARRIVING_MS
 
   function connection() {
-    const { server, present, network } = inputs
+    const { server, present, network, refusal } = inputs
     if (server === 'revoked') return 'revoked'
-    if (isLive()) return server === 'up' && present !== false ? 'online' : 'reconnecting'
+    if (isLive()) return server === 'up' && present !== false && !refusal ? 'online' : 'reconnecting'
     if (!network && server !== 'up') return 'no_network'
+    if (refusal) return refusal
     if (server === 'down') return 'server_unreachable'
     if (present === false) return 'controller_offline'
     if (clock.now() < connectingUntil) return 'connecting'
-    return server === 'up' ? 'controller_offline' : 'silent'
+    if (server !== 'up') return 'silent'
+    return isArrivingLate() ? 'slow' : 'controller_offline'
   }
 
   function evaluate() {
@@ -50,8 +57,13 @@ export function createReachability({ clock, freshness, onChange, onLost, onRegai
     /** Takes new `inputs`, or none when only time has passed. */
     update(changes) {
       Object.assign(inputs, changes)
+      if (changes?.refusal) refusedAt = clock.now()
+      else if (clock.now() - refusedAt > REFUSAL_STANDS_MS) inputs.refusal = null
       if (inputs.server === 'down') inputs.present = null
       evaluate()
+    },
+    updateIfDue() {
+      if (clock.now() >= dueAt) evaluate()
     },
     close: () => clearTimeout(timer),
   }

@@ -1,58 +1,6 @@
-import FakeTimers from '@sinonjs/fake-timers'
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
-import { createStores } from '../store/stores.js'
-import { memoryStorage } from '../store/testing/memoryStorage.js'
-import { createClock } from './clock.js'
-import { createSession } from './session.js'
-
-const STATUS = { op: 'status', t: 0, mode: 'manual', state: 'manual', boilerC: 78, powerPct: 50, leak: false }
-
-/** A live session whose server the test plays by hand. */
-function rig(t) {
-  const timers = FakeTimers.install({ toFake: ['setTimeout', 'clearTimeout', 'Date', 'performance'] })
-  const [sockets, sent, heard] = [[], [], []]
-  class WebSocket {
-    constructor() {
-      sockets.push(this)
-    }
-    send = text => sent.push(JSON.parse(text))
-    close() {}
-  }
-  const connectQueue = {
-    isHeldUp: false,
-    enqueue(open) {
-      if (!connectQueue.isHeldUp) open()
-      return () => {}
-    },
-  }
-  const storage = memoryStorage()
-  let ids = 0
-  const session = createSession({
-    controller: { id: 'A1B2C3D4E5F6', server: 'wss://still.example/ws' },
-    stores: createStores({ storage, onProblem() {} }),
-    knownSettings: () => DEFAULT_SETTINGS,
-    clock: createClock(),
-    newId: () => `id${ids++}`,
-    WebSocket,
-    connectQueue,
-  })
-  t.after(() => {
-    session.close()
-    timers.uninstall()
-  })
-  session.events.on('*', type => heard.push(type))
-  const say = message =>
-    sockets.at(-1).onmessage({ data: typeof message === 'string' ? message : JSON.stringify(message) })
-  session.start('token', true)
-  sockets[0].onopen()
-  say(STATUS)
-  const commands = () => sent.filter(({ op }) => op === 'cmd')
-  // A sleeping phone's calendar runs on while its timers stand still.
-  const sleep = ms => timers.setSystemTime(Date.now() + ms)
-  return { session, timers, sockets, connectQueue, storage, heard, say, commands, sleep }
-}
+import { rig, STATUS } from './testing/rig.js'
 
 test('a retry whose timer fires after the phone has slept is not sent', async t => {
   const { session, timers, commands, sleep } = rig(t)
@@ -165,4 +113,112 @@ test('reconnecting backs off to a few seconds, and a returning network cuts the 
   assert.equal(sockets.length, 11)
   session.setNetwork(true)
   assert.equal(sockets.length, 12)
+})
+
+test('with its timers held back, messages alone send a slider’s value, retry it and give up', async t => {
+  const { session, say, commands, holdTimers } = rig(t)
+  const outcome = session.send('set_power', { pct: 100 }, { debounced: true })
+  for (const ms of [1000, 5000, 5000]) {
+    holdTimers(ms)
+    say(STATUS)
+  }
+  assert.equal(commands().length, 2)
+  assert.deepEqual(await outcome, { status: 'failed', reason: 'no_answer' })
+})
+
+test('with its timers held back, a stop is repeated and a dropped socket replaced', t => {
+  const { session, sockets, say, commands, holdTimers } = rig(t)
+  session.emergencyStop()
+  holdTimers(5000)
+  say(STATUS)
+  sockets[0].onclose()
+  sockets[1].onopen()
+  assert.equal(commands().length, 3)
+})
+
+test('a slider’s value that was held back past its time is never sent', async t => {
+  const { session, say, commands, holdTimers } = rig(t)
+  const outcome = session.send('set_power', { pct: 100 }, { debounced: true })
+  holdTimers(12000)
+  say(STATUS)
+  assert.equal((await outcome).status, 'failed')
+  assert.deepEqual(commands(), [])
+})
+
+test('a revoked pairing is tried again only for a stop, which a server that has its records back takes', t => {
+  const { session, timers, sockets, say, commands } = rig(t)
+  say({ op: 'error', reason: 'bad_token' })
+  timers.tick(60000)
+  assert.deepEqual([sockets.length, session.snapshot().connection], [1, 'revoked'])
+
+  const stop = session.emergencyStop()
+  sockets[1].onopen()
+  say({ op: 'error', reason: 'bad_token' })
+  timers.tick(4000)
+  sockets[2].onopen()
+  assert.equal(session.snapshot().connection, 'revoked')
+  say(STATUS)
+  assert.equal(session.snapshot().connection, 'online')
+  assert.deepEqual(commands().at(-1), stop)
+})
+
+test('a link on which a socket takes 25 s to open still carries a stop and its ack', t => {
+  const { session, timers, sockets, say } = rig(t)
+  sockets[0].onclose()
+  const stop = session.emergencyStop()
+  let openingForS = 0
+  for (let second = 0; second < 120 && openingForS < 25; second++) {
+    const count = sockets.length
+    timers.tick(1000)
+    openingForS = sockets.length === count ? openingForS + 1 : 0
+  }
+  assert.equal(openingForS, 25)
+  const socket = sockets.at(-1)
+  socket.onopen()
+  timers.tick(25000)
+  assert.equal(sockets.at(-1), socket)
+  say({ op: 'ack', id: stop.id })
+  assert.equal(session.snapshot().stopWaiting, false)
+})
+
+test('reopened, it has what the controller was last doing, as old and with PID unknown', async t => {
+  const first = rig(t)
+  first.timers.tick(5000)
+  first.say({ ...STATUS, powerPct: 70, pid: { on: false } })
+  const { session, timers } = await first.reopen(3600000)
+  timers.tick(15000)
+  const { status, live, heardAt, pid } = session.snapshot()
+  assert.deepEqual([status.state, status.powerPct, status.boilerC], ['manual', 70, 78])
+  assert.deepEqual([live, Date.now() - heardAt, pid], [false, 3615000, null])
+})
+
+test('a core-only controller’s PID is known only while nobody else can have changed it', t => {
+  const { session, sockets, say, commands } = rig(t)
+  const goal = { on: true, targetC: 65, sensor: 'mash' }
+  const isOn = () => session.snapshot().pid?.on ?? 'unknown'
+  function order(name, args) {
+    session.send(name, args)
+    say(STATUS)
+    say({ op: 'ack', id: commands().at(-1).id })
+  }
+
+  assert.equal(isOn(), 'unknown')
+  order('set_pid', goal)
+  assert.deepEqual(session.snapshot().pid, goal)
+  say({ op: 'ack', id: 'from another phone' })
+  assert.equal(isOn(), 'unknown')
+  order('set_power', { pct: 50 })
+  assert.equal(isOn(), false)
+  sockets[0].onclose()
+  sockets[1].onopen()
+  say(STATUS)
+  assert.equal(isOn(), 'unknown')
+
+  const idle = { ...STATUS, mode: 'idle', state: 'idle' }
+  say(idle)
+  order('set_rate', { mlH: 100 })
+  assert.equal(isOn(), false)
+  say(idle)
+  say(STATUS)
+  assert.equal(isOn(), 'unknown')
 })

@@ -1,6 +1,7 @@
 import mitt from 'mitt'
 import { isRunning } from '../../protocol/states.js'
 import { createClock } from './clock.js'
+import { showCommandNotices } from './commandNotices.js'
 import { createConnectQueue } from './connectQueue.js'
 import { requestPairing } from './pairing.js'
 import { persistSession, storedSettings } from './persistence.js'
@@ -41,6 +42,7 @@ export function createSessionManager({ stores, secrets, archive, notices, newId,
     entries.set(id, { session, pairedAt, recorder: recordRuns(id, session) })
     persistSession({ id, session, stores })
     showSessionNotices({ id, session, stores, notices })
+    showCommandNotices({ id, session, stores, notices })
     session.events.on('change', () => changes.emit('change', id))
     // An unreadable token is mended as a revoked one is, by pairing again.
     const token = await secrets.get(tokenKey(id)).catch(() => null)
@@ -112,11 +114,13 @@ export function createSessionManager({ stores, secrets, archive, notices, newId,
       await stores.controllers.remove(id)
       notices.dismiss(`${id}/`)
       const stops = stores.stops.all().filter(stop => stop.controllerId === id)
+      const commands = stores.commands.all().filter(command => command.controllerId === id)
       await Promise.all([
         secrets.remove(tokenKey(id)),
         archive.removeController(id),
-        ...[stores.settings, stores.lastSeen, stores.lastUsed].map(store => store.remove(id)),
+        ...[stores.settings, stores.lastSeen, stores.lastStatus, stores.lastUsed].map(store => store.remove(id)),
         ...stops.map(stop => stores.stops.remove(stop.frame.id)),
+        ...commands.map(command => stores.commands.remove(command.id)),
       ])
     },
 

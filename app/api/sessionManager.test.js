@@ -42,7 +42,12 @@ function rig(t, states) {
     await settle()
     const opening = sockets.splice(0)
     opening.forEach(socket => socket.onopen())
-    return opening.map(({ sent }) => sent.map(({ id, name }) => name ?? Number(id)).join(' '))
+    return opening.map(({ sent }) =>
+      sent
+        .filter(({ op }) => op !== 'ping')
+        .map(({ id, name }) => name ?? Number(id))
+        .join(' '),
+    )
   }
   return { sessions, openSockets }
 }

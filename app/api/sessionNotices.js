@@ -1,7 +1,8 @@
 import { isRunning } from '../../protocol/states.js'
 import { formatVolume } from '../../protocol/wording/format.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
-import { describeAlarm, describeFailure, modeName } from '../domain/labels.js'
+import { describeAlarm, modeName } from '../domain/labels.js'
+import { UNASKED_STOP } from './commandNotices.js'
 
 const NEXT_FRACTION = { heads: 'body', body: 'tails' }
 
@@ -37,7 +38,6 @@ export function showSessionNotices({ id, session, stores, notices }) {
       state = status.state
     },
     command(command) {
-      if (command.status === 'failed') notices.toast(describeFailure(command))
       // Whoever clears a run has seen how it ended.
       if (command.status === 'acked' && command.name === 'clear_run') dismiss('ending')
     },
@@ -68,14 +68,16 @@ export function showRunEndNotice({ controllerId, run, missed }, { stores, notice
       title: `${subject} ${ending}`,
       ...rest,
     })
+  const isToldAlready = notices.get().banners.some(({ key }) => key === `${controllerId}/${UNASKED_STOP}`)
   const body = missed ? 'This happened while the app was away.' : undefined
 
   if (run.endReason === 'connection_lost') {
-    const cause = 'The controller restarted or lost power, or gave no word of how it ended. Check the equipment.'
+    const cause =
+      'The controller restarted or lost power, or gave no word of how it ended. This device did not ask for it. Check the equipment.'
     show('was cut short', { tone: 'caution', body: cause })
   } else if (run.endReason === 'emergency' && missed) {
     const { title } = describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
     show('ended in an emergency', { tone: 'caution', body: `${title}. ${body}` })
   } else if (run.endReason === 'completed') show('is complete', { tone: 'good', body })
-  else if (missed) show('was stopped', { tone: 'info', body, silent: true })
+  else if (missed && !isToldAlready) show('was stopped', { tone: 'info', body, silent: true })
 }

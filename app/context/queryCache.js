@@ -25,8 +25,8 @@ export const storeQueries = {
 }
 
 /** The part of a snapshot whose changes are shown at once. */
-const urgentPartOf = ({ status, connection, alarm, pending, stopWaiting }) =>
-  JSON.stringify([status?.state, connection, alarm, pending, stopWaiting])
+const urgentPartOf = ({ status, connection, alarm, pending, unconfirmed, stopWaiting }) =>
+  JSON.stringify([status?.state, connection, alarm, pending, unconfirmed, stopWaiting])
 
 /** Copies the stores' changes into the query cache. Only changes of readings wait for the next redraw. */
 export function syncQueryCache(services) {

@@ -23,9 +23,9 @@ function fullRun({ mode, state, run }, recordedRun) {
 
 /**
  * A status with every extra present, so that nothing past the session asks which kind of controller sent it. What a
- * controller leaves out is null or an empty list, unless this device knows it: the `settings` and `pid` that were last
- * acknowledged, and the `recordedRun`. A run that the controller does not name has a null `id`.
+ * controller leaves out is null or an empty list, unless this device knows it: the `settings` that were last
+ * acknowledged, the `pid` and the `recordedRun`. A run that the controller does not name has a null `id`.
  */
-export function toFullStatus(status, { settings, pid = PID_OFF, recordedRun = null }) {
+export function toFullStatus(status, { settings, pid = null, recordedRun = null }) {
   return { ...withDefaults(status, { ...STATUS_DEFAULTS, settings, pid }), run: fullRun(status, recordedRun) }
 }

@@ -47,6 +47,22 @@ export const CONNECTIONS = {
     cause: 'Controller not answering',
     advice: 'The server is reachable. Check the controller’s power and Wi-Fi.',
   },
+  slow: {
+    label: 'Offline',
+    cause: 'Connection too slow',
+    advice: 'Values and alarms arrive late, and so may a stop. Try another network.',
+  },
+  unknown_id: {
+    label: 'Offline',
+    cause: 'The server does not know this controller',
+    advice:
+      'Check that it was started on the right data folder. The app keeps trying. If its records are lost, pair again.',
+  },
+  too_many_phones: {
+    label: 'Offline',
+    cause: 'Too many devices are connected',
+    advice: 'Close the app on another phone, or another tab. Emergency stop still gets through.',
+  },
   revoked: {
     label: 'Offline',
     cause: 'Pairing revoked',
@@ -61,6 +77,24 @@ export function describeAlarm({ kind, probe }) {
   const code = kind === 'sensor' && probe ? 'probe_lost' : kind
   const { title, advice } = describeCondition({ code, figures: { probe }, detail: titleOfKind(kind) }, DEFAULT_SETTINGS)
   return { title, advice: advice || 'Go and check the equipment.' }
+}
+
+const DAY_MS = 86400000
+
+/** A moment in the past: "at 14:05", with its date unless that is today's, and how long ago if that is days. */
+export function describeTime(time) {
+  const date = new Date(time)
+  const clockTime = `at ${date.toLocaleTimeString([], { hour: '2-digit', minute: '2-digit' })}`
+  if (date.toDateString() === new Date().toDateString()) return clockTime
+  const days = Math.round((Date.now() - time) / DAY_MS)
+  const dated = `on ${date.toLocaleDateString([], { day: 'numeric', month: 'short' })} ${clockTime}`
+  return days > 1 ? `${days} days ago, ${dated}` : dated
+}
+
+/** For a snapshot's `latchedStop`. */
+export function describeStop({ pressedAt, isOwn }) {
+  const where = isOwn ? 'Your own stop, pressed on this device' : 'Pressed on another device'
+  return pressedAt === null ? `${where}.` : `${where} ${describeTime(pressedAt)}.`
 }
 
 const actionOf = lookup(
@@ -98,14 +132,21 @@ const DELIVERY_FAILURES = new Map([
   ['stop_waiting', 'an emergency stop is waiting to be delivered'],
 ])
 
-function describeAction({ name, args }) {
+export function describeAction({ name, args }) {
   if (name !== 'set_valve') return actionOf(name)
   return `${args.open ? 'Opening' : 'Shutting'} the ${VALVE_NAMES[args.valve].toLowerCase()}`
 }
 
-export function describeFailure(command, settings) {
+/** With no answer, it may be only the answer that was lost, until a status shows that it `hadNoEffect`. */
+export function explainFailure(command, settings) {
   const cause = DELIVERY_FAILURES.get(command.reason) ?? describeRefusal(command, settings)
-  return `${describeAction(command)} failed: ${cause}.`
+  const isInDoubt = command.reason === 'no_answer' && !command.hadNoEffect
+  return { outcome: isInDoubt ? 'was not confirmed' : 'failed', cause }
+}
+
+export function describeFailure(command, settings) {
+  const { outcome, cause } = explainFailure(command, settings)
+  return `${describeAction(command)} ${outcome}: ${cause}.`
 }
 
 const NO_ANSWER = 'Controller did not answer'

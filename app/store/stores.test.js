@@ -11,7 +11,7 @@ const FORMAT_1 = {
   [`settings/${ID}`]:
     '{"version":1,"value":{"rateUnit":"l_h","heaterPowerW":2000,"headsValve":"A","bodyValve":"B","offsets":{"boiler":1.5,"column":0,"takeoff":0,"vent":0,"mash":0},"boilerMaxC":103,"ventMaxC":65,"updatedAt":2}}',
   [`sighting/${ID}`]: '{"version":1,"value":{"lastSeenAt":3,"mode":"manual","state":"manual","hushed":null}}',
-  [`lastUsed/${ID}`]: '{"version":1,"value":{"distillation":{"endBoilerC":97,"powerPct":80},"recentRates":[75]}}',
+  [`habits/${ID}`]: '{"version":1,"value":{"distillation":{"endBoilerC":97,"powerPct":80},"recentRates":[75]}}',
   'stop/s1': `{"version":1,"value":{"controllerId":"${ID}","frame":{"op":"cmd","id":"s1","name":"emergency_stop","args":{},"priority":"top"},"sentAt":4}}`,
   'prefs/app': '{"version":1,"value":{"keepScreenOn":false,"graphWindow":"all"}}',
 }
@@ -35,9 +35,9 @@ test('format 1 opens whole', async () => {
 })
 
 test('a damaged or newer record is reported and left on disk, and the rest open', async () => {
-  const odd = { [`lastUsed/${ID}`]: '{"version":1,"value":{"recentRates":7}}', 'prefs/app': '{"version":2}' }
+  const odd = { [`habits/${ID}`]: '{"version":1,"value":{"recentRates":7}}', 'prefs/app': '{"version":2}' }
   const { stores, storage, problems } = await open({ ...FORMAT_1, ...odd })
-  assert.match(problems.join('\n'), /lastUsed record is damaged.*\n.*prefs record needs a newer version/)
+  assert.match(problems.join('\n'), /habits record is damaged.*\n.*prefs record needs a newer version/)
   assert.equal(stores.controllers.get(ID).name, 'Shed')
   assert.equal(storage.records.size, 6)
 })

@@ -1,10 +1,12 @@
-/** The commands that a page sends from now on, but for its requests for history. */
+import { COMMANDS } from '../../protocol/commands.js'
+
+/** The commands that a page sends from now on, but for pings and requests for history. */
 export function commandsSentBy(page) {
   const commands = []
   page.on('websocket', socket =>
     socket.on('framesent', ({ payload }) => {
       const frame = JSON.parse(payload)
-      if (frame.op === 'cmd' && frame.name !== 'get_history') commands.push(frame)
+      if (frame.op === 'cmd' && !COMMANDS[frame.name].readOnly) commands.push(frame)
     }),
   )
   return commands
