@@ -31,6 +31,8 @@ export const commandMessage = message('cmd', {
   // Refused as expired after this `upMs`, or by a controller that has restarted since `bootId`.
   untilMs: z.number().optional(),
   bootId: extra(shortId),
+  // Dropped by the server after this `socketMs`, which serves where the controller tells no time.
+  relayByMs: extra(z.number()),
   // Refused as expired after the same sender's later stop, or its later command for the same control.
   sender: extra(shortId),
   seq: extra(z.int()),
@@ -56,7 +58,8 @@ export const toPhone = z.discriminatedUnion('op', [
   message('paired', { token: z.string().min(1) }),
   message('authed', { online: z.boolean() }),
   message('presence', { online: z.boolean() }),
-  message('pong', { id: shortId }),
+  // `socketMs` is the socket's age by the server's clock.
+  message('pong', { id: shortId, socketMs: extra(amount) }),
   errorMessage,
 ])
 

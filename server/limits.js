@@ -5,13 +5,12 @@ const MIB = 1024 * KIB
 
 /** A rate lets `burst` through at once, and one more every `everyMs`. docs/hosting.md explains each limit. */
 export const LIMITS = {
-  // Past this the relay stops reading a socket for a while; it drops nothing. A frame counts once per started KiB.
+  // Past this the relay stops reading a socket for a while; it drops nothing. Frames count by `costOf`.
   frames: { burst: 5000, everyMs: 1 },
-  // Past this a phone's commands are refused, all but the emergency stop. Counted like frames.
-  commands: { burst: 500, everyMs: 5 },
-  // No join or command needs more, and parsing a larger frame holds up everyone else.
-  ordinaryFrameBytes: 4 * KIB,
-  largeCommandsPerId: { burst: 20, everyMs: 10 * SECOND },
+  // A phone has a little of its own, and shares more with the controller's other phones. Past both, only its
+  // emergency stops and pings are read.
+  commandsPerPhone: { burst: 50, everyMs: 200 },
+  commandsPerId: { burst: 2000, everyMs: 5 },
   unansweredCommands: 16,
   commandWaitMs: 3 * SECOND,
   waitingHistoryRequests: 500,
@@ -30,6 +29,7 @@ export const LIMITS = {
   surplusPhoneMs: 3 * SECOND,
   unjoinedPerAddress: 15000,
   framesBeforeJoining: 100,
+  joinFrameBytes: 4 * KIB,
   unsentBytesPerSocket: MIB,
   bufferedBytesInAll: 16 * MIB,
 

@@ -96,7 +96,7 @@ export function acceptSockets(server, { relay, clientOf, limits, log }) {
 
 function onMessage(frame, isBinary) {
   if (isBinary) {
-    this.session.heard(frame)
+    this.session.heard()
     this.session.refuse('Frames are text, not binary')
   } else this.session.receive(frame)
   this.countHandled(frame)

@@ -40,8 +40,12 @@ export class Cluster {
     this.bus.unsubscribe(room.id)
   }
 
-  forward(relay, kind, id, frame, phone) {
-    this.bus.send(relay, { kind, id, frame: frame.toString(), phone })
+  forwardReport(relay, id, frame) {
+    this.bus.send(relay, { kind: 'report', id, frame: frame.toString() })
+  }
+
+  forwardCommand(relay, phone, { text, leftMs }) {
+    this.bus.send(relay, { kind: 'command', id: phone.room.id, frame: text, phone: phone.number, leftMs })
   }
 
   announce(room, joined) {
@@ -102,7 +106,8 @@ export class Cluster {
     if (kind === 'report' || kind === 'command') {
       if (!room.peers.some(peer => peer.relay === from)) return
       if (kind === 'report') return room.reportHere(JSON.parse(frame), frame)
-      return room.commandHere(this.#senderOf(from, message), JSON.parse(frame), frame)
+      const { id, name } = JSON.parse(frame)
+      return room.commandHere(this.#senderOf(from, message), { id, name, text: frame, leftMs: message.leftMs })
     }
 
     if (kind === 'question') this.bus.send(from, { kind: 'answer', ...membersOf(room) })
@@ -117,7 +122,7 @@ export class Cluster {
   #senderOf(relay, { id, phone }) {
     const key = `${relay} ${id} ${phone}`
     if (!this.#senders.has(key)) {
-      this.#senders.set(key, { waitingBytes: 0, send: frame => this.forward(relay, 'report', id, frame) })
+      this.#senders.set(key, { waitingBytes: 0, send: frame => this.forwardReport(relay, id, frame) })
     }
     return this.#senders.get(key)
   }

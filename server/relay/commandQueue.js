@@ -1,14 +1,17 @@
 import { EMERGENCY_STOP } from '../../protocol/commands.js'
-import { costOf, tooManyTries } from './frames.js'
+import { costOf } from './costs.js'
+import { tooManyTries } from './frames.js'
 
 const RETRY_MS = 20
+/** Even a controller that talks too much by itself is given a command this often. */
+const SLOWEST_PACE_MS = 200
 const TOO_BUSY = tooManyTries(1000, 'The controller is busy, and a command was dropped')
 
 /** Commands of one kind: those on their way, and those that wait, with their senders taking turns. */
 class Lane {
   /** `{sender, id, cost, sentAt, beforePing}` for each command that the controller has not answered. */
   unanswered = []
-  /** Each sender's list of `{sender, id, frame, queuedAt}`. The first sender is next. */
+  /** Each sender's list of `{sender, id, text, expiresAt}`. The first sender is next. */
   waiting = new Map()
 
   constructor(capacity, longestWaitMs) {
@@ -20,35 +23,47 @@ class Lane {
     return this.unanswered.reduce((sum, { cost }) => sum + cost, 0) < this.capacity
   }
 
-  push(sender, id, frame) {
+  push(command) {
+    const { sender, text } = command
     if (!this.waiting.has(sender)) this.waiting.set(sender, [])
-    this.waiting.get(sender).push({ sender, id, frame, queuedAt: performance.now() })
-    sender.waitingBytes += frame.length
+    this.waiting.get(sender).push(command)
+    sender.waitingBytes += text.length
   }
 
-  /** Takes a sender's oldest command, and moves that sender to the back. */
-  shift(sender) {
-    const commands = this.waiting.get(sender)
+  /** Takes the next sender's oldest command, and moves that sender to the back. */
+  shift() {
+    const [[sender, commands]] = this.waiting
     const command = commands.shift()
-    sender.waitingBytes -= command.frame.length
+    sender.waitingBytes -= command.text.length
     this.waiting.delete(sender)
     if (commands.length > 0) this.waiting.set(sender, commands)
     return command
   }
 
-  forgetSentBefore(time) {
-    this.unanswered = this.unanswered.filter(({ sentAt }) => sentAt >= time)
+  /** Drops a sender's oldest commands, or all of them, and tells it so. */
+  drop(sender, count = Infinity) {
+    const commands = this.waiting.get(sender)
+    if (!commands || count === 0) return
+    for (const { text } of commands.splice(0, count)) sender.waitingBytes -= text.length
+    if (commands.length === 0) this.waiting.delete(sender)
+    sender.send(TOO_BUSY)
   }
 
-  dropQueuedBefore(time, senders = [...this.waiting.keys()]) {
-    for (const sender of senders) {
-      const commands = this.waiting.get(sender) ?? []
-      const count = commands.findLastIndex(({ queuedAt }) => queuedAt < time) + 1
-      if (count === 0) continue
-      for (const { frame } of commands.splice(0, count)) sender.waitingBytes -= frame.length
-      if (commands.length === 0) this.waiting.delete(sender)
-      sender.send(TOO_BUSY)
+  dropAll() {
+    for (const sender of this.waiting.keys()) this.drop(sender)
+  }
+
+  /** Afterwards, whichever command is next is still in time. */
+  dropExpired() {
+    const now = performance.now()
+    for (const [sender, commands] of this.waiting) {
+      const firstInTime = commands.findIndex(({ expiresAt }) => expiresAt >= now)
+      this.drop(sender, firstInTime < 0 ? commands.length : firstInTime)
     }
+  }
+
+  forgetSentBefore(time) {
+    this.unanswered = this.unanswered.filter(({ sentAt }) => sentAt >= time)
   }
 }
 
@@ -61,6 +76,7 @@ class Lane {
 export class CommandQueue {
   #awaitingPong = false
   #timer = null
+  #lastSentAt = -Infinity
 
   constructor(controller, limits) {
     this.controller = controller
@@ -71,19 +87,20 @@ export class CommandQueue {
     this.lanes = [this.stops, this.commands, this.pages]
   }
 
-  add(sender, { id, name }, frame) {
+  /** `leftMs` is how long its sender will let the command wait, if it has said. */
+  add(sender, { id, name, text, leftMs = Infinity }) {
     const isStop = name === EMERGENCY_STOP
     const lane = this.#laneFor(name)
     const goesNow = isStop ? !this.#floodsStops(sender) : lane.waiting.size === 0 && this.#maySend(lane)
 
-    if (goesNow) this.#send(lane, { sender, id, frame })
+    if (goesNow) this.#send(lane, { sender, id, text })
     else if (sender.waitingBytes > this.limits.waitingBytesPerPhone) sender.send(TOO_BUSY)
     else {
-      lane.push(sender, id, frame.toString())
+      lane.push({ sender, id, text, expiresAt: performance.now() + Math.min(lane.longestWaitMs, leftMs) })
       this.#awaitRoom()
     }
     // What was sent before a stop must not act after it.
-    if (isStop) this.commands.dropQueuedBefore(Infinity)
+    if (isStop) this.commands.dropAll()
   }
 
   /** The controller has sent an `ack` or a `nack`. */
@@ -103,12 +120,12 @@ export class CommandQueue {
   }
 
   removeSender(sender) {
-    for (const lane of this.lanes) lane.dropQueuedBefore(Infinity, [sender])
+    for (const lane of this.lanes) lane.drop(sender)
   }
 
   close() {
     clearTimeout(this.#timer)
-    for (const lane of this.lanes) lane.dropQueuedBefore(Infinity)
+    for (const lane of this.lanes) lane.dropAll()
   }
 
   #laneFor(name) {
@@ -126,21 +143,23 @@ export class CommandQueue {
 
   /** Answers must not use up the controller's own rate limit, or its alarm would be left unread. */
   #maySend(lane) {
-    return lane.hasRoom && this.controller.frameLimiter.waitMs(this.limits.frames.burst / 2) === 0
+    if (!lane.hasRoom) return false
+    const hasHalfItsLimit = this.controller.frameLimiter.waitMs(this.limits.frames.burst / 2) === 0
+    return hasHalfItsLimit || performance.now() - this.#lastSentAt >= SLOWEST_PACE_MS
   }
 
-  #send(lane, { sender, id, frame }) {
-    lane.unanswered.push({ sender, id, cost: costOf(frame), sentAt: performance.now(), beforePing: false })
-    this.controller.send(frame)
+  #send(lane, { sender, id, text }) {
+    this.#lastSentAt = performance.now()
+    lane.unanswered.push({ sender, id, cost: costOf(text), sentAt: this.#lastSentAt, beforePing: false })
+    this.controller.send(text)
   }
 
   #sendWaiting() {
     for (const lane of this.lanes) {
-      while (lane.waiting.size > 0 && this.#maySend(lane)) {
-        const [[sender, [oldest]]] = lane.waiting
-        const earliest = performance.now() - lane.longestWaitMs
-        if (oldest.queuedAt < earliest) lane.dropQueuedBefore(earliest, [sender])
-        else this.#send(lane, lane.shift(sender))
+      while (lane.waiting.size > 0) {
+        lane.dropExpired()
+        if (lane.waiting.size === 0 || !this.#maySend(lane)) break
+        this.#send(lane, lane.shift())
       }
       if (lane.waiting.size > 0) this.#awaitRoom()
     }
@@ -158,11 +177,7 @@ export class CommandQueue {
 
   #retry() {
     this.#timer = null
-    const now = performance.now()
-    for (const lane of this.lanes) {
-      lane.forgetSentBefore(now - this.limits.answerWithinMs)
-      lane.dropQueuedBefore(now - lane.longestWaitMs)
-    }
+    for (const lane of this.lanes) lane.forgetSentBefore(performance.now() - this.limits.answerWithinMs)
     this.#sendWaiting()
   }
 }

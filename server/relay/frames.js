@@ -26,15 +26,11 @@ export const fromController = z.compile(
 )
 
 /** A stop is passed on whatever else is wrong with its frame. */
-export const anyStop = z.object({ op: z.literal('cmd'), name: z.literal(EMERGENCY_STOP) })
+export const anyStop = z.object({ op: z.literal('cmd'), name: z.literal(EMERGENCY_STOP), id: z.unknown().optional() })
 
-const STATUS_OPENING = '{"op":"status",'
-
-/** Spots most statuses without parsing them. A frame is a Buffer or a string. */
-export const opensAsStatus = frame => frame.toString('latin1', 0, STATUS_OPENING.length).startsWith(STATUS_OPENING)
-
-/** The limits count a frame once for each started KiB. */
-export const costOf = frame => 1 + Math.floor(frame.length / 1024)
+// These two spare the relay parsing frames that it would only drop.
+export const opensAsStatus = text => text.startsWith('{"op":"status",')
+export const mayBeStopOrPing = text => text.includes(EMERGENCY_STOP) || text.includes('"ping"')
 
 export const frameOf = (op, fields) => JSON.stringify({ op, ...fields })
 export const errorFrame = (reason, fields) => frameOf('error', { reason, ...fields })

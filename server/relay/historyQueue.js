@@ -14,11 +14,10 @@ export class HistoryQueue {
     this.limits = limits
   }
 
-  add({ id, name }, frame) {
+  add({ id, name, text }) {
     if (this.#waiting.length >= this.limits.waitingHistoryRequests) {
       return this.phone.send(tooManyTries(this.limits.answerWithinMs, 'Too many requests for history'))
     }
-    const text = frame.toString()
     this.#waiting.push({ id, name, text })
     this.phone.waitingBytes += text.length
     if (!this.#current) this.#next()
@@ -57,6 +56,6 @@ export class HistoryQueue {
     this.phone.waitingBytes -= request.text.length
     const timer = setTimeout(() => this.#next(), this.limits.answerWithinMs)
     this.#current = { id: request.id, timer, pageSent: false }
-    this.phone.room.command(this.phone, request, request.text)
+    this.phone.room.command(this.phone, request)
   }
 }

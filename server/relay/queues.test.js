@@ -57,6 +57,20 @@ test("a waiting command is never passed on late, nor to the controller's next so
   assert.deepEqual(await newer.say(ack('flood 0')), [])
 })
 
+test('a command is dropped once its socket is older than it says, in the queue too, but a stop never', async t => {
+  const { controller, phone, other, clock } = await twoPhones(relayInMemory(t))
+  const by = (relayByMs, message) => ({ ...message, relayByMs })
+  await clock.tickAsync(2000)
+  assert.deepEqual(await phone.say({ op: 'ping', id: 'p' }), [{ op: 'pong', id: 'p', socketMs: 2000 }])
+  await phone.say(by(1999, command('late')), by(2000, command('in time')), by(0, stop('s')))
+  assert.deepEqual(idsOf(controller.take()), ['in time', 's'])
+
+  await other.say(...flood(WINDOW - 1))
+  await phone.say(by(2505, command('hasty')), by(2600, command('patient')))
+  await clock.tickAsync(510)
+  assert.deepEqual(idsOf(controller.takeAll().slice(WINDOW - 1)), ['patient'])
+})
+
 test('the answers to a flood never get the controller left unread', async t => {
   const { controller, phone, other } = await twoPhones(relayInMemory(t))
   for (const sender of [phone, other]) await sender.say(...flood(500))
@@ -66,6 +80,14 @@ test('the answers to a flood never get the controller left unread', async t => {
     assert.equal(controller.paused, false)
   }
   assert.ok(unanswered.length > 200)
+})
+
+test('a controller that is past its own limit still gets commands', async t => {
+  const { controller, phone, clock } = await twoPhones(relayInMemory(t))
+  await controller.say(...times(6000, () => status()))
+  await phone.say(command('first'), command('second', 'stop_run'))
+  await clock.tickAsync(250)
+  assert.deepEqual(idsOf(controller.take()), ['first', 'second'])
 })
 
 test('a controller is asked for one page at a time, and each goes only to its asker', async t => {

@@ -25,12 +25,13 @@ export class Room {
   subscribed = null
   peersFound = null
   online = false
+  /** What the phones share, once one of them has used up its own limit. */
+  commandLimiter = null
 
   constructor(id, cluster, limits) {
     this.id = id
     this.cluster = cluster
     this.limits = limits
-    this.largeCommands = new RateLimiter(limits.largeCommandsPerId)
     this.statusRequests = new RateLimiter(limits.statusRequestsPerId)
   }
 
@@ -44,7 +45,7 @@ export class Room {
 
   report(message, frame) {
     this.reportHere(message, frame)
-    for (const peer of this.peers) if (peer.phones) this.cluster.forward(peer.relay, 'report', this.id, frame)
+    for (const peer of this.peers) if (peer.phones) this.cluster.forwardReport(peer.relay, this.id, frame)
     if (message.op === 'ack' || message.op === 'nack') this.commandQueue?.answered(message.id)
   }
 
@@ -58,17 +59,19 @@ export class Room {
     if (op === 'ack') for (const phone of this.surplus) phone.send(frame)
   }
 
-  /** For a moment two relays may both claim the controller. Both get the command, and it acts only once. */
-  command(sender, message, frame) {
-    this.commandHere(sender, message, frame)
-    for (const peer of this.peers)
-      if (peer.controller) this.cluster.forward(peer.relay, 'command', this.id, frame, sender.number)
+  /**
+   * Passes on a phone's `{id, name, text, leftMs}`. For a moment two relays may both claim the controller; both get the
+   * command, and it acts only once.
+   */
+  command(phone, command) {
+    this.commandHere(phone, command)
+    for (const peer of this.peers) if (peer.controller) this.cluster.forwardCommand(peer.relay, phone, command)
   }
 
-  commandHere(sender, message, frame) {
+  commandHere(sender, command) {
     if (this.controller === null) return
     this.commandQueue ??= new CommandQueue(this.controller, this.limits)
-    this.commandQueue.add(sender, message, frame)
+    this.commandQueue.add(sender, command)
   }
 
   /** Like a controller, it may have closed while its join was being looked up. */

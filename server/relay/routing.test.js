@@ -52,15 +52,15 @@ test("a phone's ping is answered in order with its other frames, whatever its li
   const { connect, paired } = relayInMemory(t)
   const { controller, phone, auth } = await paired()
   await controller.say(status())
-  assert.deepEqual(await phone.say({ op: 'ping', id: '1' }), [status(), { op: 'pong', id: '1' }])
+  assert.deepEqual(await phone.say({ op: 'ping', id: '1' }), [status(), { op: 'pong', id: '1', socketMs: 0 }])
   assert.deepEqual(controller.take(), [])
-  const afterFlood = await phone.say(...times(600, number => command(`c${number}`)), { op: 'ping', id: '2' })
-  assert.deepEqual(afterFlood.at(-1), { op: 'pong', id: '2' })
+  const afterFlood = await phone.say(...times(3000, number => command(`c${number}`)), { op: 'ping', id: '2' })
+  assert.deepEqual(afterFlood.at(-1), { op: 'pong', id: '2', socketMs: 0 })
   controller.drop()
   const answers = await connect().say(auth, { op: 'ping', id: '3' })
   assert.deepEqual(answers, [
     { op: 'authed', online: false },
-    { op: 'pong', id: '3' },
+    { op: 'pong', id: '3', socketMs: 0 },
   ])
 })
 

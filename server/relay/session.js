@@ -1,19 +1,24 @@
 import { EMERGENCY_STOP } from '../../protocol/commands.js'
 import { readFrame } from '../../protocol/messages.js'
+import { costOf, costOfCopy, EXEMPTION_COST } from './costs.js'
 import {
   anyStop,
   CLOSE,
-  costOf,
   errorFrame,
   frameOf,
   fromController,
   fromPhone,
   fromUnjoined,
+  mayBeStopOrPing,
   opensAsStatus,
   tooManyTries,
 } from './frames.js'
 import { HistoryQueue } from './historyQueue.js'
 import { RateLimiter } from './rateLimiter.js'
+
+/** A real stop or ping is far cheaper than this. */
+const DEAREST_EXEMPT_FRAME = 4
+const TELL_OF_LIMIT_EVERY_MS = 1000
 
 let sessionCount = 0
 
@@ -32,6 +37,8 @@ export class Session {
   /** Made at a phone's first request, like its limiter, since most sockets need neither. */
   historyQueue = null
   #commandLimiter = null
+  #toldOfLimitAt = null
+  #openedAt = performance.now()
   #framesBeforeJoining = 0
   /** Frames that came behind a join which is still being looked up. */
   #backlog = null
@@ -48,23 +55,24 @@ export class Session {
 
   /** A text frame has come, as a Buffer or a string. */
   receive(frame) {
-    this.heard(frame)
-    this.#route(frame)
+    if (this.closed) return
+    if (this.#backlog) return this.#postpone(frame)
+    const text = frame.toString()
+    const cost = costOf(text)
+    this.#count(cost)
+    if (this.role === 'controller') this.#fromController(frame, text)
+    else if (this.role !== 'unjoined') this.#fromPhone(text, cost)
+    else if (!this.closed) this.#join(text)
   }
 
-  /** Any sign of life, such as a ping. A socket that gives too many is left unread for a while. */
-  heard(frame = '') {
-    this.frameLimiter.spend(costOf(frame))
-    this.#throttle()
-    if (this.role !== 'unjoined') this.quietMs = 0
-    else if (!this.#backlog && ++this.#framesBeforeJoining > this.relay.limits.framesBeforeJoining) {
-      this.close(CLOSE.refused, errorFrame('bad_message', { detail: 'Too many frames without joining' }))
-    }
+  /** Any other sign of life, such as a WebSocket ping. */
+  heard() {
+    this.#count(EXEMPTION_COST)
   }
 
   /** A WebSocket pong: the other end has received whatever was sent before the ping. */
   pong() {
-    this.heard()
+    this.#count(1)
     if (this === this.room?.controller) this.room.commandQueue?.pong()
     else this.historyQueue?.pong()
   }
@@ -106,54 +114,78 @@ export class Session {
     this.send(greeting)
   }
 
-  #route(frame) {
-    if (this.closed) return
-    if (this.#backlog) this.#postpone(frame)
-    else if (this.role === 'controller') this.#fromController(frame)
-    else if (this.role === 'unjoined') this.#join(frame)
-    else this.#fromPhone(frame)
+  #count(cost) {
+    this.#throttle(cost)
+    if (this.role !== 'unjoined') this.quietMs = 0
+    else if (++this.#framesBeforeJoining > this.relay.limits.framesBeforeJoining) {
+      this.close(CLOSE.refused, errorFrame('bad_message', { detail: 'Too many frames without joining' }))
+    }
   }
 
-  #read(frame, schema) {
-    const { message, problem } = readFrame(frame.toString(), schema)
+  #read(text, schema) {
+    const { message, problem } = readFrame(text, schema)
     if (problem) this.refuse(problem)
     return message
   }
 
-  #fromController(frame) {
-    if (!this.room.watched && opensAsStatus(frame)) return
-    const message = this.#read(frame, fromController)
-    if (message) this.room.report(message, frame)
+  #fromController(frame, text) {
+    const { room } = this
+    if (!room.watched && opensAsStatus(text)) return
+    const message = this.#read(text, fromController)
+    if (!message) return
+    room.report(message, frame)
+    const copies = message.op === 'history' ? 0 : room.phones.length - 1
+    if (copies > 0) this.#throttle(copies * costOfCopy(frame))
   }
 
-  #fromPhone(frame) {
-    const isLarge = frame.length > this.relay.limits.ordinaryFrameBytes
-    const waitMs = isLarge ? this.room.largeCommands.trySpend() : 0
-    if (waitMs > 0) return this.send(tooManyTries(waitMs, 'Too many large frames'))
+  #fromPhone(text, cost) {
+    const waitMs = this.#spendOnCommand(cost)
+    if (waitMs > 0) {
+      if (cost > DEAREST_EXEMPT_FRAME || !mayBeStopOrPing(text)) return this.#tellOfLimit(waitMs)
+      this.#throttle(EXEMPTION_COST * cost)
+    }
 
-    const text = frame.toString()
     const { message, problem } = readFrame(text, fromPhone)
     const command = message ?? readFrame(text, anyStop).message
-    if (command?.name === EMERGENCY_STOP) this.room.command(this, command, frame)
+    if (command?.name === EMERGENCY_STOP) this.room.command(this, { id: command.id, name: command.name, text })
     else if (problem) this.refuse(problem)
-    else if (message.op === 'ping') this.send(frameOf('pong', { id: message.id }))
-    else if (this.role === 'phone') this.#command(message, frame)
+    else if (message.op === 'ping') this.send(frameOf('pong', { id: message.id, socketMs: this.#ageMs() }))
+    else if (waitMs > 0) this.#tellOfLimit(waitMs)
+    else if (this.role === 'phone' && this.room.online) this.#command(message, text)
   }
 
-  #command(message, frame) {
-    const { limits } = this.relay
-    this.#commandLimiter ??= new RateLimiter(limits.commands)
-    const waitMs = this.#commandLimiter.trySpend(costOf(frame))
-    if (waitMs > 0) return this.send(tooManyTries(waitMs, 'Too many commands'))
-    if (!this.room.online) return
-    if (message.name !== 'get_history') return this.room.command(this, message, frame)
-    this.historyQueue ??= new HistoryQueue(this, limits)
-    this.historyQueue.add(message, frame)
+  /** 0, or the wait if neither the phone's own limit nor the shared one has room. */
+  #spendOnCommand(cost) {
+    const { commandsPerPhone, commandsPerId } = this.relay.limits
+    this.#commandLimiter ??= new RateLimiter(commandsPerPhone)
+    if (this.#commandLimiter.trySpend(cost) === 0) return 0
+    this.room.commandLimiter ??= new RateLimiter(commandsPerId)
+    return this.room.commandLimiter.trySpend(cost)
   }
 
-  async #join(frame) {
-    if (frame.length > this.relay.limits.ordinaryFrameBytes) return this.refuse('Too long for a pair, auth or hello')
-    const message = this.#read(frame, fromUnjoined)
+  #tellOfLimit(waitMs) {
+    const now = performance.now()
+    if (this.#toldOfLimitAt !== null && now - this.#toldOfLimitAt < TELL_OF_LIMIT_EVERY_MS) return
+    this.#toldOfLimitAt = now
+    this.send(tooManyTries(waitMs, 'Too many commands'))
+  }
+
+  #command({ id, name, relayByMs }, text) {
+    const leftMs = relayByMs === undefined ? undefined : relayByMs - this.#ageMs()
+    // It was held up on its way here, and its sender has given up on it.
+    if (leftMs < 0) return
+    if (name !== 'get_history') return this.room.command(this, { id, name, text, leftMs })
+    this.historyQueue ??= new HistoryQueue(this, this.relay.limits)
+    this.historyQueue.add({ id, name, text })
+  }
+
+  #ageMs() {
+    return Math.round(performance.now() - this.#openedAt)
+  }
+
+  async #join(text) {
+    if (text.length > this.relay.limits.joinFrameBytes) return this.refuse('Too long for a pair, auth or hello')
+    const message = this.#read(text, fromUnjoined)
     if (!message) return
     const backlog = []
     this.#backlog = backlog
@@ -164,7 +196,7 @@ export class Session {
       this.close(CLOSE.tryLater, errorFrame('unavailable', { detail: 'The server cannot read or write its records' }))
     }
     this.#backlog = null
-    for (const next of backlog) this.#route(next)
+    for (const next of backlog) this.receive(next)
     if (backlog.length > 0) this.#resume()
   }
 
@@ -174,7 +206,9 @@ export class Session {
     this.#backlog.push(frame)
   }
 
-  #throttle() {
+  /** A socket that is past its limit is left unread for a while. */
+  #throttle(cost) {
+    this.frameLimiter.spend(cost)
     const waitMs = this.frameLimiter.waitMs(0)
     if (waitMs === 0 || this.#throttled) return
     this.#throttled = true
@@ -182,7 +216,7 @@ export class Session {
     setTimeout(() => {
       this.#throttled = false
       // Frames that had already arrived may have lengthened the wait.
-      this.#throttle()
+      this.#throttle(0)
       this.#resume()
     }, Math.ceil(waitMs)).unref()
   }

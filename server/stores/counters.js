@@ -12,16 +12,17 @@ export function createCounters() {
     for (const [name, limiter] of limiters) if (limiter.isFull) limiters.delete(name)
   }
 
-  function limiterFor(limit) {
-    if (!limiters.has(limit.name)) limiters.set(limit.name, new RateLimiter(limit))
-    return limiters.get(limit.name)
-  }
+  const limiterFor = limit => limiters.get(limit.name) ?? new RateLimiter(limit)
 
   return async function spend(limits, cost) {
     if (performance.now() >= pruneAt) prune()
-    const concerned = limits.map(limiterFor)
-    const waitMs = Math.max(...concerned.map(limiter => limiter.waitMs()))
-    if (waitMs === 0) for (const limiter of concerned) limiter.spend(cost)
-    return waitMs
+    const waitMs = Math.max(...limits.map(limit => limiterFor(limit).waitMs()))
+    if (waitMs > 0 || cost === 0) return waitMs
+    for (const limit of limits) {
+      const limiter = limiterFor(limit)
+      limiter.spend(cost)
+      limiters.set(limit.name, limiter)
+    }
+    return 0
   }
 }

@@ -7,6 +7,9 @@ import { CODE, hello, ID, stop } from './samples.js'
 
 const PATIENCE_MS = 60000
 
+// A flood leaves thousands of messages to search, so the slow comparison is kept for objects.
+const equals = (a, b) => (typeof b === 'object' ? isDeepStrictEqual(a, b) : a === b)
+
 export const socketUrl = url => url.replace(/^http/, 'ws') + SOCKET_PATH
 
 /** Tries until `attempt` neither throws nor gives something falsy. */
@@ -40,7 +43,7 @@ export async function connect(t, url, options) {
 
   /** Takes the first message that has these fields, waiting for it if need be. */
   async function next(fields = {}) {
-    const fits = message => Object.entries(fields).every(([name, value]) => isDeepStrictEqual(message[name], value))
+    const fits = message => Object.entries(fields).every(([name, value]) => equals(message[name], value))
     const signal = AbortSignal.timeout(PATIENCE_MS)
     while (!inbox.some(fits)) {
       if (socket.readyState === WebSocket.CLOSED || signal.aborted) {
