@@ -7,6 +7,7 @@ import {
   helloMessage,
   pairMessage,
   pingMessage,
+  readFrame,
 } from '../../protocol/messages.js'
 
 const REPORT_OPS = CONTROLLER_REPORTS.map(report => report.shape.op.value)
@@ -25,8 +26,10 @@ export const fromController = z.compile(
   }),
 )
 
+const anyStop = z.object({ op: z.literal('cmd'), name: z.literal(EMERGENCY_STOP), id: z.unknown().optional() })
+
 /** A stop is passed on whatever else is wrong with its frame. */
-export const anyStop = z.object({ op: z.literal('cmd'), name: z.literal(EMERGENCY_STOP), id: z.unknown().optional() })
+export const readFaultyStop = text => (text.includes(EMERGENCY_STOP) ? readFrame(text, anyStop).message : undefined)
 
 // These two spare the relay parsing frames that it would only drop.
 export const opensAsStatus = text => text.startsWith('{"op":"status",')

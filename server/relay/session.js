@@ -2,7 +2,6 @@ import { EMERGENCY_STOP } from '../../protocol/commands.js'
 import { readFrame } from '../../protocol/messages.js'
 import { costOf, costOfCopy, EXEMPTION_COST } from './costs.js'
 import {
-  anyStop,
   CLOSE,
   errorFrame,
   frameOf,
@@ -11,6 +10,7 @@ import {
   fromUnjoined,
   mayBeStopOrPing,
   opensAsStatus,
+  readFaultyStop,
   tooManyTries,
 } from './frames.js'
 import { HistoryQueue } from './historyQueue.js'
@@ -146,7 +146,7 @@ export class Session {
     }
 
     const { message, problem } = readFrame(text, fromPhone)
-    const command = message ?? readFrame(text, anyStop).message
+    const command = message ?? readFaultyStop(text)
     if (command?.name === EMERGENCY_STOP) this.room.command(this, { id: command.id, name: command.name, text })
     else if (problem) this.refuse(problem)
     else if (message.op === 'ping') this.send(frameOf('pong', { id: message.id, socketMs: this.#ageMs() }))
