@@ -5,8 +5,11 @@ import { LIQUID_PROBES } from './kettle.js'
 
 const LIMIT_SETTINGS = { boiler: 'boilerMaxC', vent: 'ventMaxC' }
 
-/** A bus that is read every 5 s may show an overheat 4 s late, which leaves this long to cut the heater. */
-const HEATER_OFF_AFTER_S = 2
+/** The filtered temperature is some seconds behind, so its trend is followed this far on. */
+const LOOK_AHEAD_S = 30
+
+/** Limits are watched every second. What heat does to a kettle takes longer to show. */
+const CHECK_EVERY_S = 5
 
 /** Finds causes for an alarm, as `{kind, probe, code, figures}`. docs/safety.md says what each check rests on. */
 export function createGuard({ probes, kettle, settings }) {
@@ -16,11 +19,15 @@ export function createGuard({ probes, kettle, settings }) {
   const liquidProbes = LIQUID_PROBES.filter(probes.has)
   const relayChecks = liquidProbes.map(sensor => createRelayCheck(sensor, { probes, kettle }))
   let runChecks = null
+  let uncheckedS = 0
   let relied = []
   let faults = []
   let warnings = []
 
   const limitC = sensor => settings()[LIMIT_SETTINGS[sensor]]
+
+  const wasHeadingOver = sensor =>
+    probes.tempC(sensor) + (probes.trend(sensor).rise(10) * LOOK_AHEAD_S) / 10 > limitC(sensor)
 
   function followLimit(limit, dtS) {
     const readingC = probes.readingC(limit.sensor) ?? (probes.isLost(limit.sensor) ? null : limit.overC)
@@ -42,12 +49,18 @@ export function createGuard({ probes, kettle, settings }) {
 
   /** By hand, with no probe named, one probe that follows the heat is enough: the other may lie on the bench. */
   function warmingFaults(run) {
-    const found = runChecks.warming.map(check => check(run))
+    const found = runChecks.warming.map(check => check(CHECK_EVERY_S, run))
     if (!found.some(Boolean)) return []
     const steersBy = sensor =>
       run.needs.includes(sensor) || (sensor === 'boiler' && !['manual', 'mashing'].includes(run.mode))
     if (liquidProbes.some(steersBy)) return found.filter((fault, index) => fault && steersBy(liquidProbes[index]))
     return found.every(Boolean) ? [found.find(({ code }) => code !== 'probe_cold') ?? found[0]] : []
+  }
+
+  function forgetRun() {
+    runChecks = null
+    faults = faults.filter(({ kind }) => kind === 'relay')
+    warnings = []
   }
 
   function checkRun(run) {
@@ -56,7 +69,7 @@ export function createGuard({ probes, kettle, settings }) {
       vapour: createVapourCheck({ probes, kettle }),
     }
     faults.push(...warmingFaults(run))
-    const doubted = run.mode === 'mashing' ? null : runChecks.vapour()
+    const doubted = run.mode === 'mashing' ? null : runChecks.vapour(CHECK_EVERY_S)
     if (doubted && relied.includes(doubted.probe)) faults.push(doubted)
     else if (doubted) warnings.push({ code: 'probe_doubted', figures: { probe: doubted.probe } })
   }
@@ -69,13 +82,13 @@ export function createGuard({ probes, kettle, settings }) {
     watch(dtS, run) {
       for (const limit of limits) followLimit(limit, dtS)
       relied = run.mode ? [...limits.map(({ sensor }) => sensor), ...run.needs] : []
-      if (!run.mode) runChecks = null
-      if (dtS === 0) {
-        faults = faults.filter(({ kind }) => kind === 'relay')
-        return
-      }
+      if (!run.mode && runChecks) forgetRun()
+      uncheckedS += dtS
+      if (uncheckedS < CHECK_EVERY_S) return
+
+      uncheckedS = 0
       faults = relayChecks
-        .map(check => check())
+        .map(check => check(CHECK_EVERY_S))
         .filter(Boolean)
         .slice(0, 1)
       warnings = []
@@ -90,8 +103,8 @@ export function createGuard({ probes, kettle, settings }) {
 
     warnings: () => warnings,
 
-    /** While a reading over a limit waits for the next one. */
-    holdsHeaterOff: () => limits.some(({ overS }) => overS >= HEATER_OFF_AFTER_S),
+    /** While a reading over a limit waits for the next, which on a slow bus would come too late. */
+    holdsHeaterOff: () => limits.some(({ sensor, overS }) => overS > 1 || (overS === 1 && wasHeadingOver(sensor))),
 
     persists({ code, probe, figures }) {
       if (hazards().length > 0 || faults.some(fault => fault.code === code)) return true

@@ -11,6 +11,7 @@ const lessonFrom = ({ rateCPerS: rate, lossPct }) => ({
   rate,
   rateSpread: rate / 20,
   loss: (rate * lossPct) / 100 / overRoomC(BOILING_C),
+  lossSpread: 0,
   heat: 1,
 })
 
@@ -54,6 +55,7 @@ export function createKettle({ probes }) {
     lossPct: (sensor = 'boiler') => liquids[sensor].lossPct(),
 
     /** Known after the first few degrees. */
+    probeLagS: sensor => liquids[sensor].probeLagS(),
     roughRateCPerS: sensor => liquids[sensor].roughRateCPerS(),
 
     /** How much of this share of full power is surely more than the losses take. */

@@ -19,17 +19,17 @@ const LAGS_S = [
 
 /** Until it shows otherwise, a kettle is taken for the quickest, so that none is overheated. */
 const UNKNOWN_KETTLE = { rate: RATE_C_PER_S.fastest, rateSpread: 0.12, loss: 5e-5 }
-const LOSS_SPREAD = 1.5e-4
+const LOSS_SPREAD = 8e-5
 
 /** How far the temperature and the loss may wander in a second, as a lid or a draught makes them. */
-const WANDER = { tempC: 0.0014, loss: 1.4e-6 }
+const WANDER = { tempC: 0.0014, loss: 1e-6 }
 
 /** While the heat is changing, or cold grain is going in, this share of the change says nothing about the kettle. */
 const UNEXPLAINED = 0.5
 const SURPRISE_S = 15
 
 /** A reading's error lasts some seconds, so each one counts as this many times less exact than the probe. */
-const SPREADS_PER_TOLERANCE = 2.7
+const SPREADS_PER_TOLERANCE = 2.4
 const LEAST_TOLERANCE_C = 0.06
 
 const MISFIT_FADES_S = 3600
@@ -39,7 +39,7 @@ const PLAUSIBLE_MISFIT = 3
 const CAUTION = 1.6
 
 /** What is then still missing is made up over this long, plus this share of the lag. */
-const APPROACH = { seconds: 18, lags: 0.15 }
+const APPROACH = { seconds: 24, lags: 0.05 }
 
 const [TEMP, RATE, LOSS] = [0, 1, 2]
 
@@ -59,8 +59,10 @@ function createFilter([elementLagS, probeLagS], startC, { rate, rateSpread, loss
   let surpriseC = 0
   let misfit = 0
 
+  const spreadOf = part => Math.sqrt(covariance[part][part])
+
   /** Moves on by a second, and gives how the new temperature varies with each part of the state. */
-  function predict(heat, toleranceC) {
+  function predict(heat, toleranceC, isCooled) {
     elementHeat += (heat - elementHeat) / elementLagS
     probeHeat += (elementHeat - probeHeat) / probeLagS
     const overC = overRoomC(state[TEMP])
@@ -68,7 +70,9 @@ function createFilter([elementLagS, probeLagS], startC, { rate, rateSpread, loss
     state[TEMP] = nextTemp(state)
 
     const changingC = state[RATE] * (heat - probeHeat)
-    const disturbedC = Math.max(0, Math.abs(surpriseC) - toleranceC)
+    const surprisingC = Math.max(0, Math.abs(surpriseC) - toleranceC)
+    const disturbedC = isCooled ? 1 : surprisingC
+    covariance[LOSS][LOSS] += WANDER.loss ** 2
     const withTemp = covariance.map(nextTemp)
     withTemp[TEMP] = nextTemp(withTemp) + WANDER.tempC ** 2 + UNEXPLAINED ** 2 * (changingC ** 2 + disturbedC ** 2)
     return withTemp
@@ -84,6 +88,8 @@ function createFilter([elementLagS, probeLagS], startC, { rate, rateSpread, loss
       state[i] += gain * errorC
       for (let j = 0; j < 3; j++) covariance[i][j] -= gain * withTemp[j]
     }
+    // No kettle gains heat from the room. One that seems to is quicker than was thought, as over a hot plate.
+    if (state[LOSS] < 0 && probeHeat > 0.5) state[RATE] -= (state[LOSS] * overRoomC(state[TEMP])) / probeHeat
     state[RATE] = Math.max(RATE_C_PER_S.slowest, state[RATE])
     state[LOSS] = Math.max(0, state[LOSS])
 
@@ -93,8 +99,14 @@ function createFilter([elementLagS, probeLagS], startC, { rate, rateSpread, loss
 
   return {
     misfit: () => misfit,
-    learned: () => ({ rate: state[RATE], loss: state[LOSS], rateSpread: Math.sqrt(covariance[RATE][RATE]) }),
-    step: (heat, readingC, toleranceC) => correct(predict(heat, toleranceC), readingC, toleranceC),
+    learned: () => ({
+      probeLagS,
+      rate: state[RATE],
+      loss: state[LOSS],
+      rateSpread: spreadOf(RATE),
+      lossSpread: spreadOf(LOSS),
+    }),
+    step: (heat, readingC, toleranceC, isCooled) => correct(predict(heat, toleranceC, isCooled), readingC, toleranceC),
 
     heatFor(targetC) {
       const holding = (state[LOSS] * overRoomC(state[TEMP])) / state[RATE]
@@ -117,8 +129,9 @@ export function createKettleModel(startC, known) {
   return {
     learned: () => best().learned(),
 
-    step(heat, readingC, toleranceC) {
-      for (const filter of filters) filter.step(heat, readingC, Math.max(LEAST_TOLERANCE_C, toleranceC))
+    /** While it `isCooled` by a chiller or by something that is poured in, nothing is learned. */
+    step(heat, readingC, toleranceC, isCooled) {
+      for (const filter of filters) filter.step(heat, readingC, Math.max(LEAST_TOLERANCE_C, toleranceC), isCooled)
     },
 
     /** The least that any lag which fits the readings asks for. */

@@ -6,6 +6,13 @@ export const LOWEST_BOIL_C = { boiler: 68, mash: 88 }
 /** The most of its power that any kettle loses: 16 W for each degree over a cold room, on 1.5 kW. */
 const mostLostAt = tempC => 0.011 * Math.max(0, tempC - 12)
 
+/** The time constant of a small, open pot that is left to cool. */
+const QUICKEST_COOLING_S = 1200
+
+/** No room is warmer than this. A probe that stays below it through this many seconds of full power lies on the bench. */
+export const ROOM_MAX_C = 35
+const ON_THE_BENCH_AFTER_S = 900
+
 const TRUSTED_AFTER_DEGREES = 3
 const SURE_WITHIN = 0.2
 
@@ -19,6 +26,7 @@ const CLIMBS_ABOVE = 0.6
 /** A kettle that was hot from the start has shown no climb. It boils if it is flatter than the slowest would be. */
 const FLAT_FROM_START = { spanS: 600, heat: 0.3, riseC: 0.4 }
 
+const STRAY = { maxC: 2.5, fadesS: 900 }
 const WEATHER_C_PER_S = 1 / 3600
 const OFF_THE_BOIL_C = 0.6
 const REFILLED_C = 6
@@ -37,11 +45,13 @@ export function createLiquid({ sensor, probes, heat, known }) {
   let degrees = 0
   let degreeHeatS = 0
   let lastDegreeHeatS = Infinity
+  let strayC = 0
   let boil = null
 
   const lesson = () => lessons.at(-1) ?? null
   const toleranceC = () => probes.toleranceC(sensor)
   const lostHeat = ({ rate, loss }) => (loss * overRoomC(tempC)) / rate
+  const isCooled = () => -trend.rise(20) > (20 * overRoomC(tempC)) / QUICKEST_COOLING_S + 2 * toleranceC()
   const mayBoil = () => tempC >= LOWEST_BOIL_C[probes.columnIsHot() ? 'boiler' : sensor]
   const isAtBoil = () => boil !== null && tempC >= boil.levelC - Math.max(OFF_THE_BOIL_C, 2 * toleranceC())
   const isBoiling = () => isAtBoil() && heat.mean(1) > 0
@@ -49,17 +59,28 @@ export function createLiquid({ sensor, probes, heat, known }) {
   function spareHeat(share) {
     const forAnyKettle = share - mostLostAt(tempC)
     if (!lesson()) return forAnyKettle
-    const { rate, rateSpread, heat: learnedAt } = lesson()
-    const doubt = 0.04 + 0.1 * lostHeat(lesson()) + (2 * Math.abs(share - learnedAt) * rateSpread) / rate
+    const { rate, rateSpread, lossSpread, heat: learnedAt } = lesson()
+    // At the power that it was learned at, errors in the rate and the loss cancel out.
+    const spread = Math.min(Math.abs(share - learnedAt) * rateSpread, lossSpread * overRoomC(tempC)) / rate
+    const doubt = 0.03 + 0.1 * lostHeat(lesson()) + 2 * spread
     return Math.max(forAnyKettle, share - lostHeat(lesson()) - doubt)
   }
 
+  /** A probe in an unstirred kettle strays for minutes at a time. It shows in climbs that no heat could give. */
+  function measureStray() {
+    const impossibleC = trend.rise(60) - 60 * lesson().rate
+    strayC = Math.min(STRAY.maxC, Math.max(impossibleC, strayC - strayC / STRAY.fadesS))
+  }
+
   function learn() {
-    model ??= createKettleModel(tempC, lesson())
-    model.step(heat.mean(1), probes.tempC(sensor), toleranceC())
     degreeHeatS += heat.mean(1)
     lowC = Math.min(lowC, tempC)
-    if (tempC < lowC + 1) return
+    const hasGained = tempC >= lowC + 1
+    const isOnTheBench = !lesson() && !hasGained && tempC <= ROOM_MAX_C && degreeHeatS > ON_THE_BENCH_AFTER_S
+    model = isOnTheBench ? null : (model ?? createKettleModel(tempC, lesson()))
+    model?.step(heat.mean(1), probes.tempC(sensor), toleranceC(), isCooled())
+    if (lesson()) measureStray()
+    if (!hasGained) return
 
     const lately = heat.mean(60) ?? heat.mean(1)
     const isSteadyClimb = boil === null && lately > 0 && degreeHeatS <= 1.4 * lastDegreeHeatS
@@ -76,7 +97,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
   function climb() {
     if (!lesson()) return null
     const paceAt = share => lesson().rate * (share - lostHeat(lesson()))
-    const wantedC = Math.max(2, 8 * toleranceC())
+    const wantedC = Math.max(2, 8 * toleranceC(), 4 * strayC)
     const spanS = Math.round(Math.min(900, Math.max(60, wantedC / Math.abs(paceAt(heat.mean(1))))))
     const share = Math.min(heat.mean(spanS), heat.mean(ROUNDING_S, spanS - ROUNDING_S / 3))
     const expectedC = paceAt(share) * spanS
@@ -127,6 +148,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
     boiledAtC: () => boil?.atC ?? null,
     rateCPerS: () => sure()?.rate ?? null,
     roughRateCPerS: () => lesson()?.rate ?? null,
+    probeLagS: () => lesson()?.probeLagS ?? null,
     lossPct: () => sure() && 100 * lostHeat(sure()),
     spareHeat,
     heatFor: targetC => model?.heatFor(targetC) ?? null,

@@ -12,6 +12,9 @@ export const SLOWEST_BUS_S = 5
 const MEDIAN_OF = 2 * SLOWEST_BUS_S + 1
 const LOST_AFTER_S = 2 * SLOWEST_BUS_S + 1
 
+/** Enough changes in quick succession show that the bus is not that slow. */
+const QUICK_BUS = { withinS: 3, changes: 8 }
+
 const STEP_C = { finest: 0.01, usual: 0.0625, coarsest: 0.5 }
 const NOISE_OVER_CHANGES = 20
 const NOISE_FADES_S = 300
@@ -30,7 +33,7 @@ export function createProbe() {
   let unchangedS = 0
   let lastChangeC = 0
   let smallestChangeC = null
-  let shortestGapS = Infinity
+  let quickChanges = 0
   let noiseC = 0
 
   const stepC = () => Math.min(STEP_C.coarsest, Math.max(STEP_C.finest, smallestChangeC ?? STEP_C.usual))
@@ -38,7 +41,8 @@ export function createProbe() {
 
   function isPlausible(valueC) {
     if (!Number.isFinite(valueC) || valueC < PROBE_RANGE.min || valueC > PROBE_RANGE.max) return false
-    return !FAILURE_VALUES_C.includes(valueC) || (lastGoodC !== null && Math.abs(valueC - lastGoodC) <= JUMP_C)
+    const isNear = otherC => otherC !== null && Math.abs(valueC - otherC) <= JUMP_C
+    return !FAILURE_VALUES_C.includes(valueC) || isNear(lastGoodC) || isNear(medianC)
   }
 
   /** Noise is a quick change of direction by more than the last digit. A spike counts for no more than noise would. */
@@ -52,7 +56,7 @@ export function createProbe() {
 
   function noteChange(changeC) {
     if (Math.abs(changeC) < JUMP_C) smallestChangeC = Math.min(smallestChangeC ?? Infinity, Math.abs(changeC))
-    if (lastChangeC !== 0) shortestGapS = Math.min(shortestGapS, unchangedS)
+    if (unchangedS <= QUICK_BUS.withinS) quickChanges += 1
     measureNoise(changeC)
     lastChangeC = changeC
     unchangedS = 0
@@ -75,7 +79,7 @@ export function createProbe() {
     isFiltered: () => recentC.length === MEDIAN_OF,
     noiseC: () => noiseC,
     unchangedS: () => unchangedS,
-    shortestGapS: () => shortestGapS,
+    busPeriodS: () => (quickChanges >= QUICK_BUS.changes ? QUICK_BUS.withinS : SLOWEST_BUS_S),
 
     read(dtS, valueC, offsetC) {
       rawC = isPlausible(valueC) ? valueC : null

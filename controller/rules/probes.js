@@ -71,6 +71,8 @@ export function createProbes({ fitted, settings }) {
   const isHot = sensor => tempC(sensor) >= VAPOUR_C && agrees(sensor, VAPOUR_C)
 
   function readLeak(dtS, isWet) {
+    // A failed read does not dry the floor.
+    if (isWet === undefined || isWet === null) return
     wetS = isWet ? wetS + dtS : 0
     dryS = isWet ? 0 : dryS + dtS
     if (wetS >= LEAK_AFTER_S) leak = true
@@ -110,7 +112,7 @@ export function createProbes({ fitted, settings }) {
     wasNoisy: sensor => probes[sensor].noiseC() > probes[sensor].stepC(),
 
     /** The longest that one reading may stand, as far as the readings have shown. */
-    busPeriodS: () => Math.min(SLOWEST_BUS_S, ...connected.map(({ probe }) => probe.shortestGapS() + 1)),
+    busPeriodS: () => Math.min(...connected.map(({ probe }) => probe.busPeriodS())),
 
     isHot,
     columnIsHot: () => isHot('column') || isHot('takeoff'),
@@ -123,7 +125,7 @@ export function createProbes({ fitted, settings }) {
         probe.read(dtS, sample[sensor], offsets[sensor])
         raw[field] = probe.rawC()
       }
-      if (fitted.includes('leak')) readLeak(dtS, Boolean(sample.leak))
+      if (fitted.includes('leak')) readLeak(dtS, sample.leak)
       if (fitted.includes('pressure')) barometer.read(dtS, sample.pressure)
     },
   }

@@ -19,8 +19,8 @@ export const FAULT_ALARMS = {
   },
   probe_lost: { title: probeFailed, text: 'It gives no reading.', advice: 'Check the probe and its lead.' },
   probe_stuck: {
-    title: probeFailed,
-    text: ({ tempC }) => `Its reading is stuck at ${formatTemperature(tempC)}, whatever the heater does.`,
+    title: ({ probe }) => `${capitalised(partName(probe))} does not follow the heat`,
+    text: ({ tempC }) => `Its reading is stuck at ${formatTemperature(tempC)}.`,
     advice: 'Check the probe and its lead, and that the element heats.',
   },
   probe_cold: {
@@ -47,7 +47,8 @@ export const FAULT_ALARMS = {
   },
   heater_dead: {
     title: 'The heater is not heating',
-    text: ({ probe, tempC }) => `It is switched on, but the ${probe} has cooled to ${formatTemperature(tempC)}.`,
+    text: ({ probe, tempC }) =>
+      `It is switched on, but the ${probe} is at ${formatTemperature(tempC)} and is not being warmed.`,
     advice: 'Check its fuse, its relay and the element, and that the lid is on.',
   },
   relay_on: {

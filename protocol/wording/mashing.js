@@ -3,7 +3,7 @@ import { formatSpan, formatTemperature } from './format.js'
 const boiledDown = ({ pause }) => `Pause ${pause} was cut short, because about half the kettle had boiled away.`
 
 const MISSES = {
-  boiled_down: boiledDown,
+  mash_boiled_down: boiledDown,
   off_target: ({ pause }) => `Pause ${pause} was more than 2 °C from its target for most of its time.`,
 }
 
@@ -24,7 +24,7 @@ export const MASH_SENTENCES = {
   mash_out_of_reach: ({ pause, tempC, mashC }) =>
     `Pause ${pause} was never reached: at this power the mash stays at ${formatTemperature(mashC)}, short of ${formatTemperature(tempC)}.`,
   pause_held: ({ pause, heldS }) => `Pause ${pause} was held for ${formatSpan(heldS)}.`,
-  boiled_down: boiledDown,
+  mash_boiled_down: boiledDown,
   chilled: figures => withMiss(`The mash was chilled to ${formatTemperature(figures.mashC)}.`, figures),
   chill_missed: figures =>
     withMiss(

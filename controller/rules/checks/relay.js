@@ -1,5 +1,5 @@
 import { RATE_C_PER_S } from '../kettleModel.js'
-import { ROOM_MAX_C } from './warming.js'
+import { ROOM_MAX_C } from '../liquid.js'
 
 /** Heat that is left in the element, and hot water poured in, give a climb that fades. A live element's does not. */
 const EVEN_WITHIN = 0.7
@@ -8,6 +8,9 @@ const EVEN_WITHIN = 0.7
 const SPAN = { degrees: 2.5, minS: 40, maxS: 300 }
 const SPANS_FOR_ANY_KETTLE_S = [100, 420]
 const LEAST_CLIMB_C = 0.6
+
+/** The heat that was asked for is allowed this many times its due, in case the kettle was misjudged. */
+const ASKED_TIMES = 3
 
 /** The best-wrapped boiler has cooled by more than this, that long after its heat was cut. */
 const STAYS_HOT = { spanS: 720, afterS: 120, fallC: 0.08 }
@@ -20,8 +23,8 @@ export function createRelayCheck(sensor, { probes, kettle }) {
   let wasBoiling = false
 
   function climbsUnasked(spanS, rate) {
-    const unaskedC = agoS =>
-      trend.rise(spanS, agoS) - 1.5 * (rate ?? RATE_C_PER_S.fastest) * heat.mean(spanS, agoS) * spanS
+    const askedCPerS = agoS => ASKED_TIMES * (rate ?? RATE_C_PER_S.fastest) * heat.mean(spanS, agoS)
+    const unaskedC = agoS => trend.rise(spanS, agoS) - askedCPerS(agoS) * spanS
     const leastC = Math.max(LEAST_CLIMB_C, 2 * probes.toleranceC(sensor), 0.25 * rate * spanS)
     if (unaskedC(0) < leastC) return false
     const climbsC = [0, spanS, 2 * spanS].map(unaskedC)
@@ -45,9 +48,9 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     return wasBoiling && !hasFrozen
   }
 
-  /** Called each second. Gives an alarm's cause, or null. */
-  return function check() {
-    offS = heat.mean(1) > 0 ? 0 : offS + 1
+  /** Called every `dtS`. Gives an alarm's cause, or null. */
+  return function check(dtS) {
+    offS = heat.mean(1) > 0 ? 0 : offS + dtS
     if (offS === 0) wasBoiling = kettle.isBoiling(sensor)
     const tempC = probes.tempC(sensor)
     if (tempC === null) wasBoiling = false

@@ -39,25 +39,25 @@ export function createVapourCheck({ probes, kettle }) {
     return probes.trend(below).rise(60) < 1 && probes.trend(above).rise(120) > -0.5
   }
 
-  function followColumn() {
+  function followColumn(dtS) {
     const isHot = probes.isHot('column')
     const isBoiling = kettle.isBoiling()
     const risingHeat = kettle.spareHeat('boiler', kettle.heat.mean(1)) - COLUMN_LOSS
     wasHot = isBoiling && risingHeat > 0 && (wasHot || isHot)
     if (isHot || !isBoiling || probes.trend('column').rise(120) > 2) coldForS = 0
     // A boiler that is cooling makes no vapour, and is for the warming check to judge.
-    else if (probes.trend('boiler').rise(240) > -0.1) coldForS += Math.max(0, risingHeat)
+    else if (probes.trend('boiler').rise(240) > -0.1) coldForS += Math.max(0, risingHeat) * dtS
   }
 
-  /** Called each second of a run. Gives an alarm's cause, or null. */
-  return function check() {
-    for (const pair of pairs) pair.forS = isInverted(pair) ? pair.forS + 1 : 0
+  /** Called every `dtS` of a run. Gives an alarm's cause, or null. */
+  return function check(dtS) {
+    for (const pair of pairs) pair.forS = isInverted(pair) ? pair.forS + dtS : 0
     const inverted = pairs.find(({ forS }) => forS >= HOTTER_FOR_S)
     if (inverted)
       return fault(inverted.below, 'probe_low', { above: inverted.above, aboveC: probes.tempC(inverted.above) })
 
     if (probes.tempC('column') === null) return null
-    followColumn()
+    followColumn(dtS)
     return coldForS >= COLD_FOR_S[wasHot ? 'onceHot' : 'atFirst'] ? fault('column', 'column_cold') : null
   }
 }

@@ -1,8 +1,5 @@
 import { RATE_C_PER_S } from '../kettleModel.js'
-import { LOWEST_BOIL_C } from '../liquid.js'
-
-/** No room is warmer than this. */
-export const ROOM_MAX_C = 35
+import { LOWEST_BOIL_C, ROOM_MAX_C } from '../liquid.js'
 
 /**
  * Heat that the reading has not followed. It is too much in seconds at full power, by when the slowest kettle over a hot
@@ -25,8 +22,11 @@ const COOLING_SPANS = [
   { spanS: 600, fallC: 0.25 },
 ]
 
+/** A dead element does no harm, so a lifted lid is given this long to be put back. */
+const DEAD_AFTER_S = 660
+
 const NEAR_GOAL_C = 0.5
-const NOISE_STOPPED_S = 300
+const NOISE_STOPPED_S = 280
 const LAG_S = 120
 
 /** Finds a probe in the liquid that does not follow the heat: it is out of its place or frozen, or the element is dead. */
@@ -35,6 +35,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   const { heat } = kettle
   let unansweredS = 0
   let unansweredC = 0
+  let stalledS = 0
   let lowC = Infinity
   let peakC = -Infinity
   let tempC = null
@@ -43,6 +44,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   const toleranceC = () => probes.toleranceC(sensor)
   const rate = () => kettle.roughRateCPerS(sensor) ?? RATE_C_PER_S.slowest
   const lossCPerS = () => (rate() * kettle.lossPct(sensor)) / 100
+  const spareHeatS = spanS => kettle.spareHeat(sensor, heat.mean(spanS)) * spanS
   const isAt = goal => goal?.sensor === sensor && tempC >= goal.targetC - NEAR_GOAL_C
 
   const ofProbe = (code, figures) => ({
@@ -55,22 +57,30 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   const deadHeater = () => ({ kind: 'heater', code: 'heater_dead', figures: { probe: sensor, tempC } })
 
   function forget() {
-    unansweredS = unansweredC = 0
+    unansweredS = unansweredC = stalledS = 0
     lowC = peakC = tempC
   }
 
-  function countHeat() {
-    const spare = kettle.spareHeat(sensor, heat.mean(1))
+  /** Gains count from the last peak, so that noise earns nothing, and after a real drop from its lowest point. */
+  function takeGainC() {
+    if (tempC < peakC - 0.5 - 3 * toleranceC()) lowC = Math.min(lowC, tempC)
+    const gainC = tempC - lowC
+    if (gainC < Math.max(0.3, 1.5 * toleranceC())) return 0
+    lowC = peakC = tempC
+    return gainC
+  }
+
+  function countHeat(dtS) {
+    const spareS = spareHeatS(dtS)
     const plunges = isPlunging((-trend.rise(90) - toleranceC()) / 90, lossCPerS())
     const isCooledByHand = plunges && tempC > ROOM_MAX_C
-    lowC = Math.min(lowC, tempC)
-    const gainC = tempC - lowC >= Math.max(0.3, 1.5 * toleranceC()) ? tempC - lowC : 0
-    if (gainC > 0) lowC = peakC = tempC
+    const gainC = takeGainC()
 
-    const seconds = plunges ? 0 : spare
-    const degrees = rate() * spare * (isCooledByHand ? 0.5 : 1)
+    const seconds = plunges ? 0 : spareS
+    const degrees = rate() * spareS * (isCooledByHand ? 0.5 : 1)
     unansweredS = Math.max(0, unansweredS + seconds - gainC * ANSWERS_PER_DEGREE.seconds)
     unansweredC = Math.max(0, unansweredC + degrees - gainC * ANSWERS_PER_DEGREE.degrees)
+    stalledS = unansweredS + unansweredC > 0 ? stalledS + dtS : 0
   }
 
   function notWarming({ mode }) {
@@ -78,12 +88,14 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     if (unansweredS < seconds && unansweredC < Math.max(degrees, soonestS * rate())) return null
     const fallC = peakC - tempC
     if (fallC > Math.max(6, (peakC - ROOM_MAX_C) / 2)) return ofProbe('probe_out', { fromC: peakC })
-    const hasCooled = fallC > Math.max(0.15, toleranceC())
-    if (tempC <= ROOM_MAX_C && !hasCooled) return ofProbe('probe_cold')
-    if (!hasCooled && probes.unchangedS(sensor) >= LAG_S) return stuck()
+    if (tempC <= ROOM_MAX_C) return ofProbe('probe_cold')
+    const latelyS = Math.min(1800, Math.round(0.6 * stalledS))
+    if (probes.unchangedS(sensor) >= latelyS) return stuck()
     const hasLid = mode === 'mashing' || mode === 'manual'
     if (hasLid && heat.mean(1) < AMPLE_HEAT && tempC > ROOM_MAX_C) return null
-    return hasCooled ? deadHeater() : stuck()
+    const onlyFlickers = [latelyS, latelyS / 2].every(spanS => Math.abs(trend.rise(spanS)) <= toleranceC() / 2)
+    if (onlyFlickers) return stuck()
+    return stalledS >= DEAD_AFTER_S ? deadHeater() : null
   }
 
   function coolsFromTheBoil() {
@@ -91,41 +103,47 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     const leastCPerS = sensor === 'mash' ? 0.7 * lossCPerS() : 0
     return COOLING_SPANS.some(({ spanS, fallC }) => {
       const leastC = Math.max(fallC, toleranceC(), leastCPerS * spanS)
-      const fell = agoS => -trend.rise(spanS, agoS) >= leastC
-      const wasHeated = agoS => kettle.spareHeat(sensor, heat.mean(spanS, agoS)) > 0
-      const keepsFalling = () => trend.rise(spanS) < trend.rise(spanS, spanS) / 2 && trend.rise(spanS / 2) < 0
-      return fell(0) && fell(spanS) && keepsFalling() && wasHeated(0) && wasHeated(spanS) && wasHeated(2 * spanS)
+      if (-trend.rise(2 * spanS) < 2 * leastC) return false
+      // A top-up is one sharp fall, where a kettle with no heat cools evenly.
+      const fallsC = [0, spanS / 2, spanS].map(agoS => -trend.rise(spanS, agoS))
+      const isEven = Math.min(...fallsC) >= Math.max(...fallsC) / 2
+      return isEven && [0, spanS, 2 * spanS].every(agoS => kettle.spareHeat(sensor, heat.mean(spanS, agoS)) > 0)
     })
   }
 
   /** A reading that stays the same is sound only while the heat stays the same, and about meets the losses. */
-  function ignoresTheHeat() {
+  function ignoresTheHeat({ goal }) {
     const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
-    if (spanS < LAG_S) return false
+    if (goal?.sensor !== sensor || spanS < LAG_S) return false
     const byChangeC = (rate() * Math.abs(heat.rise(spanS, LAG_S / 2)) * spanS) / 4
     const byCoolingC = (lossCPerS() / 2 - rate() * (heat.mean(spanS) ?? 1)) * spanS
-    return Math.max(byChangeC, byCoolingC) > 1.5 + 2 * toleranceC()
+    // A sound loop does not rest a step short of its target, adding ever more heat than the losses took.
+    const restsShort =
+      isAt(goal) && goal.targetC - tempC > Math.max(0.04, 0.6 * toleranceC()) && spanS > 3 * LAG_S && byChangeC > 0.1
+    const byHeatingC =
+      restsShort && kettle.lossPct(sensor) !== null ? (rate() * heat.mean(spanS) - 1.2 * lossCPerS()) * spanS : 0
+    return Math.max(byChangeC, byCoolingC, byHeatingC) > 1.5 + 2 * toleranceC()
   }
 
   /** What boils below water is rich in alcohol, and gets hotter as that leaves. */
-  function richBoilStands({ goal, boilsOff }) {
+  function richBoilStands({ goal, boilsOff }, dtS) {
     const losesVapour = boilsOff || (goal?.sensor === sensor && !isAt(goal) && !probes.columnIsHot())
-    if (probes.unchangedS(sensor) === 0) standingHeatC = 0
-    if (losesVapour && tempC < LOWEST_BOIL_C.mash) standingHeatC += rate() * kettle.spareHeat(sensor, heat.mean(1))
+    if (probes.unchangedS(sensor) < dtS) standingHeatC = 0
+    if (losesVapour && tempC < LOWEST_BOIL_C.mash) standingHeatC += rate() * spareHeatS(dtS)
     return standingHeatC > 10 + 80 * toleranceC()
   }
 
-  /** Called each second of a run. Gives an alarm's cause, or null. */
-  return function check(run) {
+  /** Called every `dtS` of a run. Gives an alarm's cause, or null. */
+  return function check(dtS, run) {
     if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return null
     tempC = probes.smoothC(sensor)
     const mayBoil = kettle.mayBoil(sensor)
-    if (mayBoil || isAt(run.goal) || lowC === Infinity) forget()
-    else countHeat()
+    if (mayBoil || isAt(run.goal) || lowC === Infinity || heat.mean(LAG_S) === 0) forget()
+    else countHeat(dtS)
 
     if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
-    if (!mayBoil) return notWarming(run) ?? (tempC > ROOM_MAX_C && ignoresTheHeat() ? stuck() : null)
-    if (richBoilStands(run)) return stuck()
+    if (!mayBoil) return notWarming(run) ?? (tempC > ROOM_MAX_C && ignoresTheHeat(run) ? stuck() : null)
+    if (richBoilStands(run, dtS)) return stuck()
     return coolsFromTheBoil() ? deadHeater() : null
   }
 }

@@ -12,12 +12,26 @@ const STALL = { warnAfterS: 30, endAfterS: 30 * 60 }
 /** Whether the mash is cooling more slowly than any chiller would cool it, after `openS` of water. */
 export function chillerStalls(probes, targetC, openS) {
   const gapC = probes.smoothC('mash') - targetC + 2
+  const hasJustCome = -probes.trend('mash').rise(60) > (gapC * 60) / SLOWEST_CHILLER_S + 2 * probes.toleranceC('mash')
+  if (hasJustCome) return false
   return STALL_SPANS_S.some(spanS => {
     const fallC = -probes.trend('mash').rise(spanS)
     const leastC = (gapC * spanS) / SLOWEST_CHILLER_S
     const isTelling = leastC > 2 * probes.toleranceC('mash') || spanS === STALL_SPANS_S.at(-1)
     return openS > spanS + 30 && isTelling && fallC < leastC
   })
+}
+
+/** A chill fades toward the tap's temperature, and how fast it fades shows where that is long before it gets there. */
+function headsAbove(probes, targetC, openS) {
+  const [spanS] = STALL_SPANS_S
+  if (openS < 3 * spanS) return false
+  const [nowC, beforeC, firstC] = [0, 1, 2].map(spans => probes.trend('mash').mean(spanS, spans * spanS))
+  const [fallC, earlierFallC] = [beforeC - nowC, firstC - beforeC]
+  if (fallC <= 0 || earlierFallC <= fallC) return false
+  const fallsToCome = fallC / (earlierFallC - fallC)
+  const doubtC = 0.5 + 0.4 * probes.toleranceC('mash') * (1 + fallsToCome) ** 2
+  return nowC - fallC * fallsToCome > targetC + doubtC
 }
 
 /** The last stage. Its ending also says if an earlier pause was not what was asked for. */
@@ -36,7 +50,7 @@ export function chillStage({ pauses, chillC }, { probes, heater, cooling, progre
     begin(progress) {
       heater.hold(null)
       cooling.set(true)
-      Object.assign(progress, { stalledS: 0, openS: 0 })
+      Object.assign(progress, { openS: 0, stalledS: 0, doubtedS: 0 })
     },
 
     tick(progress) {
@@ -45,6 +59,8 @@ export function chillStage({ pauses, chillC }, { probes, heater, cooling, progre
       // One step of a coarse probe must not start the count again, and water that comes must end it soon.
       const isPlunging = probes.trend('mash').rise(60) < -Math.max(1, 3 * probes.toleranceC('mash'))
       progress.stalledS = isPlunging && !stalls ? 0 : Math.max(0, progress.stalledS + (stalls ? 1 : -1))
+      const isDoubted = progress.stalledS > 0 || headsAbove(probes, chillC, progress.openS)
+      progress.doubtedS = isDoubted ? progress.doubtedS + 1 : 0
     },
 
     outcome({ stalledS }) {
@@ -54,8 +70,8 @@ export function chillStage({ pauses, chillC }, { probes, heater, cooling, progre
 
     end: () => cooling.set(false),
     next: () => ({ code: 'ends_chilled', figures: { tempC: chillC } }),
-    warnings: ({ stalledS }) => [
-      stalledS >= STALL.warnAfterS && { code: 'chiller_stalled', figures: { tempC: chillC } },
+    warnings: ({ doubtedS }) => [
+      doubtedS >= STALL.warnAfterS && { code: 'chiller_stalled', figures: { tempC: chillC } },
     ],
   }
 }

@@ -60,10 +60,8 @@ export function holdStage(program, pause, { probes, kettle, heater, progressOf }
 
   return {
     state: pauseState(pause),
-    details: () => ({ pause }),
     lastsS,
     resumeAt: rampKey(pause),
-    afterEdit: old => (old.pauses[pause - 1].tempC === tempC ? null : rampKey(pause)),
     waitFor,
     next,
 
@@ -95,8 +93,8 @@ export function holdStage(program, pause, { probes, kettle, heater, progressOf }
 
     outcome(progress) {
       if (progress.boil && boiledOff() >= BOIL_OFF.most) {
-        progress.missed = 'boiled_down'
-        return { code: 'boiled_down', figures: { pause } }
+        progress.missed = 'mash_boiled_down'
+        return { code: 'mash_boiled_down', figures: { pause } }
       }
       if (progress.seconds < lastsS || waitFor(progress)) return null
       if (progress.offTargetS > lastsS / 2) progress.missed = 'off_target'

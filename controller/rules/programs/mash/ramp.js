@@ -3,19 +3,20 @@ import { chillerStalls } from './chill.js'
 
 /** A hold starts at once this close to its target, or after a while this near. */
 const CLOSE_C = 0.25
-const NEAR = { withinC: 0.5, forS: 45 }
+const NEAR = { withinC: 0.5, forS: 90 }
 
 /** A pause above this means a boil, wherever water boils and whatever the probe makes of that. */
 const BOIL_ABOVE_C = 99
 
-/** A probe may be this far behind the mash, so the chiller shuts this much early, and then waits for it. */
-const CHILLER_LEAD_S = 70
+/** The chiller shuts early by as much as the probe may lag, and waits for it before it opens again. */
+const UNKNOWN_PROBE_LAG_S = 60
 
 /** Heating this slowly is told; staying so for an hour ends the run. */
 const STALL = { riseCPerS: 0.6 / 3600, warnAfterS: 1200, endAfterS: 3600 }
 
-/** The PID slows down for the last degrees. */
-const EASING_S = 90
+/** A ramp takes a while to show its pace, and the PID slows down for its last degrees. */
+const PACE_SHOWS_AFTER_S = 270
+const EASING_S = 60
 
 export const isBoil = ({ tempC }) => tempC > BOIL_ABOVE_C
 export const rampKey = pause => `ramp ${pause}`
@@ -28,7 +29,8 @@ export function rampStage(program, pause, { probes, kettle, heater, cooling, boi
   const estimate = createEstimate()
   const mashC = () => probes.smoothC('mash')
   const overC = () => mashC() - tempC
-  const headingForC = () => mashC() + (Math.min(0, trend.rise(20)) * CHILLER_LEAD_S) / 20
+  const lagS = () => kettle.probeLagS('mash') ?? UNKNOWN_PROBE_LAG_S
+  const headingForC = () => mashC() + (Math.min(0, trend.rise(20)) * (lagS() + 10)) / 20
   const said = code => ({ code, figures: { pause, tempC, mashC: mashC() } })
 
   function hasStalled({ seconds, chills }, spanS) {
@@ -40,7 +42,7 @@ export function rampStage(program, pause, { probes, kettle, heater, cooling, boi
     progress.chills ??= !boils && overC() > NEAR.withinC
     if (overC() < -NEAR.withinC) progress.chills = false
     const isWanted = progress.chills && headingForC() > tempC + NEAR.withinC
-    const isDue = !progress.shutS || progress.shutS >= 2 * CHILLER_LEAD_S
+    const isDue = !progress.shutS || progress.shutS >= 2 * lagS() + 20
     progress.shutS = isWanted && isDue ? 0 : (progress.shutS ?? 0) + 1
     cooling.set(progress.shutS === 0)
   }
@@ -50,16 +52,15 @@ export function rampStage(program, pause, { probes, kettle, heater, cooling, boi
     return overC() >= -CLOSE_C || nearS >= NEAR.forS
   }
 
-  function guessLeftS({ chills }) {
+  function guessLeftS({ chills, seconds }) {
     const toC = Math.min(tempC, boilingPoint.waterC())
-    const leftS = chills ? null : kettle.secondsTo('mash', toC, heater.powerPct() / 100)
+    const leftS = chills || seconds < PACE_SHOWS_AFTER_S ? null : kettle.secondsTo('mash', toC, heater.powerPct() / 100)
     return leftS === null ? null : leftS + EASING_S
   }
 
   return {
     key: rampKey(pause),
     state: 'heating',
-    details: () => ({ pause }),
     powerPct: () => program.rampPowerPct,
     leftS: estimate.leftS,
 
@@ -91,7 +92,10 @@ export function rampStage(program, pause, { probes, kettle, heater, cooling, boi
 
     next({ chills }) {
       if (boils) return { code: 'heats_to_boil', figures: { pause } }
-      return { code: chills ? 'chills_to_pause' : 'heats_to_pause', figures: { pause, tempC } }
+      return {
+        code: (chills ?? overC() > NEAR.withinC) ? 'chills_to_pause' : 'heats_to_pause',
+        figures: { pause, tempC },
+      }
     },
 
     warnings: progress => [

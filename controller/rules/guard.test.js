@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict'
+import test from 'node:test'
+import { openStandIn } from '../testing/standIn.js'
+
+const QUICKEST = { litres: 8, elementW: 5500, probeLagS: 60 }
+const SLOWEST = { litres: 60, elementW: 1500, lossWPerK: 15, probeLagS: 60, probeStepC: 0.25 }
+const KETTLES = { usual: {}, quickest: QUICKEST, slowest: SLOWEST }
+
+/** Runs until an alarm, and checks its code and the probe that it blames. Gives the minutes that it took. */
+function expectAlarm(standIn, code, probe = null) {
+  const seconds = standIn.until('emergency')
+  const { conditions, alarmProbe } = standIn.status()
+  assert.deepEqual([conditions[0].code, alarmProbe, standIn.still.outputs().heater], [code, probe, 0])
+  return seconds / 60
+}
+
+function inHold(t, still) {
+  const standIn = openStandIn(t, { still })
+  standIn.start('mashing')
+  standIn.until('pause 1')
+  standIn.fastForward(600)
+  return standIn
+}
+
+function inBody(t, still) {
+  const standIn = openStandIn(t, { still })
+  standIn.start('rectification', { stabiliseMin: 0, headsMl: 0 })
+  standIn.until('body')
+  standIn.fastForward(900)
+  return standIn
+}
+
+for (const [name, still] of Object.entries(KETTLES)) {
+  for (const [mode, probe] of Object.entries({ mashing: 'mash', distillation: 'boiler' })) {
+    test(`field case: a ${probe} probe that lies in the room, flickering, is named before the ${name} kettle boils`, t => {
+      const standIn = openStandIn(t, { still })
+      standIn.cause('room', probe)
+      standIn.start(mode)
+      assert.ok(expectAlarm(standIn, 'probe_cold', probe) < 7)
+      assert.ok(standIn.trueC('boiler') < 80)
+    })
+  }
+
+  for (const dropouts of [false, true]) {
+    test(`field case: a probe frozen at 40 °C${dropouts ? ', with dropouts,' : ''} stops the ${name} kettle`, t => {
+      const standIn = openStandIn(t, { still })
+      standIn.do('set_pid', { on: true, targetC: 75, sensor: 'mash' })
+      standIn.until(({ mashC }) => mashC >= 40)
+      standIn.cause('stuck', 'mash')
+      if (dropouts) standIn.cause('dropouts', 'mash')
+      expectAlarm(standIn, 'probe_stuck', 'mash')
+      assert.ok(standIn.trueC('mash') < (still === QUICKEST ? 80 : 55), `${standIn.trueC('mash')} °C`)
+    })
+  }
+
+  test(`field case: a relay that fails on in a 65 °C hold opens the contactor of the ${name} kettle`, t => {
+    const standIn = inHold(t, still)
+    standIn.cause('relay')
+    expectAlarm(standIn, 'relay_on')
+    assert.match(standIn.status().conditions[0].detail, /cut the power by hand/)
+    assert.equal(standIn.still.outputs().contactor, 0)
+    assert.ok(standIn.trueC('mash') < (still === QUICKEST ? 95 : 78), `${standIn.trueC('mash')} °C`)
+  })
+
+  test(`field case: an element that dies in a hold of the ${name} kettle is an alarm`, t => {
+    const standIn = inHold(t, still)
+    standIn.cause('element')
+    assert.ok(expectAlarm(standIn, 'heater_dead') < 25)
+  })
+
+  test(`field case: an element that dies while the ${name} kettle heats is an alarm`, t => {
+    const standIn = openStandIn(t, { still })
+    standIn.start('distillation')
+    standIn.until(({ boilerC }) => boilerC >= 50)
+    standIn.cause('element')
+    assert.ok(expectAlarm(standIn, 'heater_dead') < 15)
+  })
+
+  test(`cold grain, a lifted lid and boiling water in the ${name} kettle are no alarm`, t => {
+    const standIn = inHold(t, still)
+    const litres = (still.litres ?? 20) / 6
+    standIn.still.addWater(litres, 15)
+    standIn.fastForward(900)
+    standIn.cause('lid')
+    standIn.fastForward(600)
+    standIn.clear('lid')
+    standIn.still.addWater(litres, 100)
+    standIn.until('finished')
+  })
+}
+
+test('a probe that falls out of the mash is named before the mash is scalded', t => {
+  const standIn = inHold(t)
+  standIn.cause('room', 'mash')
+  expectAlarm(standIn, 'probe_out', 'mash')
+  assert.ok(standIn.trueC('mash') < 78)
+})
+
+for (const stuckC of [64.8, 65.2]) {
+  test(`a probe that sticks at ${stuckC} °C in a 65 °C hold is caught too, and must move before a reset`, t => {
+    const standIn = openStandIn(t)
+    standIn.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })
+    standIn.until(({ mashC }) => mashC >= 64.8)
+    standIn.pin('mash', stuckC)
+    expectAlarm(standIn, 'probe_stuck', 'mash')
+    assert.ok(Math.abs(standIn.trueC('mash') - 65) < 5)
+    assert.equal(standIn.ask('reset_alarm'), 'alarm_persists')
+    standIn.pin('mash', undefined)
+    standIn.do('reset_alarm')
+  })
+}
+
+test('a column probe that falls out is named within minutes', t => {
+  const standIn = inBody(t, { fitted: ['boiler', 'column', 'heater', 'valveB'] })
+  standIn.cause('room', 'column')
+  assert.ok(expectAlarm(standIn, 'column_cold', 'column') < 10)
+})
+
+test('a boiler probe that freezes near the boil is given away by the vapour above it', t => {
+  const standIn = openStandIn(t)
+  standIn.start('rectification')
+  standIn.until(({ boilerC }) => boilerC >= 70)
+  standIn.cause('stuck', 'boiler')
+  expectAlarm(standIn, 'probe_low', 'boiler')
+})
+
+test('a pot still whose only probe freezes at 80 °C is stopped', t => {
+  const standIn = openStandIn(t, { still: { fitted: ['boiler', 'heater'] } })
+  standIn.start('distillation')
+  standIn.until(({ boilerC }) => boilerC >= 80)
+  standIn.cause('stuck', 'boiler')
+  assert.ok(expectAlarm(standIn, 'probe_stuck', 'boiler') < 15)
+})
+
+test('a noisy probe that falls silent in the boil is frozen', t => {
+  const standIn = inBody(t, { probeNoiseC: 0.3 })
+  standIn.cause('stuck', 'boiler')
+  assert.ok(expectAlarm(standIn, 'probe_stuck', 'boiler') <= 5)
+})
+
+test('an element that dies in the body is an alarm', t => {
+  const standIn = inBody(t)
+  standIn.cause('element')
+  assert.ok(expectAlarm(standIn, 'heater_dead') < 12)
+})
+
+test('field case: a healthy column that reads the same for an hour, in steps of 0.25 °C, is no fault', t => {
+  const standIn = openStandIn(t, { still: { probeStepC: 0.25 } })
+  standIn.start('rectification', { stabiliseMin: 120 })
+  standIn.until('stabilising')
+  standIn.fastForward(600)
+  const { boilerC, columnC } = standIn.status()
+  const steadyS = standIn.until('heads', status =>
+    assert.deepEqual([status.boilerC, status.columnC], [boilerC, columnC]),
+  )
+  assert.ok(steadyS > 3600)
+})
+
+test('a kettle that levels off at low power is no fault', t => {
+  const standIn = openStandIn(t, { still: { lossWPerK: 15 } })
+  for (const pct of [5, 15, 30]) {
+    standIn.do('set_power', { pct })
+    standIn.fastForward(7 * 3600)
+  }
+  assert.deepEqual([standIn.status().state, Math.round(standIn.trueC('boiler'))], ['manual', 79])
+})
+
+test('the watch goes on after a run: a still that boils on with no contactor is an alarm', t => {
+  const standIn = openStandIn(t, { still: { fitted: ['boiler', 'heater'] } })
+  standIn.start('distillation')
+  standIn.cause('relay')
+  standIn.until('finished')
+  assert.ok(expectAlarm(standIn, 'relay_on') <= 15)
+  assert.equal(standIn.ask('reset_alarm'), 'alarm_persists')
+  standIn.clear('relay')
+  standIn.fastForward(900)
+  standIn.do('reset_alarm')
+})
+
+test('a new danger in a latched emergency is named and sounded', t => {
+  const standIn = openStandIn(t, { still: { fitted: ['boiler', 'column', 'vent', 'heater', 'cooling', 'valveB'] } })
+  standIn.boil()
+  standIn.cause('relay')
+  standIn.do('emergency_stop')
+  standIn.cause('cooling')
+  standIn.fastForward(120)
+  assert.equal(standIn.status().alarm, 'vent')
+  standIn.fastForward(900)
+  assert.deepEqual(
+    standIn.sentOf('alarm').map(({ kind }) => kind),
+    ['manual', 'vent', 'relay'],
+  )
+})
