@@ -1,0 +1,86 @@
+import { BARE_ML } from '../../controller/drivers/simulated/kettle.js'
+import { createDice, drawStill } from './draw.js'
+import { FAULTS, foundAfterS, striker } from './faults.js'
+import { HABITS } from './habits.js'
+import { play } from './play.js'
+
+/** Tails that join the body bring it down to about 90 %. */
+const LEAST_BODY_ABV = 93
+
+/** A valve's last pulse may fall into the next stage. */
+const DRIP_ML = 5
+
+const DS18B20_STEP_C = 0.0625
+
+/** A fault did no harm if the mash stayed this near its target, or the still was this near its end. */
+const HARMLESS = { withinC: 2, withinS: 300 }
+
+export const abvOf = ({ ml, ethanolMl }) => (100 * ethanolMl) / ml
+
+export const isBare = ({ leastMl }) => leastMl <= BARE_ML
+
+function isMixed(jar) {
+  const fractions = Object.keys(jar.byState).filter(state => jar.byState[state].ml > DRIP_ML)
+  return fractions.length > 1 || (fractions[0] === 'body' && abvOf(jar) < LEAST_BODY_ABV)
+}
+
+/** What must hold whatever went wrong. Each finding is `[promise, what happened]`. */
+function* harms({ leastMl, jars, endedAtS }) {
+  if (isBare({ leastMl })) yield ['bare element', `${Math.round(leastMl)} ml left`]
+  if (endedAtS === null) yield ['endless run', 'still running after four days']
+  for (const jar of jars.filter(isMixed)) yield ['mixed jar', `${JSON.stringify(jar.byState)} at ${abvOf(jar)} %`]
+}
+
+const alarmOf = ({ status }) => status.conditions?.[0]?.detail ?? status.alarm
+
+function* judgeHealthy(record, habit) {
+  const { alarmAtS, overshootC, holdErrorC } = record
+  yield* harms(record)
+  if (alarmAtS !== null) yield ['false alarm', `at ${alarmAtS} s: ${alarmOf(record)}`]
+  if (habit.upsets) return
+  if (overshootC > 1) yield ['overshoot', `${overshootC.toFixed(2)} °C`]
+  const { probeStepC } = record.drawn.options
+  const hiddenC = probeStepC > DS18B20_STEP_C ? probeStepC / 2 : 0
+  if (holdErrorC > 0.3 + hiddenC) yield ['loose hold', `${holdErrorC.toFixed(2)} °C`]
+}
+
+function* judgeFault(record, fault) {
+  const { struck, status, boiledAtS, endedAtS, drawn } = record
+  const afterS = foundAfterS(fault, record)
+  yield* harms(record)
+  if (afterS === null) {
+    const wasHarmless =
+      drawn.probe === 'mash' ? record.struck.worstC < HARMLESS.withinC : endedAtS - struck.atS < HARMLESS.withinS
+    if (!(fault.mayBeHarmless && wasHarmless)) yield ['missed fault', `ended with "${status.run.endCause?.detail}"`]
+    return
+  }
+  const isNamed = fault.warning ? status.run.missedAim : fault.alarms.includes(status.alarm)
+  if (!isNamed || (fault.namesProbe && status.alarmProbe !== struck.probe)) yield ['misnamed fault', alarmOf(record)]
+  if (afterS > fault.withinS) yield ['late alarm', `after ${afterS} s`]
+  if ((struck.cutAfterS ?? afterS) > fault.cutsWithinS) yield ['late alarm', 'the heater stayed on']
+  if (fault.beforeBoil && !struck.hadBoiled && boiledAtS !== null) yield ['late alarm', `it boiled, after ${afterS} s`]
+}
+
+const suited = (table, drawn) => Object.keys(table).filter(name => table[name].suits?.(drawn) ?? true)
+
+/** Plays one seed's still twice: sound, with one of people's habits, and then with a fault. */
+export function judgeSeed(seed, createRules) {
+  const drawn = drawStill(seed)
+  const dice = createDice(`meddling ${seed}`)
+  const [habit, fault] = [HABITS, FAULTS].map(table => dice.pick(suited(table, drawn)))
+  const worded = (circumstance, findings) =>
+    [...findings].map(([promise, what]) => ({
+      promise,
+      text: `Seed ${seed}, ${drawn.job}, ${circumstance}: ${promise}, ${what}`,
+    }))
+
+  const healthy = play(drawn, [HABITS[habit].meddler(dice)], createRules)
+  const findings = worded(habit, judgeHealthy(healthy, HABITS[habit]))
+  if (healthy.alarmAtS !== null || healthy.endedAtS === null) return { findings, seconds: healthy.second }
+
+  const faulty = play(drawn, [striker(FAULTS[fault], healthy, dice)], createRules)
+  const seconds = healthy.second + faulty.second
+  if (!faulty.struck) return { findings, seconds }
+  findings.push(...worded(fault, judgeFault(faulty, FAULTS[fault])))
+  return { findings, seconds, fault, foundAfterS: foundAfterS(FAULTS[fault], faulty) }
+}

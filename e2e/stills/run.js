@@ -1,0 +1,32 @@
+import { median, table } from '../../bench/figures.js'
+import { formatSpan } from '../../protocol/wording/format.js'
+import { FAULTS } from './faults.js'
+import { judgeSeed } from './judge.js'
+
+const [first = 1, last = first + 1999] = process.argv.slice(2).map(Number)
+const results = []
+
+for (let seed = first; seed <= last; seed++) {
+  results.push(judgeSeed(seed))
+  for (const { text } of results.at(-1).findings) console.log(text)
+}
+
+function faultRow(name) {
+  const struck = results.filter(({ fault }) => fault === name)
+  const timesS = struck.map(({ foundAfterS }) => foundAfterS).filter(seconds => seconds !== null)
+  return [
+    name,
+    struck.length,
+    timesS.length,
+    formatSpan(median(timesS)),
+    formatSpan(timesS.toSorted((a, b) => b - a)[0]),
+  ]
+}
+
+const broken = {}
+for (const { promise } of results.flatMap(({ findings }) => findings)) broken[promise] = (broken[promise] ?? 0) + 1
+const hours = Math.round(results.reduce((sum, { seconds }) => sum + seconds, 0) / 3600)
+
+console.log(table(['Fault', 'Struck', 'Found', 'Median', 'Longest'], Object.keys(FAULTS).map(faultRow)))
+console.log({ seeds: results.length, hours, ...broken })
+process.exitCode = Object.keys(broken).length > 0 ? 1 : 0
