@@ -11,7 +11,7 @@ const FITTED = ['boiler', 'column', 'heater', 'valveA', 'valveB', 'cooling']
 const COLD = { boiler: 20, column: 20 }
 
 /** A controller on the real clock under fake timers, over a driver that records what is written to it. */
-function openController(t, { jitterMs = () => 0, trustedMs = () => Date.now() } = {}) {
+function openController(t, { sample = COLD, jitterMs = () => 0, trustedMs = () => Date.now() } = {}) {
   const clock = installFakeClock()
   const [sent, writes, calls] = [[], [], []]
   const socket = fakeSocket(sent)
@@ -20,7 +20,7 @@ function openController(t, { jitterMs = () => 0, trustedMs = () => Date.now() } 
   const store = openStore({ ...disk, commit: (...args) => (calls.push('save'), disk.commit(...args)) }, log)
   const driver = {
     fitted: FITTED,
-    read: () => (calls.push('read'), COLD),
+    read: () => (calls.push('read'), sample),
     write: outputs => (calls.push('write'), writes.push({ ...outputs, atMs: clock.now })),
   }
   const calendar = { nowMs: () => Date.now(), trustedMs }
@@ -155,6 +155,22 @@ test('a stall counts as run time, with no burst of writes and no invented readin
       [15, 20, 50],
     ],
   )
+})
+
+test('through stalls, the volume counted is what the valve passed', t => {
+  const { ask, clock, status, writes } = openController(t, { sample: { boiler: 90, column: 78.2 } })
+  ask('set_power', { pct: 100 })
+  clock.tick(120000)
+  ask('set_rate', { mlH: 1500 })
+  ask('set_valve', { valve: 'takeoff', open: true })
+  for (const stallMs of [2500, 7000, 61000, 0]) {
+    clock.tick(150000)
+    clock.jump(stallMs)
+  }
+  const { run, settings } = status()
+  const passedMl = (secondsOn(writes, 'valveB') * settings.valveFlowMlH) / 3600
+  assertNear(passedMl, 250, 10)
+  assertNear(run.collectedMl.body, passedMl, 0.02 * passedMl)
 })
 
 test('a run has no date until the calendar is set, and then its true one; run time does not jump', t => {
