@@ -4,7 +4,7 @@ import { setAudioModeAsync, Sound } from 'expo-av/build/Audio'
 const AUDIO_MODE = { playsInSilentModeIOS: true, staysActiveInBackground: true }
 
 /**
- * One sound file, loaded on first need and again after a failure. Calls withSound in the order made and never reject:
+ * One sound file, loaded on first need and again after a failure. Calls act in the order made and never reject:
  * a browser may refuse to play, and a phone call may hold the speaker.
  */
 export function createAudioPlayer(source, options) {

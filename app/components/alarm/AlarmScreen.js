@@ -21,7 +21,7 @@ import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Row from '../core/Row'
 
-/** What the controller reports, never what the app pending for: the heater, and the temperature that matters most. */
+/** What the controller reports, never what the app asked for: the heater, and the temperature that matters most. */
 function AlarmReadings({ alarm }) {
   const { status, temperatures, live, heardAt } = useSnapshot(alarm.controllerId)
   const age = useAge(live ? null : heardAt)

@@ -181,3 +181,16 @@ test('one unreadable run in a status neither ends the run nor begins another', a
   await app.watch([runStatus('a', 0), coreStatus(5), runStatus('a', 10)])
   assert.deepEqual([await app.runIds(), app.endings], [['a'], []])
 })
+
+const RECTIFICATION = ['heating', 'stabilising', 'heads', 'body', 'tails']
+
+for (const [index, state] of RECTIFICATION.slice(1).entries()) {
+  const earlier = RECTIFICATION[index]
+  test(`a core-only run left in ${state} and found in ${earlier} is a new run`, async t => {
+    const { openApp } = createRig(t)
+    await openApp().watch([coreStatus(0, { mode: 'rectification', state })])
+    const app = openApp()
+    await app.watch([coreStatus(5, { mode: 'rectification', state: earlier })])
+    assert.equal((await app.runIds()).length, 2)
+  })
+}

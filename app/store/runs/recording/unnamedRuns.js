@@ -8,7 +8,7 @@ import { rewindClock, startClock } from './runClock.js'
 const SAME_RUN_WITHIN_MS = 12 * 60 * 60 * 1000
 
 // A mash heats again between its pauses, so those have no place in this order.
-const STAGE_ORDER = ['heating', 'stabilising', 'headers', 'collecting', 'body', 'tails', 'chilling']
+const STAGE_ORDER = ['heating', 'stabilising', 'heads', 'collecting', 'body', 'tails', 'chilling']
 
 const wentBack = (from, to) => STAGE_ORDER.includes(to) && STAGE_ORDER.indexOf(to) < STAGE_ORDER.indexOf(from)
 
