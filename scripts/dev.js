@@ -36,9 +36,9 @@ async function dev() {
     ]
     console.log(lines.join('\n'))
 
-    // Metro watches no files in CI mode. The keyboard belongs to the stand-in.
+    // Metro watches no files in CI mode. The keyboard is the stand-in's, and through a pipe Expo offers no keys.
     const env = { CI: '0', EXPO_PUBLIC_SERVER_URL: serverUrl }
-    await expo(['start', '--port', port], { env, stdio: ['ignore', 'inherit', 'inherit'] })
+    await expo(['start', '--port', port], { env, stdio: ['ignore', 'pipe', 'inherit'] })
   } finally {
     await standIn?.close()
     await server.close()

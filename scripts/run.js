@@ -10,6 +10,7 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP']
 /** Runs a program on this terminal, passes stop signals on to it, and rejects unless it succeeds. */
 export async function run(command, args, { env, ...options } = {}) {
   const child = spawn(command, args, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env }, ...options })
+  child.stdout?.pipe(process.stdout)
   const passOn = signal => child.kill(signal)
   for (const signal of STOP_SIGNALS) process.on(signal, passOn)
   try {
