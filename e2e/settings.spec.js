@@ -47,6 +47,7 @@ test('every setting reaches the controller, and another device', async ({ app, a
     boilerMaxC: 101,
     ventMaxC: 55,
     valveFlowMlH: 6000,
+    waterBoilsC: null,
   })
 })
 

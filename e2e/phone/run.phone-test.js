@@ -25,7 +25,8 @@ test('pair, run, meet an alarm and export the run, talking to nothing but the se
   await press('Silence')
   await soon(() => expect(speaker.looping()).toBe(0))
   phone.rig.type('clear leak')
-  await phone.rig.printed(/Done\.[^]*Done\./)
+  phone.rig.type('forward 1')
+  await phone.rig.printed(/(Done\.[^]*){3}/)
   await press('Reset alarm')
   await shows('state', /idle/)
 
