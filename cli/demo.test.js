@@ -19,6 +19,12 @@ test('with no arguments it runs a stand-in that pairs by the printed ID and code
   assert.equal(await run.kill('SIGINT'), 0)
 })
 
+test('it prints a link with the code in its fragment, and a QR code', async t => {
+  const run = await demo(t, newFolder())
+  const [, link] = await run.printed(/Pairing link: +(\S+)\n\n█{30,}\n/)
+  assert.equal(link, `${run.url}/add#id=${run.id}&code=${run.code}`)
+})
+
 test('the ID, code and pairings last from one start to the next, and differ between installs', async t => {
   const folder = newFolder()
   const [first, elsewhere] = await Promise.all([demo(t, folder), demo(t, newFolder())])

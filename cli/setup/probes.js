@@ -8,16 +8,14 @@ const WARMED_BY_C = 1.5
 
 /** Gives a function that takes readings by serial number, and names the one probe that has been warmed, if any. */
 export function createWarmthDetector(serials) {
-  const lowest = {}
+  const probes = serials.map(serial => ({ serial, lowestC: Infinity, riseC: 0 }))
   return readings => {
-    const rises = []
-    for (const serial of serials.filter(candidate => candidate in readings)) {
-      lowest[serial] = Math.min(lowest[serial] ?? Infinity, readings[serial])
-      rises.push({ serial, riseC: readings[serial] - lowest[serial] })
+    for (const probe of probes.filter(({ serial }) => serial in readings)) {
+      probe.lowestC = Math.min(probe.lowestC, readings[probe.serial])
+      probe.riseC = readings[probe.serial] - probe.lowestC
     }
-    const [most, next] = rises.sort((a, b) => b.riseC - a.riseC)
-    const leadC = (most?.riseC ?? 0) - (next?.riseC ?? 0)
-    return leadC >= WARMED_BY_C ? most.serial : null
+    const [most, next] = probes.toSorted((a, b) => b.riseC - a.riseC)
+    return most.riseC - next.riseC >= WARMED_BY_C ? most.serial : null
   }
 }
 
