@@ -7,7 +7,18 @@ import { newFolder } from '../../server/testing/processes.js'
 
 // Raspberry Pi OS is built on this release. It is fetched for Arm whatever this machine is, and nothing is installed.
 const SOURCE = 'deb [signed-by=/usr/share/keyrings/debian-archive-keyring.gpg] http://deb.debian.org/debian trixie main'
-const PACKAGES = ['base-files', 'busybox-static', 'coreutils', 'dash', 'kmod', 'mount', 'nodejs', 'systemd', 'udev']
+const PACKAGES = [
+  'base-files',
+  'busybox-static',
+  'coreutils',
+  'dash',
+  'kmod',
+  'liblzma5',
+  'mount',
+  'nodejs',
+  'systemd',
+  'udev',
+]
 const MODULES = ['failover', 'net_failover', 'virtio_net', 'leds-gpio', 'ledtrig-pattern', 'wire', 'i6300esb']
 
 const shell = (script, args, cwd) => execFileSync('bash', ['-o', 'pipefail', '-c', script, 'bash', ...args], { cwd })
