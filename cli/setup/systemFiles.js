@@ -59,6 +59,8 @@ StartLimitIntervalSec=0
 [Service]
 Type=notify
 NotifyAccess=all
+# At boot, udev is still loading the pins' drivers and setting their permissions.
+ExecStartPre=-udevadm settle --timeout=30
 ExecStart=${command} controller --config ${CONFIG_FILE}
 Environment=DATA_DIR=/var/lib/${CONTROLLER_UNIT}
 StateDirectory=${CONTROLLER_UNIT}

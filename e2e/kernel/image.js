@@ -12,14 +12,15 @@ const INSTALLED_AT = '/opt/distillation-controller'
 // QEMU has no 1-Wire hardware, so plain files take the probes' place.
 const INIT = `#!/bin/sh -e
 export PATH=/usr/sbin:/usr/bin
+mount -t proc proc /proc
 mount -t sysfs sysfs /sys
 depmod
 modprobe -a virtio_net wire i6300esb
 mount --bind /probes/sys/bus/w1/devices /sys/bus/w1/devices
 busybox ip address add 10.0.2.15/24 dev eth0
 busybox ip link set eth0 up
-systemctl --root=/ enable shell ${CONTROLLER_UNIT}
-systemctl --root=/ mask serial-getty@ttyAMA0 getty.target systemd-logind
+systemctl --root=/ --quiet enable shell ${CONTROLLER_UNIT}
+systemctl --root=/ --quiet mask ldconfig serial-getty@ttyAMA0 getty.target systemd-logind
 echo 0123456789abcdef0123456789abcdef > /etc/machine-id
 exec /usr/lib/systemd/systemd
 `
