@@ -1,5 +1,6 @@
 import { intro, log, note, outro } from '@clack/prompts'
 import { hasProbeBus } from '../../controller/drivers/pi/probes.js'
+import { lock } from '../../controller/storage/lock.js'
 import { readServerAddress } from '../../protocol/serverAddress.js'
 import { SetupError } from '../../server/setupError.js'
 import { newIdentity, pairingLinkLines } from '../pairing.js'
@@ -123,7 +124,9 @@ export async function runSetup(root) {
   if (Object.keys(config.hardware.probes).length === 0) {
     throw new SetupError('The controller needs at least one probe. Connect it, and run set-up again.')
   }
-  await checkHardware(root, config.hardware)
+  const unlock = await lock(system.pathOf(CONFIG_FILE))
+  if (!unlock) throw new SetupError('A controller that was started by hand is working the pins. Stop it first.')
+  await checkHardware(root, config.hardware).finally(unlock)
   startServices(system, config)
   showPairing(config)
 }

@@ -1,1 +1,0 @@
-export { readOrCreateFile as keptFile } from './privateFile.js'
