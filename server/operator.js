@@ -2,14 +2,16 @@ import fs from 'node:fs'
 import { createLog } from './log.js'
 import { ALLOWED, isClaimed, RELEASED } from './relay/credentials.js'
 import { SetupError } from './setupError.js'
-import { openStore } from './stores/index.js'
+import { openStore, recordsFile } from './stores/index.js'
 
 /** Lets a controller claim the ID from any address. False if one has claimed it already. */
 export const allowId = (id, settings) => mark(id, ALLOWED, record => !isClaimed(record), settings)
 
 /** Frees a claimed or allowed ID; running relays notice, and close its sockets. False if it was neither. */
-export const releaseId = (id, settings) =>
-  mark(id, RELEASED, record => record !== null && record !== RELEASED, settings)
+export async function releaseId(id, settings) {
+  if (!settings.redisUrl && !fs.existsSync(recordsFile(settings.dataDir))) return false
+  return mark(id, RELEASED, record => record !== null && record !== RELEASED, settings)
+}
 
 async function mark(id, value, appliesTo, { dataDir, redisUrl }) {
   // A mistyped DATA_DIR should not leave a store behind that no server reads.

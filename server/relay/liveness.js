@@ -4,7 +4,7 @@ const CHECK_EVERY_MS = 5000
 const SLICES = 10
 
 /**
- * Finds strangers that never join and sockets that died without a word. One timer serves them all, a slice at a time
+ * Finds sockets that never join, and those that died without a word. One timer serves them all, a slice at a time
  * so that no stop waits behind thousands of pings. It counts its own checks, so a jumping clock closes nothing.
  */
 export class Liveness {
