@@ -69,7 +69,7 @@ export function createGuard({ probes, kettle, settings }) {
       vapour: createVapourCheck({ probes, kettle }),
     }
     faults.push(...warmingFaults(run))
-    const doubted = run.mode === 'mashing' ? null : runChecks.vapour(CHECK_EVERY_S)
+    const doubted = run.mode === 'mashing' ? null : runChecks.vapour(CHECK_EVERY_S, run)
     if (doubted && relied.includes(doubted.probe)) faults.push(doubted)
     else if (doubted) warnings.push({ code: 'probe_doubted', figures: { probe: doubted.probe } })
   }

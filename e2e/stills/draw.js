@@ -96,6 +96,8 @@ export function drawStill(seed, job = Object.keys(JOBS)[seed % Object.keys(JOBS)
   if (needs.includes('valveB') && dice.chance(0.9)) {
     options.litres = Math.min(options.litres, Math.max(8, Math.round(options.elementW / 8 / abv)))
   }
+  // A column that gets under a kilowatt of vapour makes no strong spirit, whatever the rules do.
+  if (job === 'rectification') options.lossWPerK = Math.min(options.lossWPerK, options.elementW / 300)
   const startC = dice.chance(0.15) ? dice.between(45, 75) : dice.between(10, 28)
   return {
     job,

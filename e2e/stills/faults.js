@@ -33,11 +33,12 @@ const atWork = (healthy, { between }) => {
 }
 
 const ofProbe = { alarms: ['sensor'], namesProbe: true }
+const ofColumn = { ...ofProbe, suits: ({ job }) => job === 'rectification', probe: 'column' }
 
 /**
  * Each fault: the stills that it `suits`, `when` it strikes, the stand-in's `causes` that make it, and what must come of
  * it. `withinS` bounds the alarm, and `cutsWithinS` the heater. Where it `mayBeHarmless`, no alarm is needed if
- * no harm came.
+ * no harm came. One that `mayGoUnseen` can look just like a steady still, which must then end safely by itself.
  */
 export const FAULTS = {
   leak: { suits: drawn => has(drawn, 'leak'), when: anyTime, causes: ['leak'], alarms: ['leak'], withinS: 5 },
@@ -68,10 +69,17 @@ export const FAULTS = {
     mayBeHarmless: true,
     beforeBoil: true,
   },
-  'column probe falls out': {
+  'boiler probe freezes in the boil': {
     ...ofProbe,
-    suits: ({ job }) => job === 'rectification',
-    probe: 'column',
+    suits: drawn => !inTun(drawn),
+    when: atWork,
+    causes: ['stuck'],
+    mayGoUnseen: true,
+  },
+  'column probe freezes': { ...ofColumn, when: atWork, causes: ['stuck'], mayGoUnseen: true },
+  'column probe left in the room': { ...ofColumn, when: atStart, causes: ['room'], beforeFilling: true },
+  'column probe falls out': {
+    ...ofColumn,
     when: atWork,
     causes: ['room'],
   },

@@ -51,7 +51,8 @@ function* judgeFault(record, fault) {
   if (afterS === null) {
     const wasHarmless =
       drawn.probe === 'mash' ? record.struck.worstC < HARMLESS.withinC : endedAtS - struck.atS < HARMLESS.withinS
-    if (!(fault.mayBeHarmless && wasHarmless)) yield ['missed fault', `ended with "${status.run.endCause?.detail}"`]
+    if (!fault.mayGoUnseen && !(fault.mayBeHarmless && wasHarmless))
+      yield ['missed fault', `ended with "${status.run.endCause?.detail}"`]
     return
   }
   const isNamed = fault.warning ? status.run.missedAim : fault.alarms.includes(status.alarm)

@@ -26,10 +26,11 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     const askedCPerS = agoS => ASKED_TIMES * (rate ?? RATE_C_PER_S.fastest) * heat.mean(spanS, agoS)
     const unaskedC = agoS => trend.rise(spanS, agoS) - askedCPerS(agoS) * spanS
     const leastC = Math.max(LEAST_CLIMB_C, 2 * probes.toleranceC(sensor), 0.25 * rate * spanS)
-    if (unaskedC(0) < leastC) return false
-    const climbsC = [0, spanS, 2 * spanS].map(unaskedC)
+    const agesS = [0, spanS, 2 * spanS]
+    if (agesS.some(agoS => unaskedC(agoS) < leastC)) return false
+    const climbsC = agesS.map(agoS => trend.rise(spanS, agoS))
     const isBeyondTheElement = rate !== null && climbsC[0] > 2 * rate * spanS
-    return !isBeyondTheElement && Math.min(...climbsC) >= Math.max(leastC, EVEN_WITHIN * Math.max(...climbsC))
+    return !isBeyondTheElement && Math.min(...climbsC) >= EVEN_WITHIN * Math.max(...climbsC)
   }
 
   function climbs() {
@@ -51,7 +52,8 @@ export function createRelayCheck(sensor, { probes, kettle }) {
   /** Called every `dtS`. Gives an alarm's cause, or null. */
   return function check(dtS) {
     offS = heat.mean(1) > 0 ? 0 : offS + dtS
-    if (offS === 0) wasBoiling = kettle.isBoiling(sensor)
+    // A probe that was never seen to climb may simply be stuck.
+    if (offS === 0) wasBoiling = kettle.isBoiling(sensor) && kettle.roughRateCPerS(sensor) !== null
     const tempC = probes.tempC(sensor)
     if (tempC === null) wasBoiling = false
     const isHeated = tempC > ROOM_MAX_C && (goesOnBoiling() || climbs())

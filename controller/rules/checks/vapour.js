@@ -2,6 +2,8 @@
 const HOTTER_BY_C = 6
 const HOTTER_FOR_S = 150
 
+const CLIMB_ALONE = { spanS: 180, leastC: 0.15 }
+
 /** The vapour's way up, as pairs of a probe and one above it. */
 const BELOW_AND_ABOVE = [
   ['boiler', 'column'],
@@ -32,9 +34,21 @@ export function createVapourCheck({ probes, kettle }) {
     figures: { probe, tempC: probes.tempC(probe), ...figures },
   })
 
+  /** A pot still's head follows its boiler, so one that climbs evenly past a boiler that stands gives that away. */
+  function climbsAlone(head) {
+    const { spanS, leastC } = CLIMB_ALONE
+    if (probes.unchangedS('boiler') < 2 * spanS || probes.tempC(head) < probes.tempC('boiler') - 2) return false
+    const climbsC = [0, spanS].map(agoS => probes.trend(head).rise(spanS, agoS))
+    return (
+      Math.min(...climbsC) >=
+      Math.max(leastC, probes.toleranceC('boiler'), probes.toleranceC(head), 0.75 * Math.max(...climbsC))
+    )
+  }
+
   /** Not while the one below is still catching up, or the one above is cooling after a top-up. */
-  function isInverted({ below, above }) {
+  function isInverted({ below, above }, { boilsOff }) {
     const belowC = probes.tempC(below)
+    if (boilsOff && belowC !== null && below === 'boiler' && climbsAlone(above)) return true
     if (belowC === null || probes.tempC(above) < belowC + HOTTER_BY_C || !probes.isHot(above)) return false
     return probes.trend(below).rise(60) < 1 && probes.trend(above).rise(120) > -0.5
   }
@@ -50,8 +64,8 @@ export function createVapourCheck({ probes, kettle }) {
   }
 
   /** Called every `dtS` of a run. Gives an alarm's cause, or null. */
-  return function check(dtS) {
-    for (const pair of pairs) pair.forS = isInverted(pair) ? pair.forS + dtS : 0
+  return function check(dtS, run) {
+    for (const pair of pairs) pair.forS = isInverted(pair, run) ? pair.forS + dtS : 0
     const inverted = pairs.find(({ forS }) => forS >= HOTTER_FOR_S)
     if (inverted)
       return fault(inverted.below, 'probe_low', { above: inverted.above, aboveC: probes.tempC(inverted.above) })

@@ -22,8 +22,9 @@ const COOLING_SPANS = [
   { spanS: 600, fallC: 0.25 },
 ]
 
-/** A dead element does no harm, so a lifted lid is given this long to be put back. */
-const DEAD_AFTER_S = 660
+/** A dead element does no harm, so a lifted lid is given time to be put back; more on a kettle with little to spare. */
+const DEAD_AFTER_S = { usually: 660, whenWeak: 1320 }
+const WEAK_LOSS_PCT = 20
 
 const NEAR_GOAL_C = 0.5
 const NOISE_STOPPED_S = 280
@@ -86,16 +87,20 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   function notWarming({ mode }) {
     const { seconds, degrees, soonestS } = MAX_UNANSWERED
     if (unansweredS < seconds && unansweredC < Math.max(degrees, soonestS * rate())) return null
+    const latelyS = Math.min(1800, Math.round(0.6 * stalledS))
+    // The kettle was misjudged, or has been filled up: it does warm.
+    if (trend.rise(latelyS) > Math.max(2 * toleranceC(), 0.6 * RATE_C_PER_S.slowest * latelyS)) return null
     const fallC = peakC - tempC
     if (fallC > Math.max(6, (peakC - ROOM_MAX_C) / 2)) return ofProbe('probe_out', { fromC: peakC })
     if (tempC <= ROOM_MAX_C) return ofProbe('probe_cold')
-    const latelyS = Math.min(1800, Math.round(0.6 * stalledS))
     if (probes.unchangedS(sensor) >= latelyS) return stuck()
     const hasLid = mode === 'mashing' || mode === 'manual'
     if (hasLid && heat.mean(1) < AMPLE_HEAT && tempC > ROOM_MAX_C) return null
     const onlyFlickers = [latelyS, latelyS / 2].every(spanS => Math.abs(trend.rise(spanS)) <= toleranceC() / 2)
     if (onlyFlickers) return stuck()
-    return stalledS >= DEAD_AFTER_S ? deadHeater() : null
+    const coolsAsIfUnheated = -trend.rise(latelyS) > 0.8 * lossCPerS() * latelyS
+    const mayBeTheLid = hasLid && kettle.lossPct(sensor) > WEAK_LOSS_PCT && !coolsAsIfUnheated
+    return stalledS >= DEAD_AFTER_S[mayBeTheLid ? 'whenWeak' : 'usually'] ? deadHeater() : null
   }
 
   function coolsFromTheBoil() {
@@ -116,7 +121,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
     if (goal?.sensor !== sensor || spanS < LAG_S) return false
     const byChangeC = (rate() * Math.abs(heat.rise(spanS, LAG_S / 2)) * spanS) / 4
-    const byCoolingC = (lossCPerS() / 2 - rate() * (heat.mean(spanS) ?? 1)) * spanS
+    const byCoolingC = heat.mean(spanS) === 0 ? (lossCPerS() * spanS) / 2 : 0
     // A sound loop does not rest a step short of its target, adding ever more heat than the losses took.
     const restsShort =
       isAt(goal) && goal.targetC - tempC > Math.max(0.04, 0.6 * toleranceC()) && spanS > 3 * LAG_S && byChangeC > 0.1

@@ -35,7 +35,9 @@ export function rampStage(program, pause, { probes, kettle, heater, cooling, boi
 
   function hasStalled({ seconds, chills }, spanS) {
     const isAtCap = kettle.heat.mean(spanS) >= (0.95 * heater.powerPct()) / 100
-    return !chills && seconds > spanS && isAtCap && trend.rise(spanS) < STALL.riseCPerS * spanS
+    // A dip after a top-up is level over the whole span, but not over its end.
+    const isLevel = overS => Math.abs(trend.rise(overS)) < STALL.riseCPerS * spanS
+    return !chills && seconds > spanS && isAtCap && isLevel(spanS) && isLevel(spanS / 3)
   }
 
   function workChiller(progress) {
