@@ -1,204 +1,189 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
-import { assertNear, openStandIn } from '../testing/standIn.js'
+import { assertNear } from '../testing/standIn.js'
+import { open, openRules, shut } from './testing/rules.js'
 
-const open = (valve, more) => ['set_valve', { valve, open: true, ...more }]
-const shut = valve => ['set_valve', { valve, open: false }]
-const ALL_SHUT = { takeoff: false, heads: false, cooling: false }
-
-test('the first manual command starts a run, and a refused one does not', t => {
-  const standIn = openStandIn(t)
-  assert.equal(standIn.ask('set_rate', { mlH: 6001 }), 'out_of_range')
-  assert.equal(standIn.status().run, null)
-  standIn.do('set_power', { pct: 60 })
-  const { mode, state, powerPct, run } = standIn.status()
+test('the first manual command starts a run, and a refused one does not', () => {
+  const rules = openRules()
+  assert.equal(rules.ask('set_rate', { mlH: 6001 }), 'valve_flow')
+  assert.equal(rules.run(), null)
+  rules.do('set_power', { pct: 60 })
+  const { mode, state, powerPct, run } = rules.status()
   assert.deepEqual([mode, state, powerPct, run.program], ['manual', 'manual', 60, null])
-  assert.equal(standIn.ask('next_stage'), 'not_now')
-  standIn.do('stop_run')
-  assert.equal(standIn.status().run.endReason, 'user_stop')
-  assert.equal(standIn.ask('set_power', { pct: 60 }), 'not_now')
+  assert.equal(rules.ask('next_stage'), 'no_program')
+  rules.do('stop_run')
+  assert.equal(rules.run().endReason, 'user_stop')
+  assert.equal(rules.ask('set_power', { pct: 60 }), 'run_ended')
 })
 
-test('every change is one event, and no change is none', t => {
-  const standIn = openStandIn(t)
-  standIn.do('set_power', { pct: 10 })
+test('switching something off never starts a run', () => {
+  const rules = openRules()
+  const switchingOff = [
+    ...['cooling', 'heads', 'takeoff'].map(shut),
+    ['set_power', { pct: 0 }],
+    ['set_pid', { on: false }],
+    ['set_rate', { mlH: 0 }],
+    ['set_jar_size', { ml: null }],
+    ['set_cutoff', {}],
+  ]
+  for (const command of switchingOff) rules.do(...command)
+  assert.deepEqual([rules.status().state, rules.events], ['idle', []])
+})
+
+test('every change is one event, and no change is none', () => {
+  const rules = openRules()
+  rules.do('set_power', { pct: 10 })
+  const offsets = { ...rules.status().settings.offsets, vent: -0.5 }
   const changes = [
-    [['set_power', { pct: 60 }], 'Heater power set, %', 60],
-    [['set_pid', { on: true, targetC: 65, sensor: 'mash' }], 'PID target set on the mash probe, °C', 65],
-    [['set_power', { pct: 40 }], 'PID off, heater power set, %', 40],
-    [['set_pid', { on: true, targetC: 70, sensor: 'boiler' }], 'PID target set on the boiler probe, °C', 70],
+    [['set_power', { pct: 60 }], 'Heater power set to 60%', 60],
+    [['set_pid', { on: true, targetC: 65, sensor: 'mash' }], 'PID set to 65.0 °C on the mash probe', 65],
+    [['set_power', { pct: 40 }], 'PID off, heater power set to 40%', 40],
+    [['set_pid', { on: true, targetC: 70, sensor: 'boiler' }], 'PID set to 70.0 °C on the boiler probe', 70],
     [['set_pid', { on: false }], 'PID and heater off', null],
-    [['set_rate', { mlH: 75 }], 'Take-off rate set, ml/h', 75],
-    [open('heads'), 'Heads valve opened to outlet A', null],
+    [['set_settings', { rateUnit: 'l_h' }], 'Settings changed: take-off rate unit from ml/h to l/h', null],
+    [['set_rate', { mlH: 1200 }], 'Take-off rate set to 1.2 l/h', 1200],
+    [open('heads'), 'Heads valve opened (valve A)', null],
     [shut('heads'), 'Heads valve shut', null],
     [open('cooling'), 'Cooling water opened', null],
-    [['set_settings', { heaterPowerW: 2000 }], 'Settings changed', null],
+    [['set_settings', { heaterPowerW: 2000 }], 'Settings changed: heating element power from 3000 W to 2000 W', null],
+    [['set_settings', { offsets }], 'Settings changed: vent condenser offset from 0.00 °C to -0.50 °C', null],
+    [['set_jar_size', { ml: 500 }], 'Jar size set to 500 ml', 500],
+    [['set_cutoff', { boilerC: 95 }], 'Valve set to shut at a boiler of 95.0 °C', null],
+    [['set_alert', { probe: 'boiler', tempC: 80 }], 'Alert set for 80.0 °C on the boiler probe', 80],
+    [['hold_takeoff', { on: true }], 'Take-off put on hold', null],
   ]
   for (const [command, ...event] of changes) {
-    standIn.sent.length = 0
-    standIn.do(...command)
-    standIn.do(...command)
-    standIn.fastForward(30)
+    rules.events.length = 0
+    rules.do(...command)
+    rules.do(...command)
+    rules.pass(30)
     assert.deepEqual(
-      standIn.sentOf('event').map(({ detail, value }) => [detail, value]),
+      rules.events.map(({ detail, value }) => [detail, value]),
       [event],
     )
   }
-  assert.deepEqual([standIn.status().powerPct, standIn.status().pid.on], [0, false])
 })
 
-test('field case: no output is left over from manual mode when a mash starts', t => {
-  const standIn = openStandIn(t)
-  standIn.boil()
-  standIn.do('set_rate', { mlH: 900 })
-  standIn.do(...open('heads'))
-  standIn.do(...open('takeoff', { stopAfterMl: 500 }))
-  standIn.do('stop_run')
-  standIn.do('clear_run')
-  standIn.start('mashing')
-  standIn.until('pause 1', ({ valves, rateMlH, measured }) =>
-    assert.deepEqual([valves, rateMlH, measured], [ALL_SHUT, 0, null]),
+test('field case: no output is left over from manual mode when a mash starts', () => {
+  const rules = openRules()
+  rules.boil()
+  rules.do('set_rate', { mlH: 900 })
+  rules.do(...open('heads'))
+  rules.do(...open('takeoff', { stopAfterMl: 500 }))
+  rules.do('stop_run')
+  rules.do('clear_run')
+  rules.start('mashing')
+  rules.until('pause 1', ({ valves, rateMlH, measured }) =>
+    assert.deepEqual([valves, rateMlH, measured], [{ takeoff: false, heads: false, cooling: false }, 0, null]),
   )
 })
 
-test('ending a run leaves no output on: at once when cold, and after the run-on when hot', t => {
-  const standIn = openStandIn(t)
-  const allOff = { heater: 0, valveA: 0, valveB: 0, cooling: 0 }
-  standIn.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })
-  standIn.do(...open('cooling'))
-  standIn.do('test_valve', { valve: 'heads' })
-  standIn.do('stop_run')
-  assert.deepEqual(
-    [standIn.still.outputs(), standIn.status().pid.on, standIn.status().valveTest],
-    [allOff, false, null],
-  )
-
-  standIn.do('clear_run')
-  standIn.boil()
-  standIn.do('stop_run')
-  assert.deepEqual(standIn.still.outputs(), { ...allOff, cooling: 1 })
-  standIn.do('clear_run')
-  standIn.fastForward(180)
-  assert.deepEqual(standIn.still.outputs(), allOff)
-})
-
-for (const targetC of [30, 52, 65, 78, 95]) {
-  test(`PID holds the mash at ${targetC} °C within 0.3 °C, overshooting by under 1 °C`, t => {
-    const standIn = openStandIn(t)
-    standIn.do('set_pid', { on: true, targetC, sensor: 'mash' })
-    standIn.until(
-      ({ mashC }) => mashC >= targetC - 4,
-      ({ powerPct }) => assert.equal(powerPct, 100),
-    )
-    standIn.until(() => standIn.trueC('mash') >= targetC - 0.3)
-    let worstC = 0
-    const endS = standIn.status().run.elapsedS + 3 * 3600
-    standIn.until(
-      ({ run }) => run.elapsedS >= endS,
-      () => (worstC = Math.max(worstC, standIn.trueC('mash') - targetC)),
-    )
-    t.diagnostic(`overshoot ${worstC.toFixed(2)} °C`)
-    assert.ok(worstC <= 0.3)
-    standIn.until(
-      ({ run }) => run.elapsedS >= endS + 3600,
-      () => assertNear(standIn.trueC('mash'), targetC, 0.1),
-    )
-  })
+function takingOffBody() {
+  const rules = openRules({ litres: 10 })
+  rules.boil()
+  rules.do('set_rate', { mlH: 600 })
+  rules.do(...open('heads', { stopAfterMl: 250 }))
+  rules.until(({ measured }) => measured.done)
+  rules.do('set_reference')
+  rules.do('set_rate', { mlH: 900 })
+  rules.do(...open('takeoff'))
+  return rules
 }
 
-test('a measured take-off shuts by itself with no link, and counts nothing until there is vapour', t => {
-  const standIn = openStandIn(t)
-  standIn.do('set_rate', { mlH: 400 })
-  standIn.do(...open('heads', { stopAfterMl: 300 }), { id: 'measure' })
-  standIn.fastForward(7200)
-  assert.deepEqual(standIn.status().measured, { id: 'measure', valve: 'heads', targetMl: 300, takenMl: 0, done: false })
+test('by hand, drift and tails are announced, and nothing changes its fraction unasked', () => {
+  const rules = takingOffBody()
+  rules.until(({ conditions }) => conditions.length > 0)
+  assert.deepEqual(rules.conditions(), ['drifted'])
+  assertNear(rules.run().driftC, 0.5, 0.07)
+  assert.ok(rules.takeJar('B').abv > 94)
 
-  standIn.boil()
-  standIn.sockets[0].emit('close')
-  standIn.fastForward(7200)
-  const { measured, valves, run } = standIn.status()
-  assert.deepEqual([measured.takenMl, measured.done, valves.heads, run.collectedMl.heads], [300, true, false, 300])
-  assertNear(standIn.still.jars().heads.ml, 300, 3)
+  rules.until(({ boilerC }) => boilerC >= 97)
+  assert.deepEqual([rules.conditions(), rules.run().collectedMl.tails], [['drifted', 'tails_coming'], 0])
+  assert.equal(rules.codes().filter(code => code === 'drifted').length, 1)
+  rules.do('next_jar', { fraction: 'tails' })
+  rules.pass(400)
+  assert.deepEqual(rules.conditions(), [])
+  assertNear(rules.run().collectedMl.tails, 100, 3)
 })
 
-test('a measure stands still with the heater off, and ends when its valve is worked', t => {
-  const standIn = openStandIn(t)
-  standIn.boil()
-  standIn.do('set_rate', { mlH: 600 })
-  standIn.do(...open('takeoff', { stopAfterMl: 100 }))
-  standIn.fastForward(60)
-  standIn.do('set_power', { pct: 0 })
-  standIn.fastForward(600)
-  assert.equal(standIn.status().measured.takenMl, 10)
-
-  assert.equal(standIn.ask(...open('heads', { stopAfterMl: 50 })), 'not_now')
-  assert.equal(standIn.ask(...open('cooling', { stopAfterMl: 50 })), 'out_of_range')
-  standIn.do(...open('takeoff'))
-  assert.deepEqual([standIn.status().measured, standIn.status().valves.takeoff], [null, true])
+test('shut on drift shuts the valve at the reference plus the delta, and leaves it shut', () => {
+  const rules = takingOffBody()
+  rules.do('set_cutoff', { deltaC: 0.3 })
+  rules.until(({ valves }) => !valves.takeoff)
+  assertNear(rules.run().driftC, 0.3, 0.07)
+  assert.equal(rules.ask(...open('takeoff')), 'cutoff_tripped')
+  rules.pass(1200)
+  assert.deepEqual([rules.status().valves.takeoff, rules.conditions()], [false, ['shut_on_drift']])
+  rules.do(...open('takeoff'))
+  assert.deepEqual(rules.conditions(), [])
 })
 
-test('two open valves share the rate', t => {
-  const standIn = openStandIn(t)
-  standIn.boil()
-  standIn.do('set_rate', { mlH: 600 })
-  standIn.do(...open('heads'))
-  standIn.do(...open('takeoff'))
-  standIn.fastForward(600)
-  assert.deepEqual(standIn.status().run.collectedMl, { heads: 50, body: 50, tails: 0 })
-  assertNear(standIn.still.jars().heads.ml + standIn.still.jars().takeoff.ml, 100, 0.01)
+test('it can reopen when the column is back, and a measure goes on where it was', () => {
+  const rules = takingOffBody()
+  rules.do('set_cutoff', { deltaC: 0.3, reopen: true })
+  rules.do(...open('takeoff', { stopAfterMl: 1300 }))
+  rules.until(({ run }) => run.takeoffPaused)
+  rules.until(({ measured }) => measured.done)
+  const { ml, abv } = rules.takeJar('B')
+  assertNear(ml, 1300, 1)
+  assert.ok(abv > 95)
 })
 
-for (const factor of [0.8, 1.2]) {
-  test(`a valve with ${factor} of its flow is within 2 % from 50 to 3,000 ml/h after calibration`, t => {
-    const standIn = openStandIn(t)
-    standIn.cause('valve', factor)
-    standIn.boil()
-    const jar = standIn.still.jars().takeoff
-    standIn.do('test_valve', { valve: 'takeoff' }, { id: 'test' })
-    assert.deepEqual(standIn.status().valveTest, { id: 'test', valve: 'takeoff', leftS: 60, done: false })
-    assert.equal(standIn.ask(...open('heads')), 'not_now')
-    assert.equal(
-      standIn.until(({ valveTest }) => valveTest.done),
-      60,
-    )
-    assert.equal(standIn.status().valves.takeoff, false)
-    assertNear(jar.ml, 100 * factor, 0.01)
+test('it shuts at a boiler temperature, and clearing it opens nothing', () => {
+  const rules = takingOffBody()
+  rules.do('set_cutoff', { boilerC: 92, reopen: true })
+  rules.until(({ valves }) => !valves.takeoff)
+  assertNear(rules.status().boilerC, 92, 0.1)
+  assert.deepEqual(rules.conditions(), ['shut_on_boiler'])
+  rules.do('set_cutoff', {})
+  rules.pass(60)
+  assert.deepEqual([rules.status().valves.takeoff, rules.status().cutoff], [false, null])
+})
 
-    standIn.do('set_settings', { valveFlowMlH: Math.round(jar.ml) * 60 })
-    standIn.do(...open('takeoff'))
-    for (const mlH of [50, 75, 333, 900, 1999, 3000]) {
-      const beforeMl = jar.ml
-      standIn.do('set_rate', { mlH })
-      standIn.fastForward(605)
-      assertNear(((jar.ml - beforeMl) * 3600) / 605 / mlH, 1, 0.02)
-    }
-    assert.equal(standIn.ask('set_rate', { mlH: 6000 * factor + 1 }), 'out_of_range')
-  })
+test('a delta with no reference takes one from the steady column, and goes with it when that is cleared', () => {
+  const rules = openRules({ litres: 10 })
+  rules.do('set_cutoff', { deltaC: 0.3 })
+  rules.boil()
+  assertNear(rules.run().referenceC, 78.1, 0.1)
+  rules.do('set_reference', { on: false })
+  rules.pass(300)
+  assert.deepEqual([rules.run().referenceC, rules.status().cutoff], [null, null])
+})
+
+test('"tell me when" tells once, going up or down, until it is dismissed', () => {
+  const rules = openRules({ litres: 8, lossWPerK: 15 })
+  rules.do('set_alert', { probe: 'boiler', tempC: 50 })
+  assert.equal(rules.status().state, 'idle')
+  rules.do('set_power', { pct: 50 })
+  rules.still.faults.spikeC.set('boiler', 60)
+  rules.until(({ conditions }) => conditions.length > 0)
+  assertNear(rules.still.kettle().tempC, 50, 0.5)
+  const [{ id, detail }] = rules.status().conditions
+  assert.deepEqual([detail, rules.status().alerts], ['Boiler probe passed 50.0 °C.', []])
+  rules.do('dismiss', { conditionId: id })
+  assert.deepEqual(rules.conditions(), [])
+
+  rules.do('stop_run')
+  rules.do('set_alert', { probe: 'boiler', tempC: 45 })
+  rules.cutPower()
+  rules.until(({ conditions }) => conditions.length > 0)
+  assertNear(rules.still.kettle().tempC, 45, 0.2)
+})
+
+const LEFT_ALONE = {
+  'a column with its valve open': {},
+  'a column over plain water': { abv: 0 },
+  'a pot still with one probe': { fitted: ['boiler', 'heater'], altitudeM: 2000 },
+  'a tun at the boil': { fitted: ['mash', 'heater'], abv: 0 },
 }
 
-test('a rate that a recalibrated valve cannot pass is reported as what it can', t => {
-  const standIn = openStandIn(t)
-  standIn.do('set_rate', { mlH: 5000 })
-  standIn.do('set_settings', { valveFlowMlH: 4000 })
-  standIn.do('set_settings', { valveFlowMlH: 6000 })
-  assert.equal(standIn.status().rateMlH, 4000)
-})
-
-test('a whole run by hand gives strong heads and body, drifts, and ends in weak tails', t => {
-  const standIn = openStandIn(t)
-  standIn.boil()
-  standIn.do('set_rate', { mlH: 200 })
-  standIn.do(...open('heads', { stopAfterMl: 250 }))
-  standIn.until(({ measured }) => measured.done)
-  const referenceC = standIn.status().columnC
-  standIn.do('set_rate', { mlH: 900 })
-  standIn.do(...open('takeoff'))
-  standIn.until(({ columnC }) => columnC > referenceC + 0.5)
-  const body = { ...standIn.still.jars().takeoff }
-  assert.ok(body.ml > 2500 && body.ethanolMl / body.ml > 0.94)
-
-  standIn.until(({ boilerC }) => boilerC >= 99)
-  const { columnC, run } = standIn.status()
-  assert.ok(columnC > 90 && run.collectedMl.tails > 500)
-  assertNear(run.collectedMl.body + run.collectedMl.tails, standIn.still.jars().takeoff.ml, 1)
-})
+for (const [name, options] of Object.entries(LEFT_ALONE)) {
+  test(`a manual run of ${name} ends by itself, after the alcohol and long before the element is bare`, () => {
+    const rules = openRules({ litres: 12, ...options })
+    rules.do('set_power', { pct: 100 })
+    rules.ask('set_rate', { mlH: 3000 })
+    rules.ask(...open('takeoff'))
+    rules.until('finished')
+    assert.ok(rules.still.kettle().ml > 5500 && rules.still.kettle().abv < 1)
+  })
+}

@@ -19,6 +19,9 @@ function checked(schema, message) {
   return sent
 }
 
+export const open = (valve, more) => ['set_valve', { valve, open: true, ...more }]
+export const shut = valve => ['set_valve', { valve, open: false }]
+
 /** The rules on a simulated still with these options, with no link, log or clock between them. */
 export function openRules(options, saved) {
   const still = createStill(options)
