@@ -1,5 +1,5 @@
-/** The heat that boils off a millilitre of strong spirit. */
-const SPIRIT_J_PER_ML = 730
+/** The heat that boils off a millilitre of spirit at 90 %. */
+const SPIRIT_J_PER_ML = 820
 
 /** About what a home still loses to the room while it boils. */
 export const TYPICAL_KETTLE_LOSS_W = 300

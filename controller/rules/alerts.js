@@ -6,7 +6,7 @@ export function createAlerts({ saved, probes, conditions, emit }) {
 
   function hasPassed({ probe, tempC, rising }) {
     const nowC = probes.smoothC(probe)
-    return nowC !== null && (rising ? nowC >= tempC : nowC <= tempC)
+    return probes.isSettled(probe) && (rising ? nowC >= tempC : nowC <= tempC)
   }
 
   return {

@@ -68,9 +68,9 @@ export function createConditions({ saved, settings, emit, calendarMs }) {
       emit('setpoint', code, figures)
     },
 
-    /** Takes every warning whose cause holds now. One that a command has mended goes at once. */
-    setWarnings(dtS, holding) {
-      for (const entry of warnings.values()) entry.absentS += dtS || LINGER_S
+    /** Takes every warning whose cause holds now. The rest go at once if a command or an event may have ended them. */
+    setWarnings(holding, { atOnce }) {
+      for (const entry of warnings.values()) entry.absentS += atOnce ? LINGER_S : 1
       for (const { code, figures } of [...holding, ...heldWarnings.values()]) {
         const key = keyOf({ code, figures })
         if (!warnings.has(key)) {

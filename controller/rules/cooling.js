@@ -5,8 +5,8 @@ const RUN_ON_S = 180
 /** Someone who shuts the water on a hot still has a reason, such as moving a hose, but may forget to open it again. */
 const SHUT_BY_HAND_S = 180
 
-/** After a restart, the probes have this long to show that the still is hot. */
-const FIRST_READINGS_S = 15
+/** After a restart, the probes have until then to show that the still is hot, and the leak sensor has its say first. */
+const AFTER_RESTART_S = { from: 3, to: 15 }
 
 /** A small kettle on a big element boils while its lagging probe still reads low, so the water goes by where it is heading. */
 const LOOK_AHEAD_MIN = 2
@@ -88,7 +88,7 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
       wasLeaking = probes.leak()
 
       const mayOpen = !isLeaking() && sinceShutByHandS >= SHUT_BY_HAND_S
-      if (mayOpen && !isWanted && upS <= FIRST_READINGS_S) {
+      if (mayOpen && !isWanted && upS >= AFTER_RESTART_S.from && upS <= AFTER_RESTART_S.to) {
         if (saved.alarms.length > 0) meetAlarm()
         else if (isStillHot()) runFor(RUN_ON_S)
       }

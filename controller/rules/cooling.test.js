@@ -56,6 +56,7 @@ test('field case: a restart on a hot still opens the water, unless there is a le
   const rules = boiling()
   rules.do(...shut('cooling'))
   rules.cutPower(20)
+  rules.pass(3)
   assert.deepEqual(rules.still.outputs(), { ...ALL_OFF, cooling: 1 })
   assertNear(rules.until(isWaterOff), 180, 1)
 

@@ -33,8 +33,8 @@ const LONGEST_WINDOW = 0.22
 const RICH_BOILER_C = 86
 const STRONG_VAPOUR_C = 84
 
-/** Even a rich boiler climbs within this many windows, if anything is really leaving it. */
-const BLOCKED_WINDOWS = 6
+/** A boiler climbs within this many windows, if anything is really leaving it. */
+const STUCK_WINDOWS = { weak: 3, rich: 6 }
 
 /** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
 const NEARLY_DRY_SHARE = 0.75
@@ -88,20 +88,25 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   }
 
   function addMark() {
-    const tempC = probes.trend(sensor()).mean(60) - (boilingPoint.pressureShiftC(sensor()) ?? 0)
+    const rawC = probes.trend(sensor()).mean(60) - settings().offsets[sensor()]
+    const tempC = rawC - (boilingPoint.pressureShiftC(sensor()) ?? 0)
     if (tempC < marks.at(-1)?.tempC - REFILLED_C && !probes.columnIsHot()) marks = []
     if (marks.length >= MAX_MARKS) marks = marks.filter((mark, index) => index % 2 === 0)
     marks.push({ drawn, tempC: Math.max(tempC, marks.at(-1)?.tempC ?? tempC) })
 
     const lastCooler = marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= FLAT_C)
-    const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: LONGEST_WINDOW * drawn }, WINDOW_SHARE)
-    flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : WINDOW_SHARE)
+    const window = WINDOW_SHARE * doubt()
+    const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: LONGEST_WINDOW * drawn }, window)
+    flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : window)
   }
 
-  /** A column that still reads as spirit speaks against it, so the boiler must then be level for longer. */
-  function isSpent() {
-    const isLevel = flatWindows >= (isMetered() && holdsSpirit() ? 2 : 1)
-    return isLevel && (probes.smoothC(sensor()) >= RICH_BOILER_C || climbC() >= 2 * HAD_ALCOHOL_C)
+  const mayBeRich = () => probes.smoothC(sensor()) < RICH_BOILER_C && climbC() < 2 * HAD_ALCOHOL_C
+  const isSpent = () => flatWindows >= 1 && !mayBeRich() && !(isMetered() && holdsSpirit())
+
+  /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */
+  function isStuck() {
+    const windows = mayBeRich() ? STUCK_WINDOWS.rich : STUCK_WINDOWS.weak
+    return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol())
   }
 
   reset()
@@ -134,8 +139,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
       const figures = { boilerC: probes.smoothC(sensor()) }
       const nearlyDry = { code: 'nearly_dry', missedAim: true }
       if (boiledShare >= NEARLY_DRY_SHARE * doubt()) return nearlyDry
-      const isBlocked = flatWindows >= BLOCKED_WINDOWS && saved.run.mode !== 'manual'
-      if (!isSpent()) return isBlocked ? { code: 'no_progress', figures, gaveUp: true } : null
+      if (!isSpent()) return isStuck() ? { code: 'no_progress', figures, gaveUp: true } : null
       if (hadAlcohol()) return { code: 'spent', figures, waterC: figures.boilerC + LEFT_C }
       if (saved.run.mode !== 'manual') return { code: 'spent', figures }
       return boiledShare + meteredShare >= WATER_SHARE / doubt() ? nearlyDry : null

@@ -28,6 +28,7 @@ export function createEvents(saved) {
   }
 
   return {
+    hasPending: () => pending.length > 0,
     take: () => pending.splice(0),
 
     tick() {

@@ -147,7 +147,7 @@ export function createMachine({ fitted, saved: stored, calendarMs = () => null }
       vapour.watch(dtS, context.heaterPct())
       cooling.step(dtS)
       if (dtS > 0 && runner.stage()) takeoff.planSecond()
-      conditions.setWarnings(dtS, warnings())
+      conditions.setWarnings(warnings(), { atOnce: dtS === 0 || events.hasPending() })
     },
 
     /** What to write to the driver: the share of the coming second for which each fitted output is on. */

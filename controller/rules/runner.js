@@ -121,6 +121,8 @@ export function createRunner(context) {
       heatUp()
       const { key, resumeAt = key } = keyed(saved.run.stageKey)
       enter(keyed(resumeAt), { code: 'resumed' })
+      // There may be no jar under a valve that was on hold.
+      waits.hold(saved.run.isHeld)
     },
 
     edit(program) {

@@ -21,6 +21,7 @@ export const newRun = (id, mode, program) => ({
   chosenPower: null,
   // Whether the cooling valve feeds a chiller, and not a condenser.
   isTun: mode === 'mashing',
+  isHeld: false,
   kettle: null,
   collectedMl: { heads: 0, body: 0, tails: 0 },
   estimated: false,

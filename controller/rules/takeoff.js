@@ -145,7 +145,7 @@ export function createTakeoff({ saved, settings, has, emit, vapour, jars, waits 
       const mlPerS = mlPerOpenS()
       let totalMl = 0
       for (const { valves, share } of planned) {
-        for (const valve of valves) totalMl += count(valve, (share * mlPerS) / valves.length)
+        for (const valve of valves.filter(isOpen)) totalMl += count(valve, (share * mlPerS) / valves.length)
       }
       return totalMl
     },

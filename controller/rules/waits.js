@@ -9,7 +9,7 @@ const BETWEEN_WAITS_S = 5
 const keyOf = ({ code, stageKey, valve }) => `${code} ${stageKey} ${valve}`
 
 /** What the run is waiting for from a person, and the user's hold on the take-off. Neither may last for ever. */
-export function createWaits({ conditions, emit }) {
+export function createWaits({ saved, conditions, emit }) {
   // What the stage needs, and the same once it has been announced.
   let needed = null
   let wait = null
@@ -52,6 +52,7 @@ export function createWaits({ conditions, emit }) {
     hold(on) {
       if (on === (heldS !== null)) return
       heldS = on ? 0 : null
+      saved.run.isHeld = on
       emit('valve', on ? 'hold_begun' : 'hold_ended')
     },
 

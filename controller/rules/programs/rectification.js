@@ -18,10 +18,16 @@ export function rectification(program, context) {
   const { headsMl, headsRateMlH, bodyRateMlH, stabiliseMin, workingPowerPct, tails } = program
   const { saved, probes, takeoff, jars, vapour, boilingPoint, progressOf } = context
 
-  const headsLeftMl = () => Math.max(0, headsMl - (saved.run.progress.heads?.ml ?? 0))
-  const wantsMoreHeads = before => (headsMl > before.headsMl && headsLeftMl() > ROUNDING_ML ? 'heads' : null)
+  const headsTakenMl = () => saved.run.progress.heads?.ml ?? 0
+  const headsLeftMl = () => Math.max(0, headsMl - headsTakenMl())
   const workingPct = () =>
     saved.run.program.workingPowerPct ?? Math.max(workingPowerPct, progressOf('heating').leastPct ?? 0)
+
+  /** Heads that were cut short are not taken up again, unless more have been asked for since. */
+  function hasHeadsDue() {
+    const { isDone, targetMl } = saved.run.progress.heads ?? {}
+    return headsLeftMl() > ROUNDING_ML && (!isDone || headsMl > targetMl)
+  }
 
   const heating = {
     state: 'heating',
@@ -46,14 +52,17 @@ export function rectification(program, context) {
     lastsS: stabiliseS,
     isSkipped: () => stabiliseS === 0,
     outcome: ({ seconds }) => (seconds >= stabiliseS ? { code: 'stabilised', figures: { waitedS: seconds } } : null),
-    next: () => ({ code: 'takes_off_after', figures: { headsMl: heads.isSkipped() ? 0 : headsLeftMl() } }),
+    next: () => ({ code: 'takes_off_after', figures: { headsMl: hasHeadsDue() ? headsLeftMl() : 0 } }),
   }
 
   const heads = {
     fraction: 'heads',
     valve: 'heads',
     rateMlH: headsRateMlH,
-    isSkipped: () => headsLeftMl() <= ROUNDING_ML || Boolean(saved.run.progress.heads?.isDone),
+    isSkipped: () => !hasHeadsDue(),
+    begin(progress) {
+      progress.targetMl = headsMl
+    },
     steer() {
       const { targetMl, takenMl } = takeoff.measured() ?? {}
       const isMeasuring = takeoff.isSetOpen('heads') && Math.abs(targetMl - takenMl - headsLeftMl()) < 0.5
@@ -101,7 +110,7 @@ export function rectification(program, context) {
     valve: 'takeoff',
     rateMlH: bodyRateMlH,
     isSkipped: ({ isDone }) => Boolean(isDone),
-    afterEdit: wantsMoreHeads,
+    movesTo: edited => (edited.headsMl > Math.max(headsMl, Math.round(headsTakenMl())) ? 'heads' : null),
   }
 
   /** However it ends, a rectification with no body has missed its aim. */
