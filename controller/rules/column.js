@@ -5,6 +5,9 @@ const STEADY_FOR_S = 120
 /** One that never comes to rest is as steady by now as it will get. */
 const LONGEST_SETTLING_S = 20 * 60
 
+const JITTER_OVER_S = 600
+const LARGEST_JITTER_C = 0.4
+
 /** A top that is this much cooler than its boiler is under reflux. */
 const REFLUX_GAP_C = 3
 
@@ -13,6 +16,7 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
   // `{rawC, pressureShiftC}` as it was taken. Without its offset, so that a new calibration is not taken for drift.
   let reference = null
   let referenceAgeS = 0
+  let jitterC = 0
 
   function isSteady() {
     if (vapour.presentForS() < STEADY_FOR_S || vapour.supplyMlH() === 0) return false
@@ -33,8 +37,15 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
     return reference && columnC !== null ? columnC - referenceC() : null
   }
 
-  /** A reading that sits between two of the probe's steps flips by one of them for nothing. */
-  const unsureC = () => 1.5 * probes.toleranceC('column')
+  /** How far the smoothed reading zigzags. A steady climb adds nothing, and one real jump very little. */
+  function measureJitter() {
+    const [nowC, beforeC, earlierC] = [0, 10, 20].map(agoS => probes.trend('column').mean(10, agoS))
+    const bendC = Math.min(LARGEST_JITTER_C, Math.abs(nowC - 2 * beforeC + earlierC))
+    jitterC += (bendC - jitterC) / JITTER_OVER_S
+  }
+
+  /** What the probe may show for nothing: its jitter, or the flip of a reading that sits between two steps. */
+  const unsureC = () => 1.5 * Math.max(probes.toleranceC('column'), jitterC)
 
   /** Where the delta is near what the probe can show, the last minute as a whole must agree. */
   function judgedDrifts(deltaC) {
@@ -46,6 +57,13 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
   function backAtC(deltaC) {
     const withinC = Math.min(deltaC / 2, deltaC - unsureC())
     return referenceC() + Math.max(withinC, probes.toleranceC('column') / 2)
+  }
+
+  /** The coolest that a steady column under reflux has been is the azeotrope, which tells the altitude. */
+  function findAzeotrope() {
+    const columnC = probes.smoothC('column')
+    if (vapour.isPotStill() || columnC >= (boilingPoint.azeotropeC() ?? Infinity) || !isSteady()) return
+    if (probes.smoothC('boiler') - columnC >= REFLUX_GAP_C) boilingPoint.setAzeotrope(columnC)
   }
 
   return {
@@ -71,12 +89,11 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
       reference = null
     },
 
-    /** The coolest that a steady column under reflux has been is the azeotrope, which tells the altitude. */
     tick() {
       referenceAgeS += 1
-      const columnC = probes.smoothC('column')
-      if (columnC === null || vapour.isPotStill() || columnC >= (boilingPoint.azeotropeC() ?? Infinity)) return
-      if (isSteady() && probes.smoothC('boiler') - columnC >= REFLUX_GAP_C) boilingPoint.setAzeotrope(columnC)
+      if (vapour.presentForS() < STEADY_FOR_S || probes.smoothC('column') === null) return
+      measureJitter()
+      findAzeotrope()
     },
   }
 }

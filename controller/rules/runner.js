@@ -140,7 +140,7 @@ export function createRunner(context) {
       const keysLeft = stages.slice(stages.indexOf(stage)).map(({ key }) => key)
       stages = buildStages()
       const sameStage = keyed(oldStage.key)
-      const target = keyed(oldStage.movesTo(after) ?? sameStage?.afterEdit(before) ?? keysLeft.find(keyed))
+      const target = keyed(oldStage.movesTo(after) ?? keysLeft.find(keyed))
       if (target === sameStage) {
         stage = sameStage
         stage.begin(progress())

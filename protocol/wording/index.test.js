@@ -37,7 +37,10 @@ test("another firmware's codes, or none, fall back to its own words", () => {
 
 test('no figures that a controller may send make the wording throw', () => {
   for (const value of [undefined, null, true, -1e300, 'text', 'constructor']) {
-    const figures = new Proxy({}, { get: () => value })
+    const figures = new Proxy(
+      {},
+      { get: (plain, name) => (typeof name === 'symbol' || name in plain ? plain[name] : value) },
+    )
     for (const code of CODES) assert.equal(typeof describe({ code, figures }, IN_LITRES), 'string', code)
   }
 })

@@ -3,6 +3,10 @@ import { TAILS_SHORT_C } from '../../../protocol/programs.js'
 const SLOWER = 0.9
 const SLOWEST_SHARE = 0.1
 
+/** A column that is further than this above where it settled may be overloaded, and gets some full reflux first. */
+const AS_SETTLED_C = 0.3
+const REFLUX_FIRST_S = 3 * 60
+
 /** A column that is not back after this long has run out of alcohol. */
 const LONG_PAUSE_S = 20 * 60
 
@@ -31,10 +35,16 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
   const isClearlyRich = () => probes.smoothC('boiler') < boilingPoint.waterC() - CLEARLY_RICH_C
   const isPaused = () => progressOf('body').pausedS !== undefined
   const trend = () => probes.trend('column')
+  let refluxS = 0
 
   function takeReference(code) {
     column.takeReference(code)
     boilingPoint.setAzeotrope(column.referenceC())
+  }
+
+  function isAsItSettled() {
+    const aboveC = probes.smoothC('column') - (boilingPoint.azeotropeC() ?? -Infinity)
+    return progressOf('stabilising').isDone && aboveC <= AS_SETTLED_C && column.isSteady()
   }
 
   function hasSettledHigher({ pausedS }) {
@@ -76,13 +86,14 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
     tick(progress) {
       if (column.referenceC() === null) {
         delete progress.pausedS
-        if (column.isReadyForReference(progress.seconds)) takeReference()
+        refluxS += 1
+        if (refluxS >= REFLUX_FIRST_S && column.isReadyForReference(refluxS)) takeReference()
       } else if (isPaused()) watchPaused(progress)
       else watchFlowing(progress)
     },
 
-    steer(progress) {
-      if (column.referenceC() === null && progress.seconds === 0 && column.isSteady()) takeReference()
+    steer() {
+      if (column.referenceC() === null && isAsItSettled()) takeReference()
       takeoff.set('takeoff', column.referenceC() !== null && !isPaused())
     },
 

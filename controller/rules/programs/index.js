@@ -37,8 +37,7 @@ const PLAIN_STAGE = {
   outcome: nothing,
   // Its own account of an ending that comes from outside it.
   explain: ending => ending,
-  // The key of a stage to go back to after an edit, given the program as it was. After a power cut, that is `resumeAt`.
-  afterEdit: nothing,
+  // The key of the stage at which the run goes on, given an edited program. After a power cut, that is `resumeAt`.
   movesTo: nothing,
 
   lastsS: Infinity,
