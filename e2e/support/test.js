@@ -5,13 +5,14 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { startStandIn } from '../../controller/index.js'
 import { startServer } from '../../server/index.js'
+import { socketUrl } from '../../server/testing/client.js'
 import { appOn } from './app.js'
+import { processesUntil } from './processes.js'
 import { startWire } from './wire.js'
 
-export { expect }
+export { expect, socketUrl }
 
 export const WEB_DIR = path.resolve(process.env.WEB_DIR ?? 'dist/web')
-export const socketUrl = url => `${url.replace('http', 'ws')}/ws`
 
 // A test that cuts the network expects Chromium's own word of it.
 const LOST_CONNECTION = /WebSocket (connection to .* failed|is closed before)|net::ERR_/
@@ -52,6 +53,14 @@ export const test = base.extend({
     const wire = await startWire(server.url)
     await use(wire)
     wire.close()
+  },
+
+  /** The server and stand-ins as processes of their own: see processes.js. */
+  // eslint-disable-next-line no-empty-pattern
+  async processes({}, use) {
+    const cleanups = []
+    await use(processesUntil({ after: cleanup => cleanups.push(cleanup) }, WEB_DIR))
+    await Promise.all(cleanups.map(cleanup => cleanup()))
   },
 
   /** `await apps(page)` drives any page; with no page it opens another device. */

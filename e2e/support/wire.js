@@ -1,18 +1,26 @@
 import { once } from 'node:events'
 import net from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 /** A TCP relay in front of the server, standing for one device's network. */
 export async function startWire(serverUrl) {
   const sockets = new Set()
   let state = 'up'
+  let downlinkDelayMs = 0
 
-  function join(from, to) {
+  function join(from, to, delayMs = () => 0) {
+    let inOrder = Promise.resolve()
+    function pass(deliver) {
+      const delay = delayMs() > 0 && sleep(delayMs(), null, { ref: false })
+      inOrder = inOrder.then(() => delay).then(deliver)
+    }
+
     sockets.add(from)
-    from.on('data', bytes => to.write(bytes))
+    from.on('data', bytes => pass(() => to.write(bytes)))
     from.on('error', () => {})
     from.on('close', () => {
       sockets.delete(from)
-      to.end()
+      pass(() => to.end())
     })
     if (state === 'stalled') from.pause()
   }
@@ -21,7 +29,7 @@ export async function startWire(serverUrl) {
     if (state === 'cut') return client.destroy()
     const server = net.connect(new URL(serverUrl).port, '127.0.0.1')
     join(client, server)
-    return join(server, client)
+    return join(server, client, () => downlinkDelayMs)
   })
   await once(listener.listen(0, '127.0.0.1'), 'listening')
 
@@ -38,6 +46,8 @@ export async function startWire(serverUrl) {
     stall: () => become('stalled', socket => socket.pause()),
     /** Leaves the present connections dead but open, as a change of network does, and lets new ones through. */
     strand: () => become('up', socket => socket.pause()),
+    /** Whatever the server sends from now on takes this long. */
+    delay: ms => (downlinkDelayMs = ms),
     restore: () => become('up', socket => socket.resume()),
     close() {
       cut()
