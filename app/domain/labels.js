@@ -30,7 +30,7 @@ export function describeValve(valve, open, settings) {
   return valve === 'cooling' ? 'Open' : `Open, to outlet ${outletOf(valve, settings)}`
 }
 
-/** `label` fits a badge; `cause` and `advice` explain an offline state. */
+/** `label` fits a badge; `cause` and `advice` explain an offline state, which `offersPairing` if that may mend it. */
 export const CONNECTIONS = {
   online: { label: 'Online' },
   connecting: { label: 'Connecting…' },
@@ -57,6 +57,7 @@ export const CONNECTIONS = {
     cause: 'The server does not know this controller',
     advice:
       'Check that it was started on the right data folder. The app keeps trying. If its records are lost, pair again.',
+    offersPairing: true,
   },
   too_many_phones: {
     label: 'Offline',
@@ -67,6 +68,7 @@ export const CONNECTIONS = {
     label: 'Offline',
     cause: 'Pairing revoked',
     advice: 'Pair again with the controller’s present code. Stored runs are kept.',
+    offersPairing: true,
   },
 }
 

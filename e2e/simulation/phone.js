@@ -10,7 +10,8 @@ export async function startPhone({ WebSocket, random, newId, onProblem, disk }) 
   const [small, runs, tokens] = [0, 1, 2].map(index => new Map(disk?.[index]))
   const keychain = memoryStorage(tokens)
   const secrets = { get: keychain.getItem, set: keychain.setItem, remove: keychain.removeItem }
-  const stores = createStores({ storage: memoryStorage(small), onProblem })
+  const storage = memoryStorage(small)
+  const stores = createStores({ storage, onProblem: problem => storage.full || onProblem(problem) })
   await stores.loadAll()
   const notices = createNotices({ chime() {} })
   const archive = createArchive({ bulk: createMemoryBulk(runs), newId, onProblem })
@@ -29,6 +30,7 @@ export async function startPhone({ WebSocket, random, newId, onProblem, disk }) 
     sessions,
     archive,
     notices,
+    storage,
     kill() {
       const left = [small, runs, tokens].map(records => [...records])
       sessions.close()

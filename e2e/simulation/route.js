@@ -2,28 +2,48 @@ import { EventEmitter } from 'node:events'
 
 const REPEATABLE = /^\{"op":"(cmd|ack|nack|status|event|history)"/
 
-/**
- * One device's way to the relay, in memory. Like TCP it keeps order, and it goes on delivering what was written
- * before a close. `watch.sent` and `watch.received` see each frame at the device's end.
- */
-export function createRoute({ address, relay, random, watch }) {
-  const pipes = new Set()
-  const route = { state: 'up', repeats: false }
+// A delay grows by this many ms each ms: gently enough that no gap between statuses gives it away.
+const SLOWING = 1.5
 
-  function lane(pipe) {
+/**
+ * One device's way to the relay, in memory. Like TCP it keeps each socket's order, and it goes on delivering what was
+ * written before a close. `onSent(text)` and `onReceived(text, relayedAt)` see each frame at the device's end.
+ */
+export function createRoute({ address, relay, random, onSent, onReceived }) {
+  const pipes = new Set()
+  let state = 'up'
+  let repeats = false
+  let slowed = {}
+
+  function delayMs(direction) {
+    const { since = 0, toMs = 0 } = slowed[direction] ?? {}
+    return 5 + random() * 150 + Math.min(toMs, (performance.now() - since) * SLOWING)
+  }
+
+  function createLane(pipe, direction) {
     const queue = []
     let timer = null
+
+    const isOpen = () => queue.length > 0 && state !== 'stalled' && pipe.heldUntil < Infinity
+    const waitMs = () => Math.ceil(Math.max(queue[0].dueAt, pipe.heldUntil) - performance.now())
+
     function drain() {
+      while (isOpen() && waitMs() <= 0) queue.shift().deliver()
       timer = null
-      while (queue.length > 0 && route.state !== 'stalled' && !pipe.stranded) queue.shift()()
+      wake()
     }
-    const wake = () => (timer ??= setTimeout(drain, 5 + random() * 150))
+
+    function wake() {
+      if (isOpen()) timer ??= setTimeout(drain, Math.max(1, waitMs()))
+    }
+
     return {
       wake,
       clear: () => queue.splice(0),
       carry(deliver, text = '') {
-        queue.push(deliver)
-        if (route.repeats && REPEATABLE.test(text)) queue.push(deliver)
+        const parcel = { deliver, dueAt: performance.now() + delayMs(direction) }
+        queue.push(parcel)
+        if (repeats && REPEATABLE.test(text)) queue.push(parcel)
         wake()
       },
     }
@@ -32,80 +52,96 @@ export function createRoute({ address, relay, random, watch }) {
   /** A socket with the events of `ws`. */
   function dial() {
     const socket = new EventEmitter()
-    const pipe = { stranded: false }
-    const [out, back] = [lane(pipe), lane(pipe)]
+    const pipe = { heldUntil: 0 }
+    const [up, down] = [createLane(pipe, 'up'), createLane(pipe, 'down')]
     let session = null
-    let open = true
-    const tell = (event, text) => {
-      if (open && text) watch.received(JSON.parse(text))
-      if (open) socket.emit(event, text)
+    let isOpen = true
+
+    const tell = event => isOpen && socket.emit(event)
+
+    function deliver(text, relayedAt) {
+      if (!isOpen) return
+      onReceived(text, relayedAt)
+      socket.emit('message', text)
     }
-    const endAtRelay = () => {
+
+    function endAtRelay() {
       session?.end()
       session = null
     }
-    const endAtDevice = () => {
+
+    function endAtDevice() {
       tell('close')
-      open = false
+      isOpen = false
       pipes.delete(pipe)
     }
 
-    pipe.wake = () => [out, back].forEach(each => each.wake())
+    pipe.wake = () => [up, down].forEach(lane => lane.wake())
     pipe.reset = () => {
-      for (const each of [out, back]) each.clear()
+      for (const lane of [up, down]) lane.clear()
       endAtRelay()
       endAtDevice()
     }
     pipes.add(pipe)
 
     const connection = {
-      send: frame => back.carry(() => tell('message', String(frame)), String(frame)),
-      ping: () => back.carry(() => open && out.carry(() => session?.pong())),
+      send(frame) {
+        const [text, relayedAt] = [String(frame), performance.now()]
+        down.carry(() => deliver(text, relayedAt), text)
+      },
+      ping: () => down.carry(() => isOpen && up.carry(() => session?.pong())),
       close() {
-        back.carry(endAtDevice)
+        down.carry(endAtDevice)
         queueMicrotask(endAtRelay)
       },
       pause() {},
       resume() {},
     }
-    out.carry(() => {
-      if (route.state === 'cut' || !relay()) return pipe.reset()
+    up.carry(() => {
+      if (state === 'cut' || !relay()) return pipe.reset()
       session = relay().accept(connection, address)
-      return back.carry(() => tell('open'))
+      return down.carry(() => tell('open'))
     })
 
     return Object.assign(socket, {
       send(text) {
-        watch.sent(JSON.parse(text))
-        out.carry(() => session?.receive(text), text)
+        onSent(text)
+        up.carry(() => session?.receive(text), text)
       },
       ping: () =>
-        out.carry(() => {
+        up.carry(() => {
           session?.heard()
-          if (session) back.carry(() => tell('pong'))
+          if (session) down.carry(() => tell('pong'))
         }),
       terminate() {
-        open = false
-        out.carry(pipe.reset)
+        isOpen = false
+        up.carry(pipe.reset)
       },
     })
   }
 
-  return Object.assign(route, {
+  const drop = () => [...pipes].forEach(pipe => pipe.reset())
+
+  return {
     dial,
-    stall: () => (route.state = 'stalled'),
-    /** The present sockets go dead, and neither end is told. */
-    strand: () => pipes.forEach(pipe => (pipe.stranded = true)),
-    drop: () => [...pipes].forEach(pipe => pipe.reset()),
+    drop,
+    stall: () => (state = 'stalled'),
+    repeat: () => (repeats = true),
+    slow: (direction, toMs) => (slowed[direction] = { since: performance.now(), toMs }),
+    /** The present sockets go dead for a time, or for good, and neither end is told. New ones work. */
+    strand: (ms = Infinity) =>
+      pipes.forEach(pipe => (pipe.heldUntil = Math.max(pipe.heldUntil, performance.now() + ms))),
     cut() {
-      route.state = 'cut'
-      route.drop()
+      state = 'cut'
+      drop()
     },
     heal() {
-      Object.assign(route, { state: 'up', repeats: false })
+      state = 'up'
+      repeats = false
+      slowed = {}
       pipes.forEach(pipe => pipe.wake())
     },
-  })
+  }
 }
 
 /** The same socket, as a page sees it. */

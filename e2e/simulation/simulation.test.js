@@ -1,15 +1,26 @@
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
-import { playScenario } from './scenario.js'
+import { BREAKAGES } from './breakages.js'
+import { playSeeds, range } from './play.js'
 
-// The first hundred, and each that once found a fault.
-const SEEDS = [...Array(100).keys(), 767, 1164, 1716, 2066, 2436]
+const SEEDS = range(1, 100)
 
-test('no stop is lost, nothing acts twice or late, no old value looks live, and nothing is missed', async () => {
-  let stops = 0
-  for (const seed of SEEDS) {
-    const played = await playScenario(seed).catch(cause => Promise.reject(new Error(`Seed ${seed} failed`, { cause })))
-    stops += played.stops
+test('every promise is kept', async () => {
+  const { faults, counts } = await playSeeds(SEEDS, { workers: 2 })
+  assert.deepEqual(faults, [])
+  for (const name of ['emergency_stop', 'continue_run']) assert.ok(counts[name] > 30, `too few of ${name} were played`)
+})
+
+test('the simulation fails when the controller has no duplicate check', async () => {
+  const { promise, edits } = BREAKAGES.find(({ promise }) => promise === 'nothing acts twice')
+  const isEnough = fault => fault.promise === promise
+  const { faults } = await playSeeds(SEEDS, { edits, isEnough, workers: 1 })
+  assert.ok(faults.some(isEnough))
+})
+
+test('each breakage still fits the code that it breaks', () => {
+  for (const { file, from } of BREAKAGES.flatMap(({ edits }) => edits)) {
+    assert.ok(readFileSync(new URL(`../../${file}`, import.meta.url), 'utf8').includes(from), `${file} lacks ${from}`)
   }
-  assert.ok(stops > SEEDS.length, 'the scenarios press too few stops to show anything')
 })

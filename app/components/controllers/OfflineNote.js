@@ -16,7 +16,7 @@ export default function OfflineNote({ controllerId, brief }) {
   }))
   const { isShort } = useScreenSize()
   const age = useAge(heardAt)
-  const { label, cause, advice } = CONNECTIONS[connection]
+  const { label, cause, advice, offersPairing } = CONNECTIONS[connection]
   if (live || !(cause || age)) return null
 
   const showsAdvice = !isShort && !brief
@@ -27,7 +27,7 @@ export default function OfflineNote({ controllerId, brief }) {
       tone='caution'
       testID='offline'
       title={cause ?? label}
-      action={connection === 'revoked' && <ActionButton label='Pair again' onPress={pairAgain} />}
+      action={offersPairing && <ActionButton label='Pair again' onPress={pairAgain} />}
     >
       {sentences.join(' ') || undefined}
     </Note>

@@ -1,0 +1,51 @@
+import { controlOf } from '../../../protocol/commands.js'
+
+export function judgeOutcomes({ firmware, world, events, promised, count }) {
+  const mustBeTrue = promised('a command’s outcome is told truly')
+  const carriedOut = new Set()
+  const toldFailed = new Set()
+  // By control, the commands that have been sent and stored, and have no outcome yet.
+  const underWay = new Map()
+  let lastCarriedOut = null
+
+  function judgeFailure({ id, name }) {
+    // One that was carried out and has since been undone cannot be told from one that failed.
+    mustBeTrue(lastCarriedOut !== id, `${name} was said to have failed, and had acted`)
+    toldFailed.add(id)
+  }
+
+  events.on('carriedOut', ({ id, name }) => {
+    carriedOut.add(id)
+    lastCarriedOut = id
+    mustBeTrue(!toldFailed.has(id), `${name} acted after it was said to have failed`)
+  })
+
+  events.on('command', command => {
+    const { id, name, args, status, reason } = command
+    const control = controlOf(name, args)
+    if (status === 'pending') return world.phone.storage.full ? underWay.delete(control) : underWay.set(control, id)
+    if (underWay.get(control) !== id) return
+    underWay.delete(control)
+    if (status === 'acked') mustBeTrue(carriedOut.has(id), `${name} was said to be done, and had not acted`)
+    else if (reason !== 'no_answer' && firmware !== 'core-only') judgeFailure(command)
+  })
+
+  events.on('verdict', ({ command, verdict }) => {
+    count(`unconfirmed, then ${verdict}`)
+    // Without the controller's ping, a delay on its own link goes unseen.
+    if (verdict === 'failed' && firmware === 'full') judgeFailure(command)
+  })
+
+  events.on('appKilled', () => {
+    const controls = Object.keys(world.session.snapshot().pending)
+    const owed = controls.filter(control => underWay.has(control))
+    events.once('look', ({ unconfirmed }) => {
+      for (const control of owed) mustBeTrue(unconfirmed[control], `${control} was not reported on the app’s return`)
+    })
+    underWay.clear()
+  })
+
+  events.on('look', ({ pending }) => {
+    for (const control of underWay.keys()) if (!pending[control]) underWay.delete(control)
+  })
+}
