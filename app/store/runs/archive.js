@@ -42,9 +42,11 @@ export function createArchive({ bulk, newId, onProblem }) {
     const key = `${controllerId}/${run.id}`
     changedRuns.set(key, run)
     emitChangedRuns()
-    const end = changes.find(change => change.endReason)
+    const wasResumed = before.endReason && (after.endReason !== before.endReason || after.elapsedS > before.elapsedS)
+    if (wasResumed) emittedEnds.delete(key)
+    const end = after.endReason && changes.find(change => change.endReason)
     // A tab that watched the run end says so too, though another tab was first to store it.
-    const ended = end && (!before.endReason || end.watched) && !emittedEnds.has(key)
+    const ended = end && (!before.endReason || wasResumed || end.watched) && !emittedEnds.has(key)
     if (listChanged || ended) emitter.emit('list', controllerId)
     if (!ended) return
     emittedEnds.add(key)

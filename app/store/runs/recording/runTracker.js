@@ -23,10 +23,14 @@ export function createRunTracker(known) {
     return stepS <= longestStepS
   }
 
+  function wasResumed({ endReason, elapsedS }) {
+    return isNamed && run.endReason === 'connection_lost' && (endReason !== run.endReason || elapsedS > run.atS)
+  }
+
   /** The change to store, or null if there is none. */
   function changeFrom(status, now) {
     const loggedEvents = status.run.eventCount ?? undefined
-    if (run.endReason) {
+    if (run.endReason && !wasResumed(status.run)) {
       const hasNewEvents = loggedEvents !== run.loggedEvents
       run.loggedEvents = loggedEvents
       return hasNewEvents ? { loggedEvents } : null

@@ -15,6 +15,9 @@ async function changeList(tx, controllerId, change) {
   return changed
 }
 
+const openRun = (tx, controllerId, runId) =>
+  changeProgress(tx, controllerId, ({ openIds }) => ({ openIds: [...new Set([...openIds, runId])] }))
+
 const closeRun = (tx, controllerId, runId) =>
   changeProgress(tx, controllerId, ({ openIds }) => ({ openIds: openIds.filter(id => id !== runId) }))
 
@@ -55,7 +58,7 @@ export async function beginRun(tx, controllerId, start, laterIds = []) {
   const later = runs.findIndex(({ id }) => laterIds.includes(id))
   const at = later === -1 ? runs.length : later
   await changeList(tx, controllerId, () => ({ runs: [...runs.slice(0, at), listEntry(header), ...runs.slice(at)] }))
-  await changeProgress(tx, controllerId, ({ openIds }) => ({ openIds: [...openIds, header.id] }))
+  await openRun(tx, controllerId, header.id)
   if (nextToDelete(runs)?.id === warned) await deleteRun(tx, controllerId, warned)
 }
 
@@ -65,4 +68,5 @@ export async function updateListEntry(tx, controllerId, header) {
     runs: runs.map(run => (run.id === header.id ? listEntry(header) : run)),
   }))
   if (header.endReason) await closeRun(tx, controllerId, header.id)
+  else await openRun(tx, controllerId, header.id)
 }

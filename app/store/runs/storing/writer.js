@@ -56,7 +56,9 @@ function applyToHeader(header, change) {
     next.startedAt = startedAt
     next.dated = true
   }
-  if (!header.endReason) {
+  // A run that a power cut ended can be resumed, so later news of it counts.
+  const mayBeResumed = header.endReason === 'connection_lost' && 'endReason' in change
+  if (!header.endReason || (mayBeResumed && loggedEvents > header.loggedEvents)) {
     next.endReason = endReason
     next.elapsedS = Math.max(header.elapsedS, elapsedS)
     if (position && elapsedS >= header.elapsedS) next.place = position
