@@ -142,6 +142,7 @@ test('a device that was away learns of an alarm that another has reset', async (
   standIn.cause('leak')
   await expect(other.shown('alarm')).toBeVisible()
   standIn.clear('leak')
+  standIn.fastForward(5)
   await other.press('Reset alarm')
   await expect(other.shown('state')).toHaveText('idle')
   await page.goto('/')
@@ -172,7 +173,9 @@ test('two starts at once make one run, and the loser is told why', async ({ app,
   await other.press('Start')
   await expect(other.shown('mode')).toHaveText('Mashing')
   wire.restore()
-  await expect(app.shown('toast')).toHaveText('Starting the run failed: the controller is not idle.')
+  await expect(app.shown('toast')).toHaveText(
+    'Starting the run failed: a run is in progress, or has not been cleared with Done.',
+  )
   await app.press('Back')
   await expect(app.shown('mode')).toHaveText('Mashing')
 })

@@ -2,6 +2,8 @@ import { OFFLINE_AFTER_MS, STATUS_EVERY_S } from '../../protocol/timing.js'
 
 // How long an app that has just woken gets to reconnect before it calls the controller offline.
 const WAKING_MS = 3000
+// Values must be young enough to last until the next status, or a slow link would come and go with each one.
+const ONLINE_UNDER_MS = OFFLINE_AFTER_MS - (STATUS_EVERY_S + 1) * 1000
 const TIMER_SLACK_MS = 1000
 const STILL_ARRIVING_MS = 2 * STATUS_EVERY_S * 1000
 // A server that turns this device away does so again at every try, and those come sooner than this.
@@ -13,10 +15,12 @@ export function createReachability({ clock, freshness, onChange, onLost, onRegai
   let connectingUntil = clock.now() + OFFLINE_AFTER_MS
   let contact = 'never'
   let refusedAt = null
+  let lastConnection
   let timer
   let dueAt = Infinity
 
-  const isLive = () => inputs.server !== 'revoked' && freshness.ageMs() < OFFLINE_AFTER_MS
+  const isLive = () =>
+    inputs.server !== 'revoked' && freshness.ageMs() < (contact === 'held' ? OFFLINE_AFTER_MS : ONLINE_UNDER_MS)
   const isArrivingLate = () => freshness.sinceArrivalMs() < STILL_ARRIVING_MS
 
   function connection() {
@@ -48,6 +52,7 @@ export function createReachability({ clock, freshness, onChange, onLost, onRegai
     } else if (contact === 'held' && waitMs <= 0) contact = 'lost'
     if (before === 'lost' && live) onRegained()
     if (before === 'held' && contact === 'lost') onLost()
+    lastConnection = connection()
     onChange()
   }
 
@@ -63,7 +68,7 @@ export function createReachability({ clock, freshness, onChange, onLost, onRegai
       evaluate()
     },
     updateIfDue() {
-      if (clock.now() >= dueAt) evaluate()
+      if (connection() !== lastConnection) evaluate()
     },
     close: () => clearTimeout(timer),
   }

@@ -7,11 +7,12 @@ import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
 /** The mash probe is pinned at this, so that a mash goes from one wait straight to the next. */
 export const MASH_C = 30
 
+const PAUSE_S = 60
 const HOUR_MS = 3600000
 const IDLE = toFullStatus({ mode: 'idle', state: 'idle' }, { settings: DEFAULT_SETTINGS })
 
 const mashOf = count => ({
-  pauses: Array(count).fill({ tempC: MASH_C, holdMin: 1, wait: true, waitAfter: true }),
+  pauses: Array(count).fill({ tempC: MASH_C, holdMin: PAUSE_S / 60, wait: true, waitAfter: true }),
   chillC: 22,
 })
 const PROGRAMS = { ...DEFAULT_PROGRAMS, mashing: mashOf(8) }
@@ -90,12 +91,27 @@ export function createMoves({ world, random, pick, newId, pass, clock, events })
     pick([() => send(name), () => send(name), someoneElse, stop])()
   }
 
-  /** Two people answer the same thing, and one of the answers is held up. */
-  function answerTogether() {
-    const [name, args] = chooseCommand(seenStatus())
+  /** Two people answer the same wait or do the same thing, and one of them is held up. */
+  async function actTogether() {
+    if (standIn.status()?.mode === 'mashing' && !waitOf(standIn.status())) standIn.fastForward(PAUSE_S)
+    await pass(500)
+    const status = seenStatus()
+    const [name, args] = waitOf(status) ? ['continue_run', ARGS.continue_run(status)] : chooseCommand(status)
     send(name, args)
     routes.phone.strand(pick([3000, 7000, 9000]))
     world.sendFromElsewhere(name, args)
+  }
+
+  function dipPower() {
+    standIn.cause('power')
+    standIn.clear('power')
+  }
+
+  async function resumeAfterDip() {
+    if (!standIn.status()?.run?.program) return
+    dipPower()
+    await pass(2000)
+    if (seenStatus().run?.resumable) send('resume_run')
   }
 
   const mishaps = [
@@ -103,10 +119,7 @@ export function createMoves({ world, random, pick, newId, pass, clock, events })
     () => anyRoute().slow(pick(['up', 'down']), pick([2000, 7000, 12000])),
     () => routes.phone.slow('down', 25000),
     ...['power', 'leak', 'silence', 'ignore'].map(fault => () => standIn.cause(fault)),
-    function dipPower() {
-      standIn.cause('power')
-      standIn.clear('power')
-    },
+    dipPower,
     () => standIn.cause('clock', pick([-86400, -30, 30, 3600])),
     () => clock.setSystemTime(Date.now() + pick([-3 * HOUR_MS, -4000, 4000, 3 * HOUR_MS])),
     () => (world.phone.storage.full = true),
@@ -117,7 +130,10 @@ export function createMoves({ world, random, pick, newId, pass, clock, events })
   ]
 
   return {
-    byPeople: [...Array(5).fill(command), ...someOf([stop, someoneElse, changeNetworkMidCommand, answerTogether])],
+    byPeople: [
+      ...Array(5).fill(command),
+      ...someOf([stop, someoneElse, changeNetworkMidCommand, actTogether, actTogether, resumeAfterDip]),
+    ],
     byFate: [pick(mishaps), ...someOf(mishaps)],
     startMash: () => send('start_run', programToStart('mashing')),
   }

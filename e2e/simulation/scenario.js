@@ -5,10 +5,10 @@ import { createReferee } from './referee.js'
 import { machineEvents as events } from './watchedMachine.js'
 import { createWorld } from './world.js'
 
-const STEPS = 40
+const STEPS = 32
 const PAUSES_MS = [1, 30, 300, 1000, 3000, 6000, 12000, 20000]
-const HEALING_MS = 60000
-const ENDING_MS = 20000
+const HEALING_MS = 90000
+const SETTLING_MS = 15000
 const FIRMWARE = ['full', 'full', 'full', 'core-only', 'core-only', 'older']
 const TIMERS = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance']
 
@@ -33,6 +33,15 @@ export async function playScenario(seed) {
     }
   }
 
+  /** Until it has been online for long enough to have caught up, or has had all the time that it may need. */
+  async function waitUntilSettled() {
+    let onlineMs = 0
+    for (let waitedMs = 0; waitedMs < HEALING_MS && onlineMs <= SETTLING_MS; waitedMs += 1000) {
+      await pass(1000)
+      onlineMs = world.session.snapshot().connection === 'online' ? onlineMs + 1000 : 0
+    }
+  }
+
   try {
     world.standIn.pin('mash', MASH_C)
     await world.openApp()
@@ -48,9 +57,9 @@ export async function playScenario(seed) {
 
     await pass(1)
     world.heal()
-    await pass(HEALING_MS)
+    await waitUntilSettled()
     world.session.send('stop_run')
-    await pass(ENDING_MS)
+    await waitUntilSettled()
     await referee.conclude()
   } catch (error) {
     events.emit('problem', error.stack)

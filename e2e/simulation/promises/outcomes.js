@@ -4,13 +4,13 @@ export function judgeOutcomes({ firmware, world, events, promised, count }) {
   const mustBeTrue = promised('a command’s outcome is told truly')
   const carriedOut = new Set()
   const toldFailed = new Set()
-  // By control, the commands that have been sent and stored, and have no outcome yet.
+  // By control, the last command that was sent and stored, until it has an outcome.
   const underWay = new Map()
   let lastCarriedOut = null
 
-  function judgeFailure({ id, name }) {
+  function judgeFailure({ id, name, reason = 'no effect' }) {
     // One that was carried out and has since been undone cannot be told from one that failed.
-    mustBeTrue(lastCarriedOut !== id, `${name} was said to have failed, and had acted`)
+    mustBeTrue(lastCarriedOut !== id, `${name} was said to have failed (${reason}), and had acted`)
     toldFailed.add(id)
   }
 
@@ -23,8 +23,9 @@ export function judgeOutcomes({ firmware, world, events, promised, count }) {
   events.on('command', command => {
     const { id, name, args, status, reason } = command
     const control = controlOf(name, args)
-    if (status === 'pending') return world.phone.storage.full ? underWay.delete(control) : underWay.set(control, id)
-    if (underWay.get(control) !== id) return
+    if (status === 'pending')
+      return world.phone.storage.full ? underWay.delete(control) : underWay.set(control, command)
+    if (underWay.get(control)?.id !== id) return
     underWay.delete(control)
     if (status === 'acked') mustBeTrue(carriedOut.has(id), `${name} was said to be done, and had not acted`)
     else if (reason !== 'no_answer' && firmware !== 'core-only') judgeFailure(command)
@@ -37,15 +38,11 @@ export function judgeOutcomes({ firmware, world, events, promised, count }) {
   })
 
   events.on('appKilled', () => {
-    const controls = Object.keys(world.session.snapshot().pending)
-    const owed = controls.filter(control => underWay.has(control))
+    const { pending } = world.session.snapshot()
+    const owed = Object.keys(pending).filter(control => pending[control].args === underWay.get(control)?.args)
     events.once('look', ({ unconfirmed }) => {
       for (const control of owed) mustBeTrue(unconfirmed[control], `${control} was not reported on the app’s return`)
     })
     underWay.clear()
-  })
-
-  events.on('look', ({ pending }) => {
-    for (const control of underWay.keys()) if (!pending[control]) underWay.delete(control)
   })
 }
