@@ -40,7 +40,7 @@ export function ScreenOnProvider({ routeName, controllerId, onDarkChange, childr
           {children}
         </View>
         {/* In a fragment it is removed after the screens stop being inert, so it can hand the focus back. */}
-        <>{dark && <DarkView controllerId={controllerId} onWake={wake} />}</>
+        <>{dark && <DarkView controllerId={controllerId} lock={lock} onWake={wake} />}</>
       </View>
     </ScreenOnContext>
   )

@@ -1,30 +1,34 @@
 import { STATUS_EVERY_S } from '../../protocol/timing.js'
-import { formatSigned, formatTemperature, NO_VALUE } from '../../protocol/wording/format.js'
-import { estimateStrength } from './still.js'
+import { formatDelta, formatSigned, NO_VALUE } from '../../protocol/wording/format.js'
+import { keepsReferenceHere } from './runActions.js'
 
 // Less than one step of the probe in five minutes.
 const STEADY_C_PER_MIN = 0.01
 
 function describeTrend(slope) {
-  if (slope === null) return 'No trend yet'
-  if (Math.abs(slope) < STEADY_C_PER_MIN) return 'Steady'
-  return `${slope > 0 ? 'Rising' : 'Falling'} ${Math.abs(slope).toFixed(2)} °C a minute`
+  if (slope === null) return null
+  return Math.abs(slope) < STEADY_C_PER_MIN ? 'Steady' : `${formatSigned(slope, 2)} °C/min`
 }
 
-/** The column against a `pinned` reference, which holds only for the run in which it was pinned. */
-export function describeColumn({ status, temperatures, settings, columnSlope, live }, pinned) {
-  const rawC = status?.columnC ?? null
-  const referenceC = status && pinned?.runId === (status.run?.id ?? null) ? pinned.columnC : null
-  const strength = live && estimateStrength(status, temperatures)
+/** One that is `pinned` on this device is raw, and holds only for the run in which it was pinned. */
+export function referenceOf(status, pinned) {
+  if (!status) return null
+  if (!keepsReferenceHere(status)) return status.run?.referenceC ?? null
+  return pinned?.runId === (status.run?.id ?? null) ? pinned.columnC + status.settings.offsets.column : null
+}
+
+/** The column against its reference, in words. `share` is how much of the delta the drift has used up. */
+export function describeColumn({ status, temperatures, columnSlope, live }, pinned) {
+  const referenceC = referenceOf(status, pinned)
+  const isKnown = referenceC !== null && temperatures.column !== null
+  const driftC = isKnown ? (status.run?.driftC ?? temperatures.column - referenceC) : null
+  const deltaC = status?.run?.deltaC
   return {
-    now: formatTemperature(temperatures.column),
-    reference: referenceC === null ? null : formatTemperature(referenceC + settings.offsets.column),
-    drift: referenceC === null || rawC === null ? NO_VALUE : `${formatSigned(rawC - referenceC, 2)} °C`,
-    trend: describeTrend(columnSlope),
-    strength: strength
-      ? `Estimate at sea-level pressure: vapour ${Math.round(strength.vapour)}% ABV, boiler ${Math.round(strength.boiler)}% ABV.`
-      : null,
-    canPin: live && rawC !== null,
+    reference: referenceC === null ? null : formatDelta(referenceC),
+    drift: isKnown ? `${formatSigned(driftC, 2)} °C` : NO_VALUE,
+    delta: deltaC ? formatDelta(deltaC) : null,
+    share: deltaC && isKnown ? driftC / deltaC : null,
+    trend: live ? describeTrend(columnSlope) : null,
     stale: !live,
   }
 }

@@ -1,10 +1,11 @@
-import { programSchemas } from '../../protocol/programs.js'
-import { pauseNumberOf, PROGRAM_MODES } from '../../protocol/states.js'
-import { formatSpan, formatTemperature, formatVolume } from '../../protocol/wording/format.js'
+import { isRunning, pauseNumberOf } from '../../protocol/states.js'
+import { formatPower, formatSpan, formatTemperature, formatVolume } from '../../protocol/wording/format.js'
 import { describe } from '../../protocol/wording/index.js'
+import { SENSOR_NAMES } from '../../protocol/wording/names.js'
+import { programOf } from './stages.js'
 
 const BY_STATE = new Map([
-  ['idle', 'Start a run, or take over in Manual.'],
+  ['idle', 'Start a run, or work by hand in Manual.'],
   ['manual', 'You are in control. The alarm limits still apply.'],
   ['finished', 'The run is complete.'],
   ['stopped', 'The run was stopped.'],
@@ -34,20 +35,58 @@ function inMashing({ state, run }, { pauses, chillC }) {
   if (!pause) return null
   const target = formatTemperature(pause.tempC)
   const which = `${number} of ${pauses.length}`
-  if (state === 'heating') return `Heating to ${target} for a hold of ${formatSpan(pause.holdMin * 60)} (${which}).`
+  if (state === 'heating')
+    return `Bringing the mash to ${target} for a hold of ${formatSpan(pause.holdMin * 60)} (${which}).`
   const next = pauses[number]
-  const then = next ? `heating to ${formatTemperature(next.tempC)}` : `chilling to ${formatTemperature(chillC)}`
+  const then = next
+    ? `${next.tempC < pause.tempC ? 'chilling' : 'heating'} to ${formatTemperature(next.tempC)}`
+    : `chilling to ${formatTemperature(chillC)}`
   return `Holding ${target} (${which}). Then ${then}.`
 }
 
 const BY_MODE = { distillation: inDistillation, rectification: inRectification, mashing: inMashing }
 
-/** One line on what happens next: as the controller says, or else as far as the program tells. Null if unknown. */
-export function describeNextStep(status) {
-  const { mode, state, run, settings } = status
-  if (run?.next) return describe(run.next, settings)
-  if (run?.endReason === 'connection_lost' && state === 'stopped') return 'The run was cut short by a restart.'
-  if (BY_STATE.has(state)) return BY_STATE.get(state)
-  const program = PROGRAM_MODES.includes(mode) && programSchemas[mode].safeParse(run?.program).data
-  return program ? BY_MODE[mode](status, program) : null
+export const describeGoal = ({ targetC, sensor }) =>
+  `${SENSOR_NAMES[sensor]?.toLowerCase() ?? 'probe'} at ${formatTemperature(targetC)}`
+
+/** Who sets the power in a manual run, unless it is plainly the user. */
+export function describePid({ pid, status, temperatures }) {
+  if (status.state !== 'manual' || pid?.on === false) return null
+  if (!pid) return 'Whether PID is on is unknown.'
+  const now = formatTemperature(temperatures[pid.sensor])
+  return `PID holds the ${describeGoal(pid)}: now ${now}, heater ${formatPower(status.powerPct)}.`
+}
+
+export function describeTimeLeft({ state, run }) {
+  if (!(run?.stageLeftS > 0) || run.waitingFor) return null
+  const isTimed = state === 'stabilising' || pauseNumberOf(state) !== null
+  return `${isTimed ? '' : 'About '}${formatSpan(run.stageLeftS)} left`
+}
+
+function describeEnding({ state, run }) {
+  if (state === 'stopped' && run?.endReason === 'connection_lost') {
+    return run.endCause ? 'The heater stays off until you say otherwise.' : 'The run was cut short by a restart.'
+  }
+  return run?.missedAim && state !== 'emergency' ? 'The run missed its aim.' : BY_STATE.get(state)
+}
+
+/** What happens next: as the controller says, or else as far as the program tells. Null if unknown. */
+export function describeNextStep(snapshot) {
+  const { status, settings, live } = snapshot
+  const { mode, state, run } = status
+  if (!isRunning(state)) return describeEnding(status)
+  if (!live) return 'This is what it was last doing. It may still be running.'
+
+  const pid = describePid(snapshot)
+  const next = run?.next && describe(run.next, settings)
+  if (pid) return next && run.next.code !== 'by_hand' ? `${pid} ${next}` : pid
+  if (next) return next
+  const program = programOf(status)
+  return program ? BY_MODE[mode](status, program) : (BY_STATE.get(state) ?? null)
+}
+
+/** Why the present stage began, or the run ended, if the controller says. */
+export function describeCause({ state, run, settings }) {
+  const cause = isRunning(state) ? run?.cause : run?.endCause
+  return cause && cause.code !== 'started' ? describe(cause, settings) : null
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { controlOf } from '../../protocol/commands'
 import ConfirmSheet from '../components/core/ConfirmSheet'
-import { describeValve } from '../domain/labels'
-import { valveRisk } from '../domain/still'
+import { useServices } from '../context/ServicesContext'
+import { equipmentOf, valveRisk } from '../domain/still'
 import { useSnapshot } from './storeQueries'
 import useCommand from './useCommand'
 
@@ -14,33 +14,35 @@ function willBeOpen({ pending, status }, valve) {
 }
 
 /**
- * `useCommand` for a valve, with whether it is `open` as reported, and its `description`. Its `send` and `toggle` ask
+ * `useCommand` for a valve, with whether it is `open` as reported. Its `send` and `toggle` ask
  * first where that is risky, so the caller must draw `confirmation`.
  */
-export default function useValve(controllerId, valve) {
+export default function useValve(controllerId, valve, onSent) {
+  const { stores } = useServices()
   const command = useCommand(controllerId, 'set_valve', { valve })
   const [question, setQuestion] = useState(null)
-  const { open, reported, wanted } = useSnapshot(controllerId, snapshot => {
-    const isOpen = snapshot.status?.valves[valve] ?? null
-    return {
-      open: isOpen,
-      reported: describeValve(valve, isOpen, snapshot.settings),
-      wanted: willBeOpen(snapshot, valve) ? 'open' : 'shut',
-    }
-  })
+  const open = useSnapshot(controllerId, ({ status }) => status?.valves[valve] ?? null)
+
+  function sendNow(args) {
+    if (args.open && valve !== 'cooling') stores.lastUsed.update(controllerId, { productValve: valve })
+    command.send(args)
+    onSent?.()
+  }
 
   function send(args) {
     const snapshot = command.getSnapshot()
     const risk = valveRisk({ valve, ...args }, other => willBeOpen(snapshot, other), snapshot.temperatures)
-    if (risk) setQuestion({ ...risk, args: { valve, ...args } })
-    else command.send(args)
+    // A tun's cooling water is its chiller, which guards against nothing.
+    const isChiller = valve === 'cooling' && equipmentOf(snapshot.status) === 'tun'
+    if (risk && !isChiller) setQuestion({ ...risk, args })
+    else sendNow(args)
   }
 
   const confirmation = question && (
     <ConfirmSheet
       title={question.title}
       confirmLabel={question.confirmLabel}
-      onConfirm={() => command.send(question.args)}
+      onConfirm={() => sendNow(question.args)}
       onClose={() => setQuestion(null)}
     >
       {question.body}
@@ -50,7 +52,6 @@ export default function useValve(controllerId, valve) {
   return {
     ...command,
     open,
-    description: command.pending ? `${reported}. Asked: ${wanted}` : reported,
     send,
     toggle: () => send({ open: !willBeOpen(command.getSnapshot(), valve) }),
     confirmation,

@@ -1,48 +1,71 @@
-import OfflineNote from '../components/controllers/OfflineNote'
+import { isRunning } from '../../protocol/states'
 import Card from '../components/core/Card'
 import Columns from '../components/core/Columns'
 import Page from '../components/core/Page'
+import Conditions from '../components/dashboard/Conditions'
+import DashboardToolbar, { StartRunButton } from '../components/dashboard/DashboardToolbar'
+import PausesCard from '../components/dashboard/PausesCard'
+import ReadingsCard from '../components/dashboard/ReadingsCard'
 import RunCard from '../components/dashboard/RunCard'
 import RunControls from '../components/dashboard/RunControls'
-import ScreenLinks from '../components/dashboard/ScreenLinks'
-import ValveStates from '../components/dashboard/ValveStates'
 import { LazyLiveGraph, LazyRunLimitNotice } from '../components/data/lazy'
+import JarsCard from '../components/jars/JarsCard'
+import LimitsCard from '../components/runActions/LimitsCard'
 import KeepScreenOnSwitch from '../components/screenOn/KeepScreenOnSwitch'
-import Collected from '../components/still/Collected'
 import StillCard from '../components/still/StillCard'
+import TakeoffMeters from '../components/still/TakeoffMeters'
+import { useGuardedChange } from '../context/TapGuardContext'
+import { equipmentOf } from '../domain/still'
+import { useSnapshot } from '../hooks/storeQueries'
 import useScreenSize from '../hooks/useScreenSize'
 
+function layoutOf({ status }) {
+  const running = status !== null && isRunning(status.state)
+  return { running, distilling: running && equipmentOf(status) !== 'tun', mode: status?.mode }
+}
+
+/** The first screenful is the state, the equipment and the run's controls. The rest follows, or stands beside them. */
 export default function Dashboard({ route }) {
   const { controllerId } = route.params
-  const { isWide } = useScreenSize()
+  const { running, distilling, mode } = useSnapshot(controllerId, layoutOf)
+  const { isWide, isSideways, columns } = useScreenSize()
+  const isStillBeside = isSideways && columns > 1
+  useGuardedChange(`${mode}/${running}`)
+
+  const still = (
+    <StillCard controllerId={controllerId}>{distilling && <TakeoffMeters controllerId={controllerId} />}</StillCard>
+  )
+  const graph = isWide && <LazyLiveGraph controllerId={controllerId} />
+
   return (
     <Page
       wide
-      top={
-        <>
-          <ScreenLinks controllerId={controllerId} />
-          <OfflineNote controllerId={controllerId} />
-        </>
+      toolbar={<DashboardToolbar controllerId={controllerId} running={running} />}
+      footer={
+        <Conditions controllerId={controllerId}>
+          <LazyRunLimitNotice controllerId={controllerId} />
+        </Conditions>
       }
     >
-      <LazyRunLimitNotice controllerId={controllerId} />
       <Columns
         first={
           <>
             <RunCard controllerId={controllerId} />
-            <StillCard controllerId={controllerId}>
-              <Collected controllerId={controllerId} />
-              <ValveStates controllerId={controllerId} />
-            </StillCard>
+            {!isStillBeside && still}
+            <RunControls controllerId={controllerId} />
+            <PausesCard controllerId={controllerId} />
           </>
         }
-        second={
+        second={isStillBeside ? still : graph}
+        third={
           <>
-            <RunControls controllerId={controllerId} />
-            {isWide && <LazyLiveGraph controllerId={controllerId} />}
-            <Card>
+            <LimitsCard controllerId={controllerId} names={distilling ? ['cutoff', 'jarSize', 'alerts'] : ['alerts']} />
+            <JarsCard controllerId={controllerId} />
+            <ReadingsCard controllerId={controllerId} showsRate={!distilling} />
+            <Card dense>
               <KeepScreenOnSwitch />
             </Card>
+            {running && <StartRunButton controllerId={controllerId} />}
           </>
         }
       />

@@ -1,60 +1,113 @@
-import BeakerOutlineIcon from '@mdi/svg/svg/beaker-outline.svg'
-import { FEATURES } from '../../protocol/status'
-import ActionButton from '../components/core/ActionButton'
+import BeakerCheckOutlineIcon from '@mdi/svg/svg/beaker-check-outline.svg'
+import { StyleSheet, View } from 'react-native'
+import { isOffered } from '../../protocol/commands'
+import { isProgramRunning } from '../../protocol/refusals'
 import Card from '../components/core/Card'
 import Columns from '../components/core/Columns'
 import Hint from '../components/core/Hint'
+import ListRow from '../components/core/ListRow'
 import Page from '../components/core/Page'
-import { StopRunButton } from '../components/dashboard/RunButtons'
-import ColumnCard from '../components/manual/ColumnCard'
+import Conditions from '../components/dashboard/Conditions'
+import { DoneButton, StopRunButton } from '../components/dashboard/RunButtons'
+import { WaterNote } from '../components/dashboard/RunControls'
+import JarsCard from '../components/jars/JarsCard'
 import HeaterControl from '../components/manual/HeaterControl'
-import ManualHeader from '../components/manual/ManualHeader'
 import MeasuredTakeoff from '../components/manual/MeasuredTakeoff'
 import PidControl from '../components/manual/PidControl'
 import RateControl from '../components/manual/RateControl'
-import ValvesCard from '../components/manual/ValvesCard'
-import StillCard from '../components/still/StillCard'
+import TemperatureStrip from '../components/manual/TemperatureStrip'
+import ValveSwitches from '../components/manual/ValveSwitches'
+import LimitsCard from '../components/runActions/LimitsCard'
+import RunActions from '../components/runActions/RunActions'
+import TakeoffMeters from '../components/still/TakeoffMeters'
+import { whyUnavailable } from '../domain/availability'
+import { listActions } from '../domain/runActions'
+import { equipmentOf, hasProductValve } from '../domain/still'
 import { useSnapshot } from '../hooks/storeQueries'
+
+function describeControl(snapshot) {
+  if (snapshot.live && snapshot.status.state === 'idle') return 'Switching anything on starts a manual run.'
+  return whyUnavailable(snapshot, 'set_pid') ?? 'A manual run is under way.'
+}
+
+function layoutOf(snapshot) {
+  const { status } = snapshot
+  const hasValves = hasProductValve(status)
+  return {
+    control: describeControl(snapshot),
+    inProgram: status !== null && isProgramRunning(status),
+    hasValves,
+    isStill: hasValves || equipmentOf(status) !== 'tun',
+    canMeasure: listActions(['measure'], snapshot).length > 0,
+    canCalibrate: hasValves && isOffered('test_valve', status ?? {}),
+  }
+}
 
 export default function Manual({ navigation, route }) {
   const { controllerId } = route.params
-  const { features, idle } = useSnapshot(controllerId, ({ status }) => ({
-    features: status?.features ?? [],
-    idle: status?.state === 'idle',
-  }))
+  const { control, inProgram, hasValves, isStill, canMeasure, canCalibrate } = useSnapshot(controllerId, layoutOf)
+  const calibrate = () => navigation.navigate('Calibration', { controllerId })
+
+  const toolbar = (
+    <>
+      <TemperatureStrip controllerId={controllerId} />
+      <View style={styles.runButton}>
+        <StopRunButton stacked controllerId={controllerId} />
+        <DoneButton stacked controllerId={controllerId} />
+      </View>
+    </>
+  )
 
   return (
-    <Page wide top={<ManualHeader controllerId={controllerId} />}>
+    <Page
+      wide
+      toolbar={toolbar}
+      footer={
+        <Conditions controllerId={controllerId}>
+          <WaterNote controllerId={controllerId} />
+        </Conditions>
+      }
+    >
       <Columns
         first={
           <>
-            <Card title='Heater' aside={<Hint>{idle && 'Any change starts a manual run'}</Hint>}>
-              <HeaterControl controllerId={controllerId} />
+            <Card dense>
+              <Hint>{control}</Hint>
+              {isStill && <TakeoffMeters controllerId={controllerId} />}
+              <ValveSwitches controllerId={controllerId} />
+              {hasValves && <RateControl controllerId={controllerId} />}
             </Card>
-            <ValvesCard controllerId={controllerId} />
-            <Card title='Rate'>
-              <RateControl controllerId={controllerId} />
-            </Card>
-            {features.includes(FEATURES.measuredTakeoff) && <MeasuredTakeoff controllerId={controllerId} />}
+            <RunActions
+              controllerId={controllerId}
+              names={['hold', 'nextJar', 'reference', ...(inProgram ? ['takeOver'] : [])]}
+            />
           </>
         }
         second={
-          <>
-            <ColumnCard controllerId={controllerId} />
-            <StillCard isDuplicate controllerId={controllerId} />
+          <Card dense>
+            <HeaterControl title='Heater' controllerId={controllerId} />
             <PidControl controllerId={controllerId} />
-            {features.includes(FEATURES.valveTest) && (
-              <ActionButton
-                icon={BeakerOutlineIcon}
-                label='Calibrate valve'
-                onPress={() => navigation.navigate('Calibration', { controllerId })}
-              />
+          </Card>
+        }
+        third={
+          <>
+            {canMeasure && (
+              <Card dense title='Measured take-off'>
+                <MeasuredTakeoff controllerId={controllerId} />
+              </Card>
             )}
-            <StopRunButton controllerId={controllerId} />
-            <Hint>The screen is kept on only on the Dashboard and on Data. Asleep, this device sounds no alarm.</Hint>
+            <LimitsCard controllerId={controllerId} names={['cutoff', 'jarSize', 'alerts']}>
+              {canCalibrate && <ListRow icon={BeakerCheckOutlineIcon} label='Calibrate valve' onPress={calibrate} />}
+            </LimitsCard>
+            <JarsCard controllerId={controllerId} />
+            <Hint>The screen is kept on only on the Dashboard, which has the controls for cuts too, and on Data.</Hint>
           </>
         }
       />
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  runButton: { minWidth: 64 },
+})

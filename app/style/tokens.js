@@ -12,6 +12,7 @@ export const colors = {
   good: '#35663f',
   goodWash: '#dfeadb',
   caution: '#6f4e00',
+  cautionFill: '#f0c75e',
   cautionWash: '#fbecc4',
   water: '#2f6690',
   // Kept for Emergency stop and alarms.
@@ -39,4 +40,11 @@ export const TOUCH_SIZE = 48
 
 export const heights = { shortBelow: 700, sidewaysBelow: 480 }
 
-export const widths = { narrowBelow: 360, column: 640, twoColumnsFrom: 900, wide: 1240 }
+export const widths = {
+  narrowBelow: 360,
+  column: 640,
+  sidewaysColumnsFrom: 700,
+  twoColumnsFrom: 900,
+  threeColumnsFrom: 1180,
+  wide: 1360,
+}

@@ -7,13 +7,14 @@ import Tappable from './Tappable'
 
 /**
  * `kind` is `accent` for a screen's main action, `plain`, or `bare`. With `iconOnly` the label is only spoken;
- * `ariaLabel` replaces a label that means too little alone.
+ * `ariaLabel` replaces a label that means too little alone. A `stacked` one has its icon over a small label.
  */
 export default function ActionButton({
   label,
   ariaLabel,
   icon,
   iconOnly,
+  stacked,
   kind = 'plain',
   busy,
   disabled,
@@ -31,6 +32,7 @@ export default function ActionButton({
         styles.button,
         styles[kind],
         iconOnly && styles.square,
+        stacked && styles.stacked,
         disabled && (kind === 'bare' ? styles.faded : styles.disabled),
         style,
       ]}
@@ -38,7 +40,7 @@ export default function ActionButton({
     >
       {busy ? <Spinner color={color} /> : icon && <Icon source={icon} color={color} />}
       {!iconOnly && (
-        <AppText kind='strong' color={color} style={styles.label}>
+        <AppText kind={stacked ? 'label' : 'strong'} color={color} style={styles.label}>
           {label}
         </AppText>
       )}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   plain: { backgroundColor: colors.page, borderColor: colors.quiet },
   bare: { borderColor: 'transparent' },
   square: { paddingHorizontal: 0 },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: 2, paddingVertical: 2 },
   disabled: { backgroundColor: colors.card, borderColor: colors.rule },
   faded: { opacity: 0.55 },
   label: { flexShrink: 1, textAlign: 'center' },

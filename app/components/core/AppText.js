@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   strong: { ...figures, fontSize: textSizes.text },
   note: { fontFamily: fonts.text, fontSize: textSizes.note },
   caption: { fontFamily: fonts.text, fontSize: textSizes.caption },
+  label: { fontFamily: fonts.bold, fontSize: textSizes.caption },
   figure: { ...figures, fontSize: textSizes.heading },
   readout: { ...figures, fontSize: textSizes.readout },
   display: { ...figures, fontSize: textSizes.display },

@@ -3,10 +3,10 @@ import { colors, radii, space } from '../../style/tokens'
 import AppText from './AppText'
 import Row from './Row'
 
-/** `aside` sits opposite the title. */
-export default function Card({ title, aside, style, children, ...rest }) {
+/** `aside` sits opposite the title. A `dense` one is for a screenful that must hold much. */
+export default function Card({ title, aside, dense, style, children, ...rest }) {
   return (
-    <View style={[styles.card, style]} {...rest}>
+    <View style={[styles.card, dense && styles.dense, style]} {...rest}>
       {title && (
         <Row wrap spread>
           <AppText kind='heading' style={styles.title}>
@@ -22,5 +22,6 @@ export default function Card({ title, aside, style, children, ...rest }) {
 
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.card, borderRadius: radii.card, padding: space.l, gap: space.m },
+  dense: { paddingHorizontal: space.m, paddingVertical: space.s, gap: space.s },
   title: { flexShrink: 1 },
 })

@@ -1,10 +1,10 @@
-import { Children } from 'react'
+import { Children, memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '../../style/tokens'
 import AppText from './AppText'
 
 /** A named value. A `stale` one is drawn quiet. */
-export default function Readout({ label, value, kind = 'figure', stale, color = colors.ink, testID, style }) {
+export default memo(function Readout({ label, value, kind = 'figure', stale, color = colors.ink, testID, style }) {
   return (
     <View style={style}>
       <AppText kind='note' color={colors.quiet}>
@@ -15,7 +15,7 @@ export default function Readout({ label, value, kind = 'figure', stale, color = 
       </AppText>
     </View>
   )
-}
+})
 
 /** Readouts in even columns, so that one growing does not move the next. They wrap where they do not fit. */
 export function ReadoutGrid({ children }) {

@@ -7,7 +7,10 @@ import Row from './Row'
 import Spinner from './Spinner'
 import Toggleable from './Toggleable'
 
-/** The whole row is the switch. It moves only when `value` does, so it never runs ahead of the controller. */
+/**
+ * The whole row is the switch. It moves only when `value` does, so it never runs ahead of the controller.
+ * A null `value` is unknown, and leaves it half way.
+ */
 export default function SwitchRow({ label, detail, value, busy, disabled, onChange, style }) {
   return (
     <View style={style}>
@@ -16,7 +19,7 @@ export default function SwitchRow({ label, detail, value, busy, disabled, onChan
         aria-label={label}
         aria-busy={busy}
         accessibilityHint={detail}
-        checked={value}
+        checked={value ?? 'mixed'}
         disabled={disabled}
         onPress={() => onChange(!value)}
         style={styles.row}
@@ -29,8 +32,18 @@ export default function SwitchRow({ label, detail, value, busy, disabled, onChan
             </AppText>
           )}
         </View>
-        <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
-          <View style={styles.thumb}>{value && <Icon source={CheckIcon} size={18} />}</View>
+        <View
+          style={[
+            styles.track,
+            value && styles.trackOn,
+            value === null && styles.trackUnknown,
+            disabled && styles.disabled,
+          ]}
+        >
+          <View style={styles.thumb}>
+            {value && <Icon source={CheckIcon} size={18} />}
+            {value === null && <AppText kind='label'>?</AppText>}
+          </View>
         </View>
       </Toggleable>
       {busy && (
@@ -50,6 +63,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   track: { width: TRACK_WIDTH, padding: space.xs, borderRadius: 16, backgroundColor: colors.quiet },
   trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },
+  trackUnknown: { backgroundColor: colors.rule, alignItems: 'center' },
   thumb: {
     width: 24,
     height: 24,

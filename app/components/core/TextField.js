@@ -6,7 +6,10 @@ import AppText from './AppText'
 import Icon from './Icon'
 import Row from './Row'
 
-/** A labelled field with its problem beneath. `ariaLabel` names it where the label alone would not; `action` sits beside it. */
+/**
+ * A labelled field with its problem beneath. `ariaLabel` names it where the label alone would not; `action` sits beside
+ * it. A `compact` one has its label on its edge, which is also where it says that its text is `unsent`.
+ */
 export default function TextField({
   label,
   ariaLabel,
@@ -15,6 +18,8 @@ export default function TextField({
   problem,
   disabled,
   action,
+  compact,
+  unsent,
   Input = TextInput,
   style,
   ...rest
@@ -23,7 +28,7 @@ export default function TextField({
   const remark = problem ?? hint
   return (
     <View style={[styles.field, style]}>
-      <AppText kind='note'>{unit ? `${label} (${unit})` : label}</AppText>
+      {!compact && <AppText kind='note'>{unit ? `${label} (${unit})` : label}</AppText>}
       <Row>
         <Input
           aria-label={ariaLabel ?? label}
@@ -35,10 +40,20 @@ export default function TextField({
           autoCorrect={false}
           autoComplete='off'
           placeholderTextColor={colors.quiet}
-          style={[styles.input, problem && styles.wrong, disabled && styles.disabled]}
+          style={[styles.input, unsent && styles.unsent, problem && styles.wrong, disabled && styles.disabled]}
           {...rest}
         />
         {action}
+        {(compact || unsent) && (
+          <AppText
+            kind={unsent ? 'label' : 'caption'}
+            color={unsent ? colors.caution : colors.quiet}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.tag, unsent && styles.unsent]}
+          >
+            {unsent ? 'Not set yet' : label}
+          </AppText>
+        )}
       </Row>
       {remark && (
         <Row style={styles.remark} role={problem ? 'alert' : undefined}>
@@ -66,6 +81,16 @@ const styles = StyleSheet.create({
     color: colors.ink,
     fontFamily: fonts.text,
     fontSize: textSizes.heading,
+  },
+  unsent: { backgroundColor: colors.cautionWash, borderColor: colors.caution, borderStyle: 'dashed' },
+  tag: {
+    position: 'absolute',
+    top: -6,
+    left: space.s,
+    paddingHorizontal: space.xs,
+    borderRadius: radii.button,
+    backgroundColor: colors.field,
+    pointerEvents: 'none',
   },
   wrong: { borderColor: colors.ember },
   disabled: { backgroundColor: colors.card, borderColor: colors.rule, color: colors.quiet },

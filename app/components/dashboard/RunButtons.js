@@ -1,57 +1,81 @@
 import CheckIcon from '@mdi/svg/svg/check.svg'
+import PlayIcon from '@mdi/svg/svg/play.svg'
 import StopIcon from '@mdi/svg/svg/stop.svg'
 import { useState } from 'react'
 import { refusalOf } from '../../../protocol/commands'
-import { isRunning } from '../../../protocol/states'
 import { useSnapshot } from '../../hooks/storeQueries'
 import useCommand from '../../hooks/useCommand'
 import ActionButton from '../core/ActionButton'
 import ConfirmSheet from '../core/ConfirmSheet'
 
-/** Ends the run in progress, if there is one, once the user has confirmed it. */
-export function StopRunButton({ controllerId, style }) {
-  const running = useSnapshot(controllerId, ({ status }) => status !== null && isRunning(status.state))
-  const { send, pending, disabled } = useCommand(controllerId, 'stop_run')
-  const [asking, setAsking] = useState(false)
-  if (asking && !running) setAsking(false)
-  if (!running) return null
+/** A button that is there only while its command applies. Its `question`, if it has one, ends with the run. */
+function RunButton({ controllerId, name, namesRun, question, ...button }) {
+  const { applies, runId } = useSnapshot(controllerId, ({ status }) => ({
+    applies: status !== null && !refusalOf(name, {}, status),
+    runId: status?.run?.id ?? undefined,
+  }))
+  const { send, pending, disabled } = useCommand(controllerId, name, namesRun ? { runId } : {})
+  const [asked, setAsked] = useState(null)
+  if (asked && (!applies || asked.runId !== runId)) setAsked(null)
+  if (!applies) return null
+
   return (
     <>
       <ActionButton
-        icon={StopIcon}
-        label='Stop run'
         busy={pending !== null}
         disabled={disabled}
-        onPress={() => setAsking(true)}
-        style={style}
+        onPress={() => (question ? setAsked({ runId }) : send())}
+        {...button}
       />
-      {asking && (
+      {asked && question && (
         <ConfirmSheet
-          title='Stop this run?'
-          confirmLabel='Stop the run'
+          title={question.title}
+          confirmLabel={question.confirmLabel}
           onConfirm={() => send()}
-          onClose={() => setAsking(false)}
+          onClose={() => setAsked(null)}
         >
-          The heater goes off and take-off ends. A stopped run cannot be picked up again.
+          {question.body}
         </ConfirmSheet>
       )}
     </>
   )
 }
 
-/** Takes an ended run off the controller, so that the next can start. Nothing while there is no such run. */
-export function DoneButton({ controllerId }) {
-  const ended = useSnapshot(controllerId, ({ status }) => status !== null && !refusalOf('clear_run', {}, status))
-  const { send, pending, disabled } = useCommand(controllerId, 'clear_run')
-  if (!ended) return null
-  return (
-    <ActionButton
-      kind='accent'
-      icon={CheckIcon}
-      label='Done'
-      busy={pending !== null}
-      disabled={disabled}
-      onPress={() => send()}
-    />
-  )
+const BEFORE_STOP = {
+  title: 'Stop this run?',
+  body: 'The heater goes off, and a stopped run cannot be picked up again.',
+  confirmLabel: 'Stop the run',
+}
+const BEFORE_RESUME = {
+  title: 'Resume this run?',
+  body: 'The heater comes on, so check the equipment first. Volumes and times are kept, and a column settles again before any take-off.',
+  confirmLabel: 'Resume',
+}
+const BEFORE_GIVING_UP = {
+  title: 'End this run for good?',
+  body: 'It can then no longer be resumed. Its record stays under Data.',
+  confirmLabel: 'End it',
+}
+
+export const StopRunButton = props => (
+  <RunButton name='stop_run' icon={StopIcon} label='Stop run' question={BEFORE_STOP} {...props} />
+)
+
+export const ResumeButton = props => (
+  <RunButton
+    namesRun
+    name='resume_run'
+    kind='accent'
+    icon={PlayIcon}
+    label='Resume run'
+    question={BEFORE_RESUME}
+    {...props}
+  />
+)
+
+/** Takes an ended run off the controller, so that the next can start. */
+export function DoneButton(props) {
+  const isResumable = useSnapshot(props.controllerId, ({ status }) => status?.run?.resumable === true)
+  const manner = isResumable ? { question: BEFORE_GIVING_UP } : { kind: 'accent' }
+  return <RunButton name='clear_run' icon={CheckIcon} label='Done' {...manner} {...props} />
 }

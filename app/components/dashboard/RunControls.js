@@ -1,96 +1,75 @@
-import FireIcon from '@mdi/svg/svg/fire.svg'
-import SkipNextIcon from '@mdi/svg/svg/skip-next.svg'
-import WaterIcon from '@mdi/svg/svg/water.svg'
-import { useState } from 'react'
-import { StyleSheet } from 'react-native'
-import { refusalOf } from '../../../protocol/commands'
-import { isProgramRunning } from '../../../protocol/refusals'
 import { isRunning } from '../../../protocol/states'
-import { whyUnreachable } from '../../domain/availability'
+import { formatSpan } from '../../../protocol/wording/format'
+import { equipmentOf, hasProductValve, hasValve } from '../../domain/still'
 import { useSnapshot } from '../../hooks/storeQueries'
-import useCommand from '../../hooks/useCommand'
+import useValve from '../../hooks/useValve'
 import ActionButton from '../core/ActionButton'
-import Card from '../core/Card'
-import ConfirmSheet from '../core/ConfirmSheet'
-import Hint from '../core/Hint'
-import Row from '../core/Row'
-import Sheet from '../core/Sheet'
-import HeaterControl from '../manual/HeaterControl'
+import Note from '../core/Note'
 import RateControl from '../manual/RateControl'
-import { StopRunButton } from './RunButtons'
+import ValveSwitches from '../manual/ValveSwitches'
+import RunActions from '../runActions/RunActions'
+import { DoneButton, ResumeButton } from './RunButtons'
 
-function stageOf({ status }) {
+const IN_ANY_PROGRAM = ['edit', 'takeOver', 'skip']
+const ACTIONS_BY_MODE = new Map([
+  ['rectification', ['hold', 'nextJar', 'rate', 'power', 'reference', ...IN_ANY_PROGRAM]],
+  ['distillation', ['hold', 'nextJar', 'power', ...IN_ANY_PROGRAM]],
+  ['mashing', ['power', ...IN_ANY_PROGRAM]],
+  ['manual', ['hold', 'nextJar', 'measure', 'reference', 'power']],
+])
+
+function describeWater({ status }) {
+  if (!status?.valves.cooling || isRunning(status.state) || !hasValve(status, 'cooling')) return null
+  if (!status.waterLeftS) return 'The cooling water is still open, for any vapour that is left.'
+  return `The cooling water runs on for ${formatSpan(status.waterLeftS)}, to condense the last vapour.`
+}
+
+/** Says why the water runs with no run under way. */
+export function WaterNote({ controllerId }) {
+  const text = useSnapshot(controllerId, describeWater)
+  const { send, pending, disabled, confirmation } = useValve(controllerId, 'cooling')
+  if (!text) return null
+  const shut = (
+    <ActionButton label='Shut now' busy={pending !== null} disabled={disabled} onPress={() => send({ open: false })} />
+  )
+  return (
+    <>
+      <Note testID='water' aside={shut}>
+        {text}
+      </Note>
+      {confirmation}
+    </>
+  )
+}
+
+function controlsOf({ status }) {
   if (!status || !isRunning(status.state)) return null
-  // A manual run has these controls on Manual.
-  const allows = name => isProgramRunning(status) && !refusalOf(name, {}, status)
+  const isByHand = status.mode === 'manual'
+  if (isByHand && equipmentOf(status) === 'tun') return { actions: ['power'] }
   return {
-    state: status.state,
-    hasPower: allows('set_power'),
-    hasRate: allows('set_rate'),
-    hasSkip: allows('next_stage'),
+    actions: ACTIONS_BY_MODE.get(status.mode) ?? [],
+    hasValves: isByHand,
+    hasRate: isByHand && hasProductValve(status),
   }
 }
 
-const SETPOINTS = {
-  power: { title: 'Heater power for this stage', Control: HeaterControl },
-  rate: { title: 'Rate for this stage', Control: RateControl },
-}
-
-function SetpointSheet({ controllerId, setpoint, onClose }) {
-  const { title, Control } = SETPOINTS[setpoint]
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Control controllerId={controllerId} testID={`stage-${setpoint}`} />
-    </Sheet>
-  )
-}
-
-/** What can be done to the run in progress. */
+/** What can be done to the run: a program's changes, a manual run's cuts, or what follows the end. */
 export default function RunControls({ controllerId }) {
-  const stage = useSnapshot(controllerId, stageOf)
-  const unreachable = useSnapshot(controllerId, whyUnreachable)
-  const skip = useCommand(controllerId, 'next_stage')
-  const [sheet, setSheet] = useState(null)
-  if (!stage) return null
-
-  const close = () => setSheet(null)
-  const sheetButton = (name, label, icon) => ({
-    label,
-    icon,
-    disabled: unreachable !== null,
-    style: styles.button,
-    onPress: () => setSheet({ name, from: stage.state }),
-  })
-
+  const controls = useSnapshot(controllerId, controlsOf)
+  if (!controls) {
+    return (
+      <>
+        <ResumeButton controllerId={controllerId} />
+        <DoneButton controllerId={controllerId} />
+        <WaterNote controllerId={controllerId} />
+      </>
+    )
+  }
   return (
-    <Card>
-      <Row wrap>
-        {stage.hasPower && <ActionButton {...sheetButton('power', 'Change power', FireIcon)} />}
-        {stage.hasRate && <ActionButton {...sheetButton('rate', 'Change rate', WaterIcon)} />}
-        {stage.hasSkip && (
-          <ActionButton {...sheetButton('skip', 'Next stage', SkipNextIcon)} busy={skip.pending !== null} />
-        )}
-        <StopRunButton controllerId={controllerId} style={styles.button} />
-      </Row>
-      <Hint>{unreachable}</Hint>
-
-      {sheet && sheet.name !== 'skip' && (
-        <SetpointSheet controllerId={controllerId} setpoint={sheet.name} onClose={close} />
-      )}
-      {sheet?.name === 'skip' && sheet.from === stage.state && (
-        <ConfirmSheet
-          title={`Skip the rest of ${sheet.from}?`}
-          confirmLabel='Skip'
-          onConfirm={() => skip.send({ from: sheet.from })}
-          onClose={close}
-        >
-          The program moves on at once, and cannot go back.
-        </ConfirmSheet>
-      )}
-    </Card>
+    <>
+      {controls.hasValves && <ValveSwitches controllerId={controllerId} />}
+      {controls.hasRate && <RateControl brief controllerId={controllerId} />}
+      <RunActions controllerId={controllerId} names={controls.actions} />
+    </>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
-})

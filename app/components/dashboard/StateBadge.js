@@ -1,25 +1,33 @@
+import AccountAlertOutlineIcon from '@mdi/svg/svg/account-alert-outline.svg'
 import AlertOctagonIcon from '@mdi/svg/svg/alert-octagon.svg'
+import AlertOutlineIcon from '@mdi/svg/svg/alert-outline.svg'
 import CheckBoldIcon from '@mdi/svg/svg/check-bold.svg'
 import CogOutlineIcon from '@mdi/svg/svg/cog-outline.svg'
 import FireIcon from '@mdi/svg/svg/fire.svg'
 import HandBackRightOutlineIcon from '@mdi/svg/svg/hand-back-right-outline.svg'
 import HistoryIcon from '@mdi/svg/svg/history.svg'
+import PauseIcon from '@mdi/svg/svg/pause.svg'
 import ScaleBalanceIcon from '@mdi/svg/svg/scale-balance.svg'
 import SleepIcon from '@mdi/svg/svg/sleep.svg'
 import SnowflakeIcon from '@mdi/svg/svg/snowflake.svg'
 import StopIcon from '@mdi/svg/svg/stop.svg'
 import TimerOutlineIcon from '@mdi/svg/svg/timer-outline.svg'
 import WaterIcon from '@mdi/svg/svg/water.svg'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { pauseNumberOf } from '../../../protocol/states'
-import { NO_VALUE } from '../../../protocol/wording/format'
+import { formatDuration, NO_VALUE } from '../../../protocol/wording/format'
+import { modeName } from '../../domain/labels'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useScreenSize from '../../hooks/useScreenSize'
 import { colors, radii, space } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Row from '../core/Row'
 
+const LONGEST_IN_LARGE_TYPE = 'collecting'.length
+
 const active = icon => ({ icon, background: colors.accent, ink: colors.ink })
-const resting = icon => ({ icon, background: colors.page, ink: colors.ink })
+const resting = icon => ({ icon, background: colors.rule, ink: colors.ink })
 
 const LOOKS = new Map([
   ['idle', resting(SleepIcon)],
@@ -33,28 +41,69 @@ const LOOKS = new Map([
   ...['heads', 'body', 'tails', 'collecting'].map(state => [state, active(WaterIcon)]),
 ])
 const STALE = { icon: HistoryIcon, background: colors.page, ink: colors.quiet }
+const caution = icon => ({ icon, background: colors.cautionFill, ink: colors.ink })
 
-export default function StateBadge({ state, live }) {
-  const known = LOOKS.get(state) ?? active(pauseNumberOf(state) ? TimerOutlineIcon : CogOutlineIcon)
-  const { icon, background, ink } = live ? known : STALE
+function lookOf({ state, run }) {
+  if (run?.waitingFor) return caution(AccountAlertOutlineIcon)
+  if (run?.held || run?.takeoffPaused) return caution(PauseIcon)
+  if (run?.missedAim && state !== 'emergency') return caution(AlertOutlineIcon)
+  return LOOKS.get(state) ?? active(pauseNumberOf(state) ? TimerOutlineIcon : CogOutlineIcon)
+}
+
+const badgeOf = ({ status, live }) => ({
+  ...(live ? lookOf(status) : STALE),
+  live,
+  state: status?.state ?? NO_VALUE,
+  mode: status ? modeName(status.mode) : 'No status yet',
+})
+
+function Elapsed({ controllerId, color }) {
+  const elapsedS = useSnapshot(controllerId, ({ status }) => status?.run?.elapsedS ?? null)
+  if (elapsedS === null) return null
+  return (
+    <AppText kind='figure' color={color} testID='elapsed' maxFontSizeMultiplier={1.1}>
+      {formatDuration(elapsedS)}
+    </AppText>
+  )
+}
+
+/** The state, to be read from across the room, with the mode and the run's clock. */
+export default function StateBadge({ controllerId }) {
+  const { icon, background, ink, state, mode, live } = useSnapshot(controllerId, badgeOf)
+  const { isNarrow, isSideways } = useScreenSize()
+  const isTight = isNarrow || isSideways || state.length > LONGEST_IN_LARGE_TYPE
   return (
     <Row style={[styles.badge, { backgroundColor: background }, !live && styles.stale]}>
-      <Icon source={icon} size={34} color={ink} />
-      <AppText kind='display' color={ink} testID='state' style={styles.state} maxFontSizeMultiplier={1.1}>
-        {state ?? NO_VALUE}
+      {!isNarrow && <Icon source={icon} size={32} color={ink} />}
+      <AppText
+        kind={isTight ? 'readout' : 'display'}
+        color={ink}
+        testID='state'
+        style={styles.state}
+        maxFontSizeMultiplier={1.1}
+      >
+        {state}
       </AppText>
+      <View style={styles.run}>
+        <AppText kind='note' color={ink} testID='mode' maxFontSizeMultiplier={1.2}>
+          {mode}
+        </AppText>
+        <Elapsed controllerId={controllerId} color={ink} />
+      </View>
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
   badge: {
-    justifyContent: 'center',
-    padding: space.s,
-    borderRadius: radii.button,
+    minHeight: 58,
+    paddingHorizontal: space.m - 2,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
     borderWidth: 2,
     borderColor: 'transparent',
   },
   stale: { borderStyle: 'dashed', borderColor: colors.quiet },
-  state: { flexShrink: 1 },
+  state: { flex: 1 },
+  run: { alignItems: 'flex-end', maxWidth: '45%' },
 })

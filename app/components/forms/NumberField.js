@@ -17,16 +17,22 @@ export default function NumberField({ range, rateUnit, ...rest }) {
   )
 }
 
-/** A number with its own button. `draft` comes from `useNumberDraft`. */
-export function NumberEntry({ draft, button, busy, disabled, onSubmit, ...rest }) {
+/** A number with its own button, and any `children` between the two. `draft` comes from `useNumberDraft`. */
+export function NumberEntry({ draft, button, kind = 'accent', busy, disabled, onSubmit, children, ...rest }) {
   const submit = () => draft.submit(onSubmit)
+  const action = (
+    <>
+      {children}
+      <ActionButton kind={kind} label={button} busy={busy} disabled={disabled} onPress={submit} />
+    </>
+  )
   return (
     <NumberField
       {...draft.field}
       selectTextOnFocus
       disabled={disabled}
       onSubmitEditing={submit}
-      action={<ActionButton kind='accent' label={button} busy={busy} disabled={disabled} onPress={submit} />}
+      action={action}
       {...rest}
     />
   )

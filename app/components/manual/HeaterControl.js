@@ -3,34 +3,52 @@ import { controlOf } from '../../../protocol/commands'
 import { clampTo, RANGES } from '../../../protocol/ranges'
 import { formatPower } from '../../../protocol/wording/format'
 import { useSnapshot } from '../../hooks/storeQueries'
-import useCommand from '../../hooks/useCommand'
-import { space } from '../../style/tokens'
+import useStageCommand from '../../hooks/useStageCommand'
+import { colors, space } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Hint from '../core/Hint'
+import Row from '../core/Row'
 import Slider from '../core/Slider'
-import SetpointReadout from './SetpointReadout'
+import Asked from './Asked'
 import Steppers from './Steppers'
 
-const wantedPct = ({ pending, status }) =>
-  pending[controlOf('set_power')]?.args.pct ?? Math.round(status?.powerPct ?? 0)
+/** In a mash, PID sets the power and the user only its limit. */
+const isLimit = status => status?.mode === 'mashing' && status.powerLimitPct !== null
+const confirmedPct = status => (isLimit(status) ? status.powerLimitPct : (status?.powerPct ?? null))
 
-export default function HeaterControl({ controllerId, testID = 'power' }) {
-  const { pending, send, reason, disabled, getSnapshot } = useCommand(controllerId, 'set_power')
-  const { confirmed, wanted, byPid, live } = useSnapshot(controllerId, snapshot => ({
-    confirmed: formatPower(snapshot.status?.powerPct),
+const wantedPct = ({ pending, status }) =>
+  pending[controlOf('set_power')]?.args.pct ?? Math.round(confirmedPct(status) ?? 0)
+
+function powerOf(snapshot) {
+  const { status, settings, live } = snapshot
+  const pct = confirmedPct(status)
+  const watts = pct === null ? null : `${Math.round((pct * settings.heaterPowerW) / 100)} W`
+  return {
+    confirmed: formatPower(pct),
     wanted: wantedPct(snapshot),
-    byPid: snapshot.status?.pid?.on,
-    live: snapshot.live,
-  }))
-  const setPower = pct => send({ pct: clampTo(RANGES.powerPct, Math.round(pct)) }, { debounced: true })
+    live,
+    note: isLimit(status) ? `At most, ${watts}` : watts,
+  }
+}
+
+export default function HeaterControl({ controllerId, title, testID = 'power' }) {
+  const { pending, send, reason, disabled, getSnapshot } = useStageCommand(controllerId, 'set_power')
+  const { confirmed, wanted, note, live } = useSnapshot(controllerId, powerOf)
+  const setPower = pct => send({ pct: clampTo(RANGES.powerPct, pct) }, { debounced: true })
 
   return (
-    <View style={styles.control}>
-      <SetpointReadout
-        value={confirmed}
-        pending={pending?.name === 'set_power' && formatPower(pending.args.pct)}
-        stale={!live}
-        testID={testID}
-      />
+    <View>
+      <Row>
+        {title && <AppText kind='heading'>{title}</AppText>}
+        <AppText kind='readout' color={live ? colors.ink : colors.quiet} testID={testID} style={styles.value}>
+          {confirmed}
+        </AppText>
+        {pending?.name === 'set_power' ? (
+          <Asked value={formatPower(pending.args.pct)} testID={`${testID}-asked`} />
+        ) : (
+          <Hint>{note}</Hint>
+        )}
+      </Row>
       <Slider label='Heater power' range={RANGES.powerPct} value={wanted} disabled={disabled} onChange={setPower} />
       <Steppers
         fine={1}
@@ -39,11 +57,12 @@ export default function HeaterControl({ controllerId, testID = 'power' }) {
         disabled={disabled}
         onStep={step => setPower(wantedPct(getSnapshot()) + step)}
       />
-      <Hint>{reason ?? (byPid && 'PID is setting the power. Changing it here turns PID off.')}</Hint>
+      <Hint style={styles.reason}>{reason}</Hint>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  control: { gap: space.s },
+  value: { flexGrow: 1 },
+  reason: { marginTop: space.s },
 })

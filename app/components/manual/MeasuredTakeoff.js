@@ -1,99 +1,61 @@
-import ValveClosedIcon from '@mdi/svg/svg/valve-closed.svg'
-import { useState } from 'react'
 import { RANGES } from '../../../protocol/ranges'
-import { formatSpan, formatVolume } from '../../../protocol/wording/format'
+import { formatVolume } from '../../../protocol/wording/format'
 import { VALVE_NAMES } from '../../../protocol/wording/names'
-import { lacksVapour } from '../../domain/still'
-import { useSnapshot } from '../../hooks/storeQueries'
+import { useServices } from '../../context/ServicesContext'
+import { openProductValve } from '../../domain/still'
+import { useLastUsed, useSnapshot } from '../../hooks/storeQueries'
 import useNumberDraft from '../../hooks/useNumberDraft'
+import useProductValve from '../../hooks/useProductValve'
 import useValve from '../../hooks/useValve'
-import { colors } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import AppText from '../core/AppText'
-import Card from '../core/Card'
 import Hint from '../core/Hint'
-import Note from '../core/Note'
 import Progress from '../core/Progress'
+import RadioGroup from '../core/RadioGroup'
 import { NumberEntry } from '../forms/NumberField'
-import ProductValveChoice from './ProductValveChoice'
 
 const FIRST_VOLUME_ML = 300
 
-function progressOf({ status, temperatures, live }) {
-  if (!status?.measured) return null
-  const { valve, targetMl, takenMl, done } = status.measured
-  // Two open valves share the rate.
-  const mlH = status.rateMlH / (status.valves.heads && status.valves.takeoff ? 2 : 1)
-  const flows = mlH > 0 && !lacksVapour(status, temperatures)
-  const left = flows ? `${formatSpan(((targetMl - takenMl) / mlH) * 3600)} left` : 'nothing is flowing'
-  return {
-    valve,
-    done,
-    live,
-    left,
-    share: takenMl / targetMl,
-    taken: formatVolume(takenMl),
-    target: formatVolume(targetMl),
-  }
-}
-
-function MeasuredProgress({ controllerId, disabled, onShut }) {
-  const progress = useSnapshot(controllerId, progressOf)
-  if (!progress) return null
-  const { valve, done, live, left, share, taken, target } = progress
-  if (done) return <Note tone='good' testID='measured'>{`${VALVE_NAMES[valve]} shut after ${taken}.`}</Note>
-
+function UnderWay({ controllerId, measured: { valve, takenMl, targetMl } }) {
+  const { send, disabled } = useValve(controllerId, valve)
   return (
     <>
-      <AppText kind='strong' color={live ? colors.ink : colors.quiet} testID='measured'>
-        {`${VALVE_NAMES[valve]}: ${taken} of ${target}, ${left}`}
-      </AppText>
-      <Progress label='Volume taken' done={share} />
-      <ActionButton icon={ValveClosedIcon} label='Shut now' disabled={disabled} onPress={() => onShut(valve)} />
+      <AppText kind='strong'>{`${VALVE_NAMES[valve]}: ${formatVolume(takenMl)} of ${formatVolume(targetMl)}`}</AppText>
+      <Progress label='Volume taken' done={takenMl / targetMl} />
+      <ActionButton label='Shut now' disabled={disabled} onPress={() => send({ open: false })} />
     </>
   )
 }
 
 /** "Take this much, then shut." The controller counts, so it holds with the phone off. */
-export default function MeasuredTakeoff({ controllerId }) {
-  const [volumeMl, setVolumeMl] = useState(FIRST_VOLUME_ML)
-  const [chosen, setChosen] = useState(null)
-  const { taking, suggested } = useSnapshot(controllerId, ({ status }) => ({
-    taking: status?.measured?.done === false,
-    suggested: status?.valves.takeoff ? 'takeoff' : 'heads',
-  }))
-  const valve = chosen ?? suggested
-  const { send, pending, reason, disabled, confirmation } = useValve(controllerId, valve)
+export default function MeasuredTakeoff({ controllerId, onSent }) {
+  const { stores } = useServices()
+  const measured = useSnapshot(controllerId, ({ status }) => status?.measured ?? null)
+  const volumeMl = useLastUsed(controllerId, ({ measuredMl }) => measuredMl ?? FIRST_VOLUME_ML)
+  const valve = useProductValve(controllerId, openProductValve)
+  const { send, pending, reason, disabled, confirmation } = useValve(controllerId, valve.value, onSent)
   const draft = useNumberDraft({ value: volumeMl, range: RANGES.stopAfterMl })
+  if (measured?.done === false) return <UnderWay controllerId={controllerId} measured={measured} />
 
   function take(stopAfterMl) {
-    setVolumeMl(stopAfterMl)
-    setChosen(valve)
+    stores.lastUsed.update(controllerId, { measuredMl: stopAfterMl })
     send({ open: true, stopAfterMl })
   }
 
+  const result = measured && `${VALVE_NAMES[measured.valve]} shut after ${formatVolume(measured.takenMl)}.`
   return (
-    <Card title='Measured take-off'>
-      <MeasuredProgress
-        controllerId={controllerId}
+    <>
+      <RadioGroup unlabelled {...valve} disabled={disabled} />
+      <NumberEntry
+        label='Volume'
+        button='Take, then shut'
+        draft={draft}
+        busy={Boolean(pending?.args.stopAfterMl)}
         disabled={disabled}
-        onShut={name => send({ valve: name, open: false })}
+        onSubmit={take}
       />
-      {!taking && (
-        <>
-          <ProductValveChoice value={valve} disabled={disabled} onChange={setChosen} />
-          <NumberEntry
-            label='Volume'
-            button='Take, then shut'
-            draft={draft}
-            busy={Boolean(pending?.args.stopAfterMl)}
-            disabled={disabled}
-            onSubmit={take}
-          />
-        </>
-      )}
-      <Hint>{reason ?? 'The controller shuts the valve itself, even with this device off.'}</Hint>
+      <Hint>{reason ?? result ?? 'The controller counts, even with this device off.'}</Hint>
       {confirmation}
-    </Card>
+    </>
   )
 }

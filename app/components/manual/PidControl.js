@@ -1,36 +1,41 @@
-import { useState } from 'react'
 import { SENSORS } from '../../../protocol/equipment'
 import { RANGES } from '../../../protocol/ranges'
-import { formatTemperature } from '../../../protocol/wording/format'
 import { SENSOR_NAMES } from '../../../protocol/wording/names'
+import { useServices } from '../../context/ServicesContext'
 import { settingsProblems } from '../../domain/forms'
-import { PID_OFF } from '../../domain/fullStatus'
-import { useSnapshot } from '../../hooks/storeQueries'
+import { describeGoal } from '../../domain/nextStep'
+import { isFitted } from '../../domain/still'
+import { useLastUsed, useSnapshot } from '../../hooks/storeQueries'
 import useCommand from '../../hooks/useCommand'
 import useNumberDraft from '../../hooks/useNumberDraft'
-import Card from '../core/Card'
 import Hint from '../core/Hint'
 import RadioGroup from '../core/RadioGroup'
 import SwitchRow from '../core/SwitchRow'
 import { NumberEntry } from '../forms/NumberField'
 
 const FIRST_GOAL = { targetC: 65, sensor: 'mash' }
-const SENSOR_OPTIONS = SENSORS.map(value => ({ value, label: SENSOR_NAMES[value] }))
 
-const describeGoal = ({ targetC, sensor }) =>
-  `${SENSOR_NAMES[sensor]?.toLowerCase() ?? 'its probe'} at ${formatTemperature(targetC)}`
+function describeSwitch(pid, asked) {
+  if (asked) return asked.on ? `Asked: hold the ${describeGoal(asked)}` : 'Asked: off'
+  if (!pid) return 'Unknown'
+  return pid.on ? `Holding the ${describeGoal(pid)}` : 'Off'
+}
+
+const pidOf = ({ pid, status }) => ({ pid, sensors: SENSORS.filter(sensor => isFitted(status, sensor)) })
 
 export default function PidControl({ controllerId }) {
-  const { pending, send, reason, disabled, getSnapshot } = useCommand(controllerId, 'set_pid')
-  const pid = useSnapshot(controllerId, ({ status }) => status?.pid ?? PID_OFF)
-  // While PID is off, the goal is only a plan on this screen.
-  const [plan, setPlan] = useState({
-    targetC: pid.targetC ?? FIRST_GOAL.targetC,
-    sensor: pid.sensor ?? FIRST_GOAL.sensor,
-  })
-  const pendingPid = pending?.name === 'set_pid' ? pending.args : null
-  const wanted = pendingPid ?? pid
-  const goal = wanted.on ? { targetC: wanted.targetC ?? plan.targetC, sensor: wanted.sensor ?? plan.sensor } : plan
+  const { stores, notices } = useServices()
+  const { pending, send, disabled, getSnapshot } = useCommand(controllerId, 'set_pid')
+  const { pid, sensors } = useSnapshot(controllerId, pidOf)
+  // While PID is off, the goal is only a plan on this device.
+  const plan = useLastUsed(controllerId, ({ pidGoal }) => pidGoal ?? FIRST_GOAL)
+  const asked = pending?.name === 'set_pid' ? pending.args : null
+  const wanted = asked ?? pid
+  const inForce = wanted?.on ? wanted : {}
+  const goal = {
+    targetC: inForce.targetC ?? plan.targetC,
+    sensor: inForce.sensor ?? (sensors.includes(plan.sensor) ? plan.sensor : sensors[0]),
+  }
 
   const target = useNumberDraft({
     value: goal.targetC,
@@ -38,44 +43,56 @@ export default function PidControl({ controllerId }) {
     validate: targetC => settingsProblems('set_pid', { on: true, targetC }, getSnapshot().settings)[0]?.message,
   })
 
-  function changeGoal(change, on = wanted.on) {
-    const next = { ...goal, ...change }
-    setPlan(next)
-    if (on) send({ on, ...next })
+  function changeGoal(change, on = wanted?.on) {
+    const pidGoal = { ...goal, ...change }
+    stores.lastUsed.update(controllerId, { pidGoal })
+    if (on) send({ on, ...pidGoal })
+  }
+
+  function setTarget(targetC) {
+    changeGoal({ targetC })
+    if (!wanted?.on) notices.toast(`Switch PID on to hold the ${describeGoal({ ...goal, targetC })}.`)
   }
 
   function toggle() {
-    if (!wanted.on) return target.submit(targetC => changeGoal({ targetC }, true))
-    setPlan(goal)
+    if (!wanted?.on) return target.submit(targetC => changeGoal({ targetC }, true))
+    changeGoal({}, false)
     return send({ on: false, ...goal })
   }
 
-  const pendingText = pendingPid && (pendingPid.on ? `Asked: hold the ${describeGoal(pendingPid)}` : 'Asked: off')
   return (
-    <Card title='Hold a temperature'>
+    <>
       <SwitchRow
         label='PID'
-        detail={[pid.on ? `Holding the ${describeGoal(pid)}` : 'Off', pendingText].filter(Boolean).join('. ')}
-        value={pid.on}
-        busy={pendingPid !== null}
+        detail={describeSwitch(pid, asked)}
+        value={pid?.on ?? null}
+        busy={asked !== null}
         disabled={disabled}
         onChange={toggle}
       />
       <NumberEntry
         label='Target temperature'
         button='Set target'
+        kind={target.isEdited ? 'accent' : 'plain'}
         draft={target}
+        unsent={target.isEdited}
         disabled={disabled}
-        onSubmit={targetC => changeGoal({ targetC })}
+        onSubmit={setTarget}
       />
       <RadioGroup
         label='Probe to follow'
-        options={SENSOR_OPTIONS}
+        options={sensors.map(value => ({ value, label: SENSOR_NAMES[value] }))}
         value={goal.sensor}
         disabled={disabled}
         onChange={sensor => changeGoal({ sensor })}
       />
-      <Hint>{reason}</Hint>
-    </Card>
+      {!disabled && (
+        <Hint>
+          {pid?.on === false
+            ? `Once on, PID holds the ${describeGoal(goal)}.`
+            : 'Setting the power by hand turns PID off.'}
+        </Hint>
+      )}
+    </>
   )
 }

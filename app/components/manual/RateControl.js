@@ -1,35 +1,65 @@
-import { StyleSheet, View } from 'react-native'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { controlOf } from '../../../protocol/commands'
 import { clampTo, RANGES } from '../../../protocol/ranges'
 import { formatRate, formatRateEquivalents, RATE_UNIT, rateIn } from '../../../protocol/wording/format'
 import { settingsProblems } from '../../domain/forms'
 import { useLastUsed, useSnapshot } from '../../hooks/storeQueries'
-import useCommand from '../../hooks/useCommand'
 import useNumberDraft from '../../hooks/useNumberDraft'
-import { space } from '../../style/tokens'
+import useStageCommand from '../../hooks/useStageCommand'
+import { space, TOUCH_SIZE } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Hint from '../core/Hint'
 import Row from '../core/Row'
 import { NumberEntry } from '../forms/NumberField'
-import SetpointReadout from './SetpointReadout'
 import Steppers from './Steppers'
+
+// A number pad has no letters, so a button goes through the units in which a rate may be typed.
+const UNITS = [
+  ...Object.values(RATE_UNIT).map(({ label, mlH }) => ({ label, worth: mlH })),
+  { label: 'ml/min', worth: 60 },
+]
 
 const wantedMlH = ({ pending, status }) => pending[controlOf('set_rate')]?.args.mlH ?? Math.round(status?.rateMlH ?? 0)
 
-export default function RateControl({ controllerId, testID = 'rate' }) {
-  const { pending, send, reason, disabled, getSnapshot } = useCommand(controllerId, 'set_rate')
-  const { confirmed, wanted, settings, live } = useSnapshot(controllerId, snapshot => ({
-    confirmed: snapshot.status?.rateMlH ?? null,
-    wanted: wantedMlH(snapshot),
-    settings: snapshot.settings,
-    live: snapshot.live,
-  }))
-  const recent = useLastUsed(controllerId, lastUsed => lastUsed.recentRates ?? [])
+const rateOf = snapshot => ({
+  wanted: wantedMlH(snapshot),
+  settings: snapshot.settings,
+  // A controller that reports no flow gives the test's flow as its rate, which is nothing to step from.
+  isMasked: snapshot.status?.valveTest?.done === false && snapshot.status.flowMlH === null,
+})
+
+function RecentRates({ controllerId, rateUnit, disabled, onChoose }) {
+  const recent = useLastUsed(controllerId, ({ recentRates = [] }) => [...recentRates].sort((a, b) => a - b))
+  return (
+    <Row wrap style={styles.recent}>
+      <Hint>{recent.length > 0 ? 'Recent' : 'Recent rates will be listed here.'}</Hint>
+      {recent.map(mlH => (
+        <ActionButton
+          key={mlH}
+          label={rateIn(mlH, rateUnit)}
+          ariaLabel={`Use ${formatRate(mlH, rateUnit)}`}
+          disabled={disabled}
+          onPress={() => onChoose(mlH)}
+        />
+      ))}
+    </Row>
+  )
+}
+
+/** Sets the take-off rate, typed or in steps. Unless it is `brief`, it adds the rate in drops and the recent rates. */
+export default function RateControl({ controllerId, brief }) {
+  const { send, disabled, getSnapshot } = useStageCommand(controllerId, 'set_rate')
+  const { wanted, settings, isMasked } = useSnapshot(controllerId, rateOf)
   const { rateUnit, valveFlowMlH = Infinity } = settings
+  const [unit, setUnit] = useState(undefined)
+  const unitLabel = (unit ?? RATE_UNIT[rateUnit]).label
+  const nextUnit = UNITS[(UNITS.findIndex(({ label }) => label === unitLabel) + 1) % UNITS.length]
   const draft = useNumberDraft({
     value: wanted,
     range: RANGES.rateMlH,
     rateUnit,
+    unit,
     validate: mlH => settingsProblems('set_rate', { mlH }, settings)[0]?.message,
   })
 
@@ -44,47 +74,48 @@ export default function RateControl({ controllerId, testID = 'rate' }) {
   }
 
   return (
-    <View style={styles.control}>
-      <View>
-        <SetpointReadout
-          value={formatRate(confirmed, rateUnit)}
-          pending={pending && formatRate(pending.args.mlH, rateUnit)}
-          stale={!live}
-          testID={testID}
+    <>
+      <NumberEntry
+        compact
+        label='Take-off rate'
+        unit={unitLabel}
+        button='Set rate'
+        kind={draft.isEdited ? 'accent' : 'plain'}
+        draft={draft}
+        unsent={draft.isEdited}
+        disabled={disabled}
+        onSubmit={setRate}
+      >
+        <ActionButton
+          repeatable
+          label={unitLabel}
+          ariaLabel={`Unit: ${unitLabel}`}
+          accessibilityHint={`Changes to ${nextUnit.label}`}
+          disabled={disabled}
+          onPress={() => setUnit(nextUnit)}
+          style={styles.unit}
         />
-        <Hint testID='rate-equivalents'>{confirmed !== null && formatRateEquivalents(confirmed)}</Hint>
-      </View>
-      <NumberEntry label='Take-off rate' button='Set rate' draft={draft} disabled={disabled} onSubmit={setRate} />
+      </NumberEntry>
       <Steppers
         fine={10}
         coarse={100}
         show={mlH => rateIn(mlH, rateUnit)}
         unit={RATE_UNIT[rateUnit].label}
-        disabled={disabled}
+        disabled={disabled || isMasked}
         onStep={stepBy}
       />
-      {recent.length > 0 && (
-        <Row wrap style={styles.recent}>
-          <Hint>Recent</Hint>
-          {[...recent]
-            .sort((a, b) => a - b)
-            .map(mlH => (
-              <ActionButton
-                key={mlH}
-                label={rateIn(mlH, rateUnit)}
-                ariaLabel={`Use ${formatRate(mlH, rateUnit)}`}
-                disabled={disabled}
-                onPress={() => setRate(mlH)}
-              />
-            ))}
-        </Row>
+      {!brief && (
+        <>
+          <Hint testID='rate-equivalents'>{formatRateEquivalents(wanted)}</Hint>
+          <RecentRates controllerId={controllerId} rateUnit={rateUnit} disabled={disabled} onChoose={setRate} />
+        </>
       )}
-      <Hint>{reason}</Hint>
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  control: { gap: space.s },
-  recent: { gap: 6 },
+  unit: { minWidth: 68, paddingHorizontal: space.xs },
+  // It keeps its room while empty, or the first rate set would move the buttons.
+  recent: { minHeight: TOUCH_SIZE, gap: 6 },
 })

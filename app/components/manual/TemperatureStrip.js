@@ -1,20 +1,56 @@
-import { StyleSheet } from 'react-native'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { SENSORS } from '../../../protocol/equipment'
-import { space } from '../../style/tokens'
-import Row from '../core/Row'
-import Temperature from '../still/Temperature'
+import { formatDegrees } from '../../../protocol/wording/format'
+import { SENSOR_NAMES } from '../../../protocol/wording/names'
+import { isFitted } from '../../domain/still'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useScreenSize from '../../hooks/useScreenSize'
+import { colors, TOUCH_SIZE } from '../../style/tokens'
+import AppText from '../core/AppText'
 
-export default function TemperatureStrip({ controllerId }) {
+const SHORT_NAMES = { ...SENSOR_NAMES, takeoff: 'Node', vent: 'Vent' }
+
+const readingsOf = ({ status, temperatures, live }) =>
+  SENSORS.filter(sensor => isFitted(status, sensor)).map(sensor => ({
+    sensor,
+    live,
+    value: formatDegrees(temperatures[sensor]),
+  }))
+
+const Reading = memo(function Reading({ sensor, value, live, kind }) {
   return (
-    <Row wrap role='group' aria-label='Temperatures in °C' style={styles.strip}>
-      {SENSORS.map(sensor => (
-        <Temperature key={sensor} compact controllerId={controllerId} sensor={sensor} style={styles.cell} />
+    <View style={styles.cell}>
+      <AppText kind='caption' color={colors.quiet} maxFontSizeMultiplier={1.2}>
+        {SHORT_NAMES[sensor]}
+      </AppText>
+      <AppText
+        kind={kind}
+        color={live ? colors.ink : colors.quiet}
+        maxFontSizeMultiplier={1.1}
+        testID={`temp-${sensor}`}
+      >
+        {value}
+      </AppText>
+    </View>
+  )
+})
+
+/** Every fitted probe, for a page's toolbar. */
+export default function TemperatureStrip({ controllerId }) {
+  const readings = useSnapshot(controllerId, readingsOf)
+  const { isNarrow, isSideways } = useScreenSize()
+  return (
+    <View role='group' aria-label='Temperatures in °C' style={[styles.strip, !isSideways && styles.across]}>
+      {readings.map(reading => (
+        <Reading key={reading.sensor} kind={isNarrow || isSideways ? 'strong' : 'figure'} {...reading} />
       ))}
-    </Row>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: 0 },
-  cell: { flexGrow: 1, minWidth: '20%', alignItems: 'center', paddingHorizontal: space.xs / 2 },
+  strip: { flex: 1, minHeight: TOUCH_SIZE, overflow: 'hidden' },
+  across: { flexDirection: 'row' },
+  cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 })

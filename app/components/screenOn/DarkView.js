@@ -26,7 +26,7 @@ function useBurnInShift() {
 }
 
 /** Covers the screen for a long watch. It takes the whole of the touch that ends it, so nothing below is pressed. */
-export default function DarkView({ controllerId, onWake }) {
+export default function DarkView({ controllerId, lock, onWake }) {
   const { top, left, right } = useSafeAreaInsets()
   const transform = useBurnInShift()
   const [box, setBox] = useState(null)
@@ -41,7 +41,7 @@ export default function DarkView({ controllerId, onWake }) {
       style={[styles.night, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.shifting, { transform }]} onLayout={event => setBox(event.nativeEvent.layout)}>
-        {box && <DarkReadouts controllerId={controllerId} box={box} />}
+        {box && <DarkReadouts controllerId={controllerId} lock={lock} box={box} />}
       </View>
     </Pressable>
   )

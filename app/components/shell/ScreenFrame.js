@@ -5,7 +5,8 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePairedController, useSnapshot } from '../../hooks/storeQueries'
-import { colors, space, widths } from '../../style/tokens'
+import useScreenSize from '../../hooks/useScreenSize'
+import { colors, space, TOUCH_SIZE, widths } from '../../style/tokens'
 import ConnectionBadge from '../controllers/ConnectionBadge'
 import ActionButton from '../core/ActionButton'
 import AppText from '../core/AppText'
@@ -16,10 +17,11 @@ import ScreenFallback from './ScreenFallback'
 
 function TopBar({ title, subtitle, controllerId, isForm, onBack }) {
   const { top } = useSafeAreaInsets()
+  const { isSideways } = useScreenSize()
   const connection = useSnapshot(controllerId, snapshot => snapshot.connection)
   return (
     <View role='banner' style={[styles.bar, { paddingTop: top }]}>
-      <Row style={[styles.row, !onBack && styles.indented]}>
+      <Row style={[styles.row, isSideways && styles.low, !onBack && styles.indented]}>
         {onBack && (
           <ActionButton kind='bare' iconOnly icon={isForm ? CloseIcon : ArrowLeftIcon} label='Back' onPress={onBack} />
         )}
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     paddingRight: space.m,
     gap: space.xs,
   },
+  low: { minHeight: TOUCH_SIZE },
   indented: { paddingLeft: space.l },
   titles: { flex: 1 },
 })

@@ -1,53 +1,97 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { outletOf } from '../../../protocol/equipment'
-import { isMashing } from '../../domain/still'
+import { outletOf, OUTLETS, PRODUCT_VALVES, SENSORS } from '../../../protocol/equipment'
+import { formatPower, formatTemperature } from '../../../protocol/wording/format'
+import { SENSOR_NAMES } from '../../../protocol/wording/names'
+import { mashTargetC } from '../../domain/stages'
+import { equipmentOf, hasValve, isFitted } from '../../domain/still'
 import { useSnapshot } from '../../hooks/storeQueries'
-import { space } from '../../style/tokens'
+import useScreenSize from '../../hooks/useScreenSize'
+import { colors, space } from '../../style/tokens'
+import AppText from '../core/AppText'
 import Card from '../core/Card'
-import StillDrawing from './StillDrawing'
-import Temperature from './Temperature'
+import Quantity from '../core/Quantity'
+import StillDrawing, { DRAWING_ROWS, DRAWING_WIDTH } from './StillDrawing'
 
-const TOP_TO_BOTTOM = ['vent', 'takeoff', 'column', 'boiler', 'mash']
+const LABELS = { ...SENSOR_NAMES, heater: 'Heater', target: 'Target' }
+const TEST_IDS = { heater: 'power', target: 'target' }
 
-const drawn = ({ status, settings }) => ({
-  valves: status?.valves,
-  outlets: { heads: outletOf('heads', settings), takeoff: outletOf('takeoff', settings) },
-  heating: status?.powerPct > 0,
-  mashing: isMashing(status ?? {}),
+function drawingOf({ status, settings }) {
+  const isOpen = outlet => PRODUCT_VALVES.some(valve => status?.valves[valve] && outletOf(valve, settings) === outlet)
+  const outlets = OUTLETS.filter(outlet => isFitted(status, `valve${outlet}`))
+  const equipment = equipmentOf(status)
+  return {
+    equipment,
+    probes: SENSORS.filter(sensor => isFitted(status, sensor)),
+    outlets: Object.fromEntries(outlets.map(outlet => [outlet, isOpen(outlet)])),
+    water: hasValve(status, 'cooling') ? status?.valves.cooling === true : undefined,
+    heating: status?.powerPct > 0,
+    collecting: equipment === 'pot' && (status.flowMlH ?? status.rateMlH) > 0,
+  }
+}
+
+/** Null for a probe that is not fitted. */
+function valueOf(name, { status, temperatures }) {
+  if (name === 'heater') return formatPower(status?.powerPct)
+  if (name === 'target') return formatTemperature(mashTargetC(status))
+  return isFitted(status, name) ? formatTemperature(temperatures[name]) : null
+}
+
+const rowsOf = snapshot =>
+  DRAWING_ROWS[equipmentOf(snapshot.status)].map(row => ({ ...row, value: valueOf(row.name, snapshot) }))
+
+const ValueRow = memo(function ValueRow({ name, height, value, kind, live }) {
+  return (
+    <View style={[styles.row, { height }]}>
+      {value && (
+        <>
+          <AppText kind='note' color={colors.quiet} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+            {LABELS[name]}
+          </AppText>
+          <Quantity
+            kind={kind}
+            value={value}
+            color={live ? colors.ink : colors.quiet}
+            testID={TEST_IDS[name] ?? `temp-${name}`}
+          />
+        </>
+      )}
+    </View>
+  )
 })
 
-/** The drawing, with each temperature beside its probe. `isDuplicate` is for a screen that shows them elsewhere too. */
-export default function StillCard({ controllerId, isDuplicate, children }) {
-  const drawing = useSnapshot(controllerId, drawn)
-  const live = useSnapshot(controllerId, snapshot => snapshot.live)
+function Values({ controllerId, live }) {
+  const rows = useSnapshot(controllerId, rowsOf)
+  const largeKind = useScreenSize().isNarrow ? 'readout' : 'display'
+  return rows.map(({ name, height, value, isLarge }) => (
+    <ValueRow key={name} name={name} height={height} value={value} kind={isLarge ? largeKind : 'figure'} live={live} />
+  ))
+}
 
+/** The equipment as a drawing, with each value beside its part. */
+export default function StillCard({ controllerId, children }) {
+  const { drawing, live } = useSnapshot(controllerId, snapshot => ({
+    drawing: drawingOf(snapshot),
+    live: snapshot.live,
+  }))
   return (
-    <Card>
-      <View style={styles.still}>
+    <Card dense testID={`equipment-${drawing.equipment}`}>
+      <View style={styles.values}>
         <View style={[styles.drawing, !live && styles.stale]}>
-          <StillDrawing probes {...drawing} />
+          <StillDrawing {...drawing} />
         </View>
-        <View style={styles.temperatures}>
-          {TOP_TO_BOTTOM.map(sensor => (
-            <Temperature
-              key={sensor}
-              controllerId={controllerId}
-              sensor={sensor}
-              isDuplicate={isDuplicate}
-              style={styles.band}
-            />
-          ))}
-        </View>
+        <Values controllerId={controllerId} live={live} />
       </View>
-      {children}
+      {children && <View style={styles.below}>{children}</View>}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  still: { flexDirection: 'row', gap: space.s },
-  drawing: { flex: 1, height: 320, alignSelf: 'center' },
+  values: { paddingLeft: DRAWING_WIDTH + space.xs },
+  drawing: { position: 'absolute', top: 0, bottom: 0, left: 0, width: DRAWING_WIDTH },
   stale: { opacity: 0.4 },
-  temperatures: { flex: 1, minWidth: 132 },
-  band: { flexGrow: 1, minHeight: 64, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  label: { flex: 1 },
+  below: { paddingTop: space.s, borderTopWidth: 1, borderColor: colors.rule },
 })

@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
+import { stageKeyOf } from '../../domain/stages'
 import { useSnapshot, useUrgentControllers } from '../storeQueries'
 
 export const IDLE_MINUTES = 3
 
-// A mash's heating is one state for all its pauses, so the pause counts as part of the stage.
-const stageOf = ({ live, status }) => (live && status ? `${status.mode}/${status.state}/${status.run?.pause}` : null)
+// A wait needs a person, so it counts as a new stage.
+const stageOf = ({ live, status }) => (live ? `${stageKeyOf(status)}/${status.run?.waitingFor}` : null)
 
 /**
  * When the dark view shows. It belongs to one stage of one live controller on one `screen`, with no alarm or

@@ -1,0 +1,111 @@
+import CloseIcon from '@mdi/svg/svg/close.svg'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useScreenOn } from '../../context/ScreenOnContext'
+import { useGuardedChange } from '../../context/TapGuardContext'
+import { describeLockProblem, describeWait, listWarnings } from '../../domain/warnings'
+import { useSnapshot } from '../../hooks/storeQueries'
+import useCommand from '../../hooks/useCommand'
+import useScreenSize from '../../hooks/useScreenSize'
+import { colors, space, widths } from '../../style/tokens'
+import OfflineNote from '../controllers/OfflineNote'
+import ActionButton from '../core/ActionButton'
+import AppText from '../core/AppText'
+import Note from '../core/Note'
+import Row from '../core/Row'
+
+function Wait({ controllerId, wait: { id, title, body, left } }) {
+  const { send, pending, offered, disabled } = useCommand(controllerId, 'continue_run', { waitId: id })
+  const { isSideways, isWide } = useScreenSize()
+  const isOneRow = isSideways || isWide
+  useGuardedChange(id)
+  return (
+    <View role='alert' testID='wait' style={[styles.wait, isOneRow && styles.oneRow]}>
+      <View style={isOneRow && styles.fill}>
+        <Row wrap spread={!isOneRow} style={styles.head}>
+          <AppText kind='figure'>{title}</AppText>
+          {left && <AppText kind='strong' color={colors.caution} aria-live='off'>{`${left} left`}</AppText>}
+        </Row>
+        <AppText kind='note'>{body}</AppText>
+      </View>
+      {offered && (
+        <ActionButton
+          kind='accent'
+          label='Continue'
+          busy={pending !== null}
+          disabled={disabled}
+          onPress={() => send()}
+          style={styles.answer}
+        />
+      )}
+    </View>
+  )
+}
+
+function Warning({ controllerId, warning: { id, title, body, dismissible } }) {
+  const { send, pending, disabled } = useCommand(controllerId, 'dismiss', { conditionId: id })
+  const dismiss = dismissible && (
+    <ActionButton
+      kind='bare'
+      iconOnly
+      icon={CloseIcon}
+      label={`Dismiss: ${title}`}
+      busy={pending !== null}
+      disabled={disabled}
+      onPress={() => send()}
+    />
+  )
+  return (
+    <Note role='alert' tone='caution' testID='warning' title={title} aside={dismiss}>
+      {body || undefined}
+    </Note>
+  )
+}
+
+const conditionsOf = snapshot => ({ wait: describeWait(snapshot), warnings: listWarnings(snapshot) })
+
+/**
+ * Whatever needs a person, gravest first. It stands below the page, where it is always in view and where its coming
+ * moves no control.
+ */
+export default function Conditions({ controllerId, children }) {
+  const { wait, warnings } = useSnapshot(controllerId, conditionsOf)
+  const lockProblem = describeLockProblem(useScreenOn().lock)
+  return (
+    <ScrollView
+      role='region'
+      aria-label='Warnings'
+      tabIndex={wait || warnings.length > 0 ? 0 : undefined}
+      style={styles.scroller}
+      contentContainerStyle={styles.list}
+    >
+      <OfflineNote controllerId={controllerId} />
+      {wait && <Wait controllerId={controllerId} wait={wait} />}
+      {warnings.map(warning => (
+        <Warning key={warning.id} controllerId={controllerId} warning={warning} />
+      ))}
+      {children}
+      {lockProblem && (
+        <Note tone='caution' testID='lock-warning'>
+          {lockProblem}
+        </Note>
+      )}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', backgroundColor: colors.cautionWash },
+  list: { width: '100%', maxWidth: widths.wide, alignSelf: 'center' },
+  wait: { padding: space.m, paddingBottom: space.l, gap: space.s },
+  // The button leads, so that it is far from Emergency stop in the opposite corner.
+  oneRow: {
+    flexDirection: 'row-reverse',
+    gap: space.l,
+    alignItems: 'center',
+    paddingTop: space.s,
+    paddingBottom: space.s,
+  },
+  head: { rowGap: 0, columnGap: space.m },
+  fill: { flex: 1 },
+  answer: { minHeight: 60, minWidth: 200 },
+})
