@@ -11,7 +11,7 @@ const Unit = memo(function Unit({ isLarge, color, children }) {
 
 /** A value such as "78.3 °C", with its unit in smaller type so that the figures stand out. */
 export default function Quantity({ value, kind = 'figure', color, ...rest }) {
-  const [number, unit] = value.split(' ')
+  const [number, unit] = value.split(/\s/)
   return (
     <AppText kind={kind} color={color} maxFontSizeMultiplier={1.2} {...rest}>
       {number}
