@@ -1,4 +1,7 @@
 import { COOLING_FROM_C, outletOf, partOf, PRODUCT_VALVES, STANDARD_PARTS, VAPOUR_C } from '../../protocol/equipment.js'
+import { SENSOR_NAMES } from '../../protocol/wording/names.js'
+
+export const SHORT_SENSOR_NAMES = { ...SENSOR_NAMES, takeoff: 'Node', vent: 'Vent' }
 
 export const isFitted = (status, part) => (status?.fitted ?? STANDARD_PARTS).includes(part)
 

@@ -39,12 +39,12 @@ export function takeoffWarning(snapshot) {
 export function describeRate(snapshot) {
   const { status, settings } = snapshot
   const warning = status && takeoffWarning(snapshot)
-  const isUnmetered = status && (status.mode === 'distillation' || !hasProductValve(status))
+  const isEstimate = status?.run?.estimated && (status.mode === 'distillation' || !hasProductValve(status))
   return {
     label: warning ? 'Rate set' : 'Take-off rate',
     value: formatRate(status?.rateMlH, settings.rateUnit),
     warning,
-    note: isUnmetered && status.run?.estimated ? 'Estimated from the heat' : null,
+    note: isEstimate ? 'Estimated from the heat' : null,
   }
 }
 
@@ -65,9 +65,9 @@ function describeMeasured(snapshot) {
   }
 }
 
-function presentFraction({ mode, state, valves, run }) {
+/** For when no jar is being filled. */
+function likelyFraction({ mode, state, valves }) {
   if (FRACTIONS.includes(state)) return state
-  if (presentJar(run)) return presentJar(run).fraction
   return valves.heads || mode === 'rectification' ? 'heads' : 'body'
 }
 
@@ -78,8 +78,8 @@ export function describeVolume(snapshot) {
   if (!status?.run?.collectedMl || equipmentOf(status) === 'tun') return null
 
   const { collectedMl, jarMl, estimated, program } = status.run
-  const fraction = presentFraction(status)
-  const jar = presentJar(status.run)
+  const jar = presentJar(status.run)?.toS === null ? presentJar(status.run) : null
+  const fraction = jar?.fraction ?? likelyFraction(status)
   const aimMl = status.state === 'heads' && program?.headsMl
   const jarShare = jar && jarMl ? jar.ml / jarMl : null
   const inJar = jar && `Jar ${jar.number}: ${formatVolume(jar.ml)}${jarMl ? ` of ${formatVolume(jarMl)}` : ''}`

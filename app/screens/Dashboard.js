@@ -59,12 +59,13 @@ export default function Dashboard({ route }) {
         second={isStillBeside ? still : graph}
         third={
           <>
-            <LimitsCard controllerId={controllerId} names={distilling ? ['cutoff', 'jarSize', 'alerts'] : ['alerts']} />
+            {distilling && <LimitsCard controllerId={controllerId} names={['cutoff', 'jarSize', 'alerts']} />}
             <JarsCard controllerId={controllerId} />
             <ReadingsCard controllerId={controllerId} showsRate={!distilling} />
             <Card dense>
               <KeepScreenOnSwitch />
             </Card>
+            {!distilling && <LimitsCard controllerId={controllerId} names={['alerts']} />}
             {running && <StartRunButton controllerId={controllerId} />}
           </>
         }

@@ -1,5 +1,5 @@
 import ChevronRightIcon from '@mdi/svg/svg/chevron-right.svg'
-import { memo } from 'react'
+import { memo, useId } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space, TOUCH_SIZE } from '../../style/tokens'
 import AppText from './AppText'
@@ -10,16 +10,17 @@ import Tappable from './Tappable'
 
 /** A line of a list: a label with any `detail` under it, and a `value` opposite. With `onPress` it is a button. */
 export default memo(function ListRow({ icon, label, detail, value, quiet, busy, disabled, onPress, testID }) {
+  const id = useId()
   const color = quiet || disabled ? colors.quiet : colors.ink
   const content = (
     <>
       {icon && <Icon source={icon} color={color} />}
       <View style={styles.text}>
         <AppText color={color}>{label}</AppText>
-        <Hint>{detail}</Hint>
+        <Hint id={`${id}detail`}>{detail}</Hint>
       </View>
       {value && (
-        <AppText kind='strong' color={color} testID={testID} style={styles.value}>
+        <AppText id={`${id}value`} kind='strong' color={color} testID={testID} style={styles.value}>
           {value}
         </AppText>
       )}
@@ -30,6 +31,7 @@ export default memo(function ListRow({ icon, label, detail, value, quiet, busy, 
     <Tappable
       role='button'
       aria-label={label}
+      aria-describedby={detail || value ? `${id}detail ${id}value` : undefined}
       accessibilityHint={[detail, value].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={onPress}

@@ -11,7 +11,6 @@ import OfflineNote from '../controllers/OfflineNote'
 import ActionButton from '../core/ActionButton'
 import AppText from '../core/AppText'
 import Note from '../core/Note'
-import Row from '../core/Row'
 
 function Wait({ controllerId, wait: { id, title, body, left } }) {
   const { send, pending, offered, disabled } = useCommand(controllerId, 'continue_run', { waitId: id })
@@ -21,10 +20,7 @@ function Wait({ controllerId, wait: { id, title, body, left } }) {
   return (
     <View role='alert' testID='wait' style={[styles.wait, isOneRow && styles.oneRow]}>
       <View style={isOneRow && styles.fill}>
-        <Row wrap spread={!isOneRow} style={styles.head}>
-          <AppText kind='figure'>{title}</AppText>
-          {left && <AppText kind='strong' color={colors.caution} aria-live='off'>{`${left} left`}</AppText>}
-        </Row>
+        <AppText kind='figure'>{title}</AppText>
         <AppText kind='note'>{body}</AppText>
       </View>
       {offered && (
@@ -36,6 +32,11 @@ function Wait({ controllerId, wait: { id, title, body, left } }) {
           onPress={() => send()}
           style={styles.answer}
         />
+      )}
+      {left && (
+        <AppText kind='strong' color={colors.caution} aria-live='off' style={styles.left}>
+          {`${left} left`}
+        </AppText>
       )}
     </View>
   )
@@ -75,7 +76,7 @@ export default function Conditions({ controllerId, children }) {
       role='region'
       aria-label='Warnings'
       tabIndex={wait || warnings.length > 0 ? 0 : undefined}
-      style={styles.scroller}
+      style={[styles.scroller, wait && styles.tall]}
       contentContainerStyle={styles.list}
     >
       <OfflineNote controllerId={controllerId} />
@@ -96,16 +97,11 @@ export default function Conditions({ controllerId, children }) {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', backgroundColor: colors.cautionWash },
   list: { width: '100%', maxWidth: widths.wide, alignSelf: 'center' },
-  wait: { padding: space.m, paddingBottom: space.l, gap: space.s },
-  // The button leads, so that it is far from Emergency stop in the opposite corner.
-  oneRow: {
-    flexDirection: 'row-reverse',
-    gap: space.l,
-    alignItems: 'center',
-    paddingTop: space.s,
-    paddingBottom: space.s,
-  },
-  head: { rowGap: 0, columnGap: space.m },
+  tall: { maxHeight: '65%' },
+  wait: { padding: space.m, paddingBottom: space.s, gap: space.s },
+  oneRow: { flexDirection: 'row', alignItems: 'center', paddingTop: space.s, paddingBottom: space.l, gap: space.l },
+  // It also keeps the button a finger's width from Emergency stop.
+  left: { textAlign: 'center' },
   fill: { flex: 1 },
-  answer: { minHeight: 60, minWidth: 200 },
+  answer: { minHeight: 60, minWidth: 160 },
 })

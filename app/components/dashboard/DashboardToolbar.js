@@ -3,7 +3,7 @@ import CogOutlineIcon from '@mdi/svg/svg/cog-outline.svg'
 import PlayOutlineIcon from '@mdi/svg/svg/play-outline.svg'
 import TuneVerticalIcon from '@mdi/svg/svg/tune-vertical.svg'
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSnapshot } from '../../hooks/storeQueries'
 import useScreenSize from '../../hooks/useScreenSize'
 import ActionButton from '../core/ActionButton'
@@ -29,7 +29,8 @@ export function StartRunButton({ controllerId, ...rest }) {
 /** The other screens, and then whichever of Start run and Stop run is of use. */
 export default function DashboardToolbar({ controllerId, running }) {
   const navigation = useNavigation()
-  const look = { stacked: !useScreenSize().isWide, style: styles.tool }
+  const { isWide } = useScreenSize()
+  const look = isWide ? { style: styles.roomy } : { stacked: true, style: styles.fill }
   const MainButton = running ? StopRunButton : StartRunButton
   return (
     <>
@@ -43,11 +44,13 @@ export default function DashboardToolbar({ controllerId, running }) {
           {...look}
         />
       ))}
+      {isWide && <View style={styles.fill} />}
       <MainButton controllerId={controllerId} {...look} />
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  tool: { flex: 1 },
+  fill: { flex: 1 },
+  roomy: { minWidth: 132 },
 })

@@ -2,14 +2,11 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SENSORS } from '../../../protocol/equipment'
 import { formatDegrees } from '../../../protocol/wording/format'
-import { SENSOR_NAMES } from '../../../protocol/wording/names'
-import { isFitted } from '../../domain/still'
+import { isFitted, SHORT_SENSOR_NAMES } from '../../domain/still'
 import { useSnapshot } from '../../hooks/storeQueries'
 import useScreenSize from '../../hooks/useScreenSize'
 import { colors, TOUCH_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
-
-const SHORT_NAMES = { ...SENSOR_NAMES, takeoff: 'Node', vent: 'Vent' }
 
 const readingsOf = ({ status, temperatures, live }) =>
   SENSORS.filter(sensor => isFitted(status, sensor)).map(sensor => ({
@@ -22,7 +19,7 @@ const Reading = memo(function Reading({ sensor, value, live, kind }) {
   return (
     <View style={styles.cell}>
       <AppText kind='caption' color={colors.quiet} maxFontSizeMultiplier={1.2}>
-        {SHORT_NAMES[sensor]}
+        {SHORT_SENSOR_NAMES[sensor]}
       </AppText>
       <AppText
         kind={kind}

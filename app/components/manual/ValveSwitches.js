@@ -70,7 +70,7 @@ export default function ValveSwitches({ controllerId }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', gap: 6, marginBottom: 2 },
   cell: { flex: 1 },
   valve: {
     flexGrow: 1,
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   open: { backgroundColor: colors.accentWash, borderColor: colors.ember },
   disabled: { backgroundColor: colors.card, borderColor: colors.rule },
   state: { gap: space.xs },
-  track: { width: 32, padding: 2, borderRadius: 9, backgroundColor: colors.quiet },
+  track: { width: 30, padding: 2, borderRadius: 9, backgroundColor: colors.quiet },
   trackOn: { backgroundColor: colors.ember, alignItems: 'flex-end' },
   thumb: { width: 14, height: 14, borderRadius: 7, backgroundColor: colors.page },
   faded: { opacity: 0.33 },

@@ -4,6 +4,7 @@ import FireIcon from '@mdi/svg/svg/fire.svg'
 import HandBackRightOutlineIcon from '@mdi/svg/svg/hand-back-right-outline.svg'
 import PauseIcon from '@mdi/svg/svg/pause.svg'
 import PencilOutlineIcon from '@mdi/svg/svg/pencil-outline.svg'
+import PinIcon from '@mdi/svg/svg/pin.svg'
 import PinOutlineIcon from '@mdi/svg/svg/pin-outline.svg'
 import PlayIcon from '@mdi/svg/svg/play.svg'
 import SkipNextOutlineIcon from '@mdi/svg/svg/skip-next-outline.svg'
@@ -22,15 +23,15 @@ import NextJarSheet from '../jars/NextJarSheet'
 import { MeasureSheet, PowerSheet, RateSheet, ReferenceSheet, SkipSheet, TakeOverSheet } from './stageSheets'
 
 const BUTTONS = {
-  hold: { label: 'Hold take-off', icon: PauseIcon },
+  hold: { label: 'Hold', ariaLabel: 'Hold take-off', icon: PauseIcon },
   goOn: { label: 'Go on', icon: PlayIcon, kind: 'accent' },
   nextJar: { label: 'Next jar', icon: BottleTonicPlusOutlineIcon },
-  rate: { label: 'Change rate', icon: WaterOutlineIcon },
-  power: { label: 'Change power', icon: FireIcon },
-  pin: { label: 'Pin as reference', icon: PinOutlineIcon },
-  reference: { label: 'New reference', icon: PinOutlineIcon },
-  measure: { label: 'Measured take-off', icon: BeakerOutlineIcon },
-  edit: { label: 'Edit program', icon: PencilOutlineIcon },
+  rate: { label: 'Rate', ariaLabel: 'Change rate', icon: WaterOutlineIcon },
+  power: { label: 'Power', ariaLabel: 'Change power', icon: FireIcon },
+  pin: { label: 'Pin', ariaLabel: 'Pin as reference', icon: PinOutlineIcon },
+  reference: { label: 'Reference', ariaLabel: 'Take the reference afresh', icon: PinIcon },
+  measure: { label: 'Measured', ariaLabel: 'Measured take-off', icon: BeakerOutlineIcon },
+  edit: { label: 'Edit', ariaLabel: 'Edit program', icon: PencilOutlineIcon },
   takeOver: { label: 'Take over', icon: HandBackRightOutlineIcon },
   skip: { label: 'Next stage', icon: SkipNextOutlineIcon },
 }
@@ -84,7 +85,7 @@ export default function RunActions({ controllerId, names }) {
   }
   const variants = { hold: stage.held && 'goOn', reference: !reference.isSet && !stage.inProgram && 'pin' }
 
-  function buttonFor({ name, disabled, busy }) {
+  function buttonFor({ name, disabled, busy }, isRowFull) {
     const shown = variants[name] || name
     const onPress = atOnce[shown] ?? (() => setSheet({ name, stageKey: stage.key }))
     return (
@@ -95,7 +96,7 @@ export default function RunActions({ controllerId, names }) {
         disabled={disabled}
         busy={busy}
         onPress={onPress}
-        style={styles.button}
+        style={[styles.button, !isRowFull && styles.even]}
       />
     )
   }
@@ -105,7 +106,7 @@ export default function RunActions({ controllerId, names }) {
     <View role='group' aria-label='Run controls' style={styles.rows}>
       {inRows(actions).map((row, index) => (
         <View key={index} style={styles.row}>
-          {row.map(buttonFor)}
+          {row.map(action => buttonFor(action, row.length === MOST_IN_A_ROW))}
         </View>
       ))}
       {sheet && <OpenSheet controllerId={controllerId} stage={stage} onClose={() => setSheet(null)} />}
@@ -115,6 +116,7 @@ export default function RunActions({ controllerId, names }) {
 
 const styles = StyleSheet.create({
   rows: { gap: 6 },
-  row: { flexDirection: 'row', gap: 6 },
-  button: { flex: 1, minHeight: 58 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1, minHeight: 52 },
+  even: { flexBasis: 0 },
 })

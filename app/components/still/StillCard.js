@@ -4,7 +4,7 @@ import { outletOf, OUTLETS, PRODUCT_VALVES, SENSORS } from '../../../protocol/eq
 import { formatPower, formatTemperature } from '../../../protocol/wording/format'
 import { SENSOR_NAMES } from '../../../protocol/wording/names'
 import { mashTargetC } from '../../domain/stages'
-import { equipmentOf, hasValve, isFitted } from '../../domain/still'
+import { equipmentOf, hasValve, isFitted, SHORT_SENSOR_NAMES } from '../../domain/still'
 import { useSnapshot } from '../../hooks/storeQueries'
 import useScreenSize from '../../hooks/useScreenSize'
 import { colors, space } from '../../style/tokens'
@@ -13,7 +13,7 @@ import Card from '../core/Card'
 import Quantity from '../core/Quantity'
 import StillDrawing, { DRAWING_ROWS, DRAWING_WIDTH } from './StillDrawing'
 
-const LABELS = { ...SENSOR_NAMES, heater: 'Heater', target: 'Target' }
+const LABELS = { heater: 'Heater', target: 'Target' }
 const TEST_IDS = { heater: 'power', target: 'target' }
 
 function drawingOf({ status, settings }) {
@@ -40,16 +40,18 @@ function valueOf(name, { status, temperatures }) {
 const rowsOf = snapshot =>
   DRAWING_ROWS[equipmentOf(snapshot.status)].map(row => ({ ...row, value: valueOf(row.name, snapshot) }))
 
-const ValueRow = memo(function ValueRow({ name, height, value, kind, live }) {
+const ValueRow = memo(function ValueRow({ name, height, value, isLarge, isNarrow, live }) {
+  const label = LABELS[name] ?? (isNarrow ? SHORT_SENSOR_NAMES : SENSOR_NAMES)[name]
+  const largeKind = isNarrow ? 'readout' : 'display'
   return (
     <View style={[styles.row, { height }]}>
       {value && (
         <>
           <AppText kind='note' color={colors.quiet} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
-            {LABELS[name]}
+            {label}
           </AppText>
           <Quantity
-            kind={kind}
+            kind={isLarge ? largeKind : 'figure'}
             value={value}
             color={live ? colors.ink : colors.quiet}
             testID={TEST_IDS[name] ?? `temp-${name}`}
@@ -62,10 +64,8 @@ const ValueRow = memo(function ValueRow({ name, height, value, kind, live }) {
 
 function Values({ controllerId, live }) {
   const rows = useSnapshot(controllerId, rowsOf)
-  const largeKind = useScreenSize().isNarrow ? 'readout' : 'display'
-  return rows.map(({ name, height, value, isLarge }) => (
-    <ValueRow key={name} name={name} height={height} value={value} kind={isLarge ? largeKind : 'figure'} live={live} />
-  ))
+  const { isNarrow } = useScreenSize()
+  return rows.map(row => <ValueRow key={row.name} {...row} isNarrow={isNarrow} live={live} />)
 }
 
 /** The equipment as a drawing, with each value beside its part. */
