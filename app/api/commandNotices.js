@@ -2,6 +2,7 @@ import { controlOf, EMERGENCY_STOP } from '../../protocol/commands.js'
 import { isRunning } from '../../protocol/states.js'
 import { capitalised } from '../../protocol/wording/names.js'
 import { describeAction, describeFailure, describeTime, explainFailure } from '../domain/labels.js'
+import { bannersAbout } from '../store/notices.js'
 
 const LATE_STOP_MS = 60000
 
@@ -11,9 +12,7 @@ const uncapitalised = text => text[0].toLowerCase() + text.slice(1)
 
 /** Tells the user what became of their commands and stops, whichever screen is open. */
 export function showCommandNotices({ id, session, stores, notices }) {
-  const show = (topic, title, rest) =>
-    notices.showBanner({ key: `${id}/${topic}`, title: `${stores.controllers.get(id).name}: ${title}`, ...rest })
-  const dismiss = topic => notices.dismiss(`${id}/${topic}`)
+  const { show, dismiss } = bannersAbout(id, { stores, notices })
   const topicOf = ({ name, args }) => `command/${controlOf(name, args)}/`
   const leftOverIds = new Set()
   let state = stores.lastSeen.get(id)?.state ?? 'idle'
@@ -26,7 +25,7 @@ export function showCommandNotices({ id, session, stores, notices }) {
     const title = `${uncapitalised(describeAction(command))} ${outcome}`
     if (command.name !== 'stop_run' || outcome === 'worked') return show(topicOf(command), title, banner)
     const body = `${banner.body} The run may still be going on: try again, or press Emergency stop.`
-    if (isRunning(state)) show(topicOf(command), title, { tone: 'alarm', body })
+    if (isRunning(state)) show(topicOf(command), title, { kind: 'command', tone: 'alarm', body })
   }
 
   function showLeftOver(command, outcome, tone) {
@@ -51,7 +50,7 @@ export function showCommandNotices({ id, session, stores, notices }) {
   function showUnaskedStop() {
     if (stores.lastSeen.get(id)?.askedToStop) return
     const body = 'The controller may have lost power, or someone else stopped it. Check the equipment.'
-    show(UNASKED_STOP, 'the run stopped, and this device did not ask', { tone: 'caution', body })
+    show(UNASKED_STOP, 'the run stopped, and this device did not ask', { kind: 'ended', tone: 'caution', body })
   }
 
   const handlers = {
@@ -83,7 +82,7 @@ export function showCommandNotices({ id, session, stores, notices }) {
 
     stopUnsaved() {
       const body = 'This device’s storage is full. Keep the app open until the stop is delivered, or it will be lost.'
-      show('stop/unsaved', 'the emergency stop could not be saved', { tone: 'alarm', body })
+      show('stop/unsaved', 'the emergency stop could not be saved', { kind: 'command', tone: 'alarm', body })
     },
 
     status(status) {

@@ -3,6 +3,7 @@ import { correctedTemperatures } from '../../protocol/equipment.js'
 import { STATUS_EVERY_S } from '../../protocol/timing.js'
 import { createColumnTrend } from '../domain/column.js'
 import { toFullStatus } from '../domain/fullStatus.js'
+import { createAcknowledged } from './acknowledged.js'
 import { createAlarmState } from './alarmState.js'
 import { createDelivery } from './delivery.js'
 import { createFreshness } from './freshness.js'
@@ -80,8 +81,9 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
     onRegained: () => events.emit('regained'),
   })
   const alarms = createAlarmState({
-    silenced: stores.lastSeen.get(id)?.hushed,
-    onSilencedChange: silenced => stores.lastSeen.update(id, { hushed: silenced }),
+    clock,
+    acknowledged: createAcknowledged(stores.lastSeen, id),
+    isOwnStop: stopId => stopQueue.isOwn(stopId),
   })
   const stopQueue = createStopQueue({
     controllerId: id,
@@ -146,6 +148,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
 
   function onPhase(phase) {
     if (phase !== 'up') history.abandon()
+    alarms.onContactBroken()
     knownPid.forget()
     completeStatus()
     reachability.update({ server: phase })
@@ -175,6 +178,7 @@ export function createSession({ controller, stores, knownSettings, clock, newId,
       freshness.onControllerJoined()
       knownPid.forget()
     }
+    if (op === 'presence') alarms.onContactBroken()
     reachability.update({ present: online, refusal: null })
   }
 

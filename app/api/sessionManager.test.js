@@ -32,7 +32,7 @@ function rig(t, states) {
     stores,
     secrets: { get: async () => 'token' },
     archive: createArchive({ bulk: createMemoryBulk(), newId: randomUUID, onProblem: assert.fail }),
-    notices: createNotices({ chime() {} }),
+    notices: createNotices(),
     newId: randomUUID,
     WebSocket,
     openingAtOnce: Infinity,

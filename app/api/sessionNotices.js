@@ -2,15 +2,14 @@ import { isRunning } from '../../protocol/states.js'
 import { formatVolume } from '../../protocol/wording/format.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
 import { describeAlarm, modeName } from '../domain/labels.js'
+import { bannersAbout } from '../store/notices.js'
 import { UNASKED_STOP } from './commandNotices.js'
 
 const NEXT_FRACTION = { heads: 'body', body: 'tails' }
 
 /** Tells the user of what a session hears that they must not miss, whichever screen is open. */
 export function showSessionNotices({ id, session, stores, notices }) {
-  const show = (topic, title, rest) =>
-    notices.showBanner({ key: `${id}/${topic}`, title: `${stores.controllers.get(id).name}: ${title}`, ...rest })
-  const dismiss = topic => notices.dismiss(`${id}/${topic}`)
+  const { show, dismiss } = bannersAbout(id, { stores, notices })
   let state = null
   let hasShownUnreadable = false
 
@@ -44,7 +43,7 @@ export function showSessionNotices({ id, session, stores, notices }) {
     lost(status) {
       if (!isRunning(status.state)) return
       const body = 'It may still be running, and its alarms cannot reach you.'
-      show('offline', 'contact lost', { tone: 'caution', body })
+      show('offline', 'contact lost', { kind: 'contact', tone: 'caution', body })
     },
     regained: () => dismiss('offline'),
     unreadable(problem) {
@@ -64,6 +63,8 @@ export function showRunEndNotice({ controllerId, run, missed }, { stores, notice
   const subject = `${controller.name}: the ${modeName(run.mode).toLowerCase()} run`
   const show = (ending, rest) =>
     notices.showBanner({
+      controllerId,
+      kind: 'ended',
       key: `${controllerId}/ending/${run.endReason}/${run.id}`,
       title: `${subject} ${ending}`,
       ...rest,

@@ -23,6 +23,7 @@ export function createStopQueue({
 
   const waiting = () => stops.all().filter(stop => stop.controllerId === controllerId)
   const ownIds = () => lastSeen.get(controllerId)?.stopIds ?? []
+  const isOwn = stopId => ownIds().includes(stopId)
 
   function flush() {
     clearTimeout(timer)
@@ -52,6 +53,7 @@ export function createStopQueue({
     start: syncWithStore,
     flush,
     isWaiting: () => knownIds.length > 0,
+    isOwn,
 
     resendIfDue() {
       if (knownIds.length > 0 && clock.now() - flushedAt >= RESEND_MS) flush()
@@ -74,7 +76,7 @@ export function createStopQueue({
     /** The stop that a status shows as an alarm: when it was pressed, and whether on this device. Else null. */
     latchedIn(status) {
       const { stopId, pressedAt = null } = status?.conditions.find(({ figures }) => figures.stopId)?.figures ?? {}
-      return stopId ? { pressedAt, isOwn: ownIds().includes(stopId) } : null
+      return stopId ? { pressedAt, isOwn: isOwn(stopId) } : null
     },
 
     /** The stop that this ack settles, as a command, or null if it is for none. */

@@ -21,6 +21,7 @@ export const storeQueries = {
   lastSeen: id => ({ key: ['lastSeen', id], read: ({ stores }) => stores.lastSeen.get(id) ?? {} }),
   lastUsed: id => ({ key: ['lastUsed', id], read: ({ stores }) => stores.lastUsed.get(id) ?? {} }),
   prefs: () => ({ key: ['prefs'], read: ({ prefs }) => prefs.get() }),
+  attention: () => ({ key: ['attention'], read: ({ attention }) => attention.list() }),
   notices: () => ({ key: ['notices'], read: ({ notices }) => notices.get() }),
 }
 
@@ -30,7 +31,7 @@ const urgentPartOf = ({ status, connection, alarm, pending, unconfirmed, stopWai
 
 /** Copies the stores' changes into the query cache. Only changes of readings wait for the next redraw. */
 export function syncQueryCache(services) {
-  const { queryClient, stores, sessions, prefs, notices } = services
+  const { queryClient, stores, sessions, prefs, notices, attention } = services
   const throttledRefreshes = new Map()
   const urgentParts = new Map()
 
@@ -61,5 +62,6 @@ export function syncQueryCache(services) {
   stores.lastUsed.subscribe(id => refresh(storeQueries.lastUsed(id)))
   stores.settings.subscribe(id => refresh(storeQueries.snapshot(id)))
   prefs.subscribe(() => refresh(storeQueries.prefs()))
+  attention.subscribe(() => refresh(storeQueries.attention()))
   notices.subscribe(() => refresh(storeQueries.notices()))
 }

@@ -9,22 +9,35 @@ const AUDIO_MODE = { playsInSilentModeIOS: true, staysActiveInBackground: true }
  */
 export function createAudioPlayer(source, options) {
   let loading = null
+  let latest = null
 
   async function load() {
     await setAudioModeAsync(AUDIO_MODE)
     const { sound } = await Sound.createAsync(source, options)
-    sound.setOnPlaybackStatusUpdate(status => {
-      if (!status.isLoaded) loading = null
-    })
     return sound
   }
 
-  function withSound(action) {
-    loading ??= load().catch(error => {
-      loading = null
-      throw error
-    })
-    return loading.then(action).catch(() => {})
+  /** Resolves to false if there was no player to act on. */
+  async function attempt(action) {
+    const used = (loading ??= load())
+    let sound = null
+    try {
+      sound = await used
+      await action(sound)
+      return true
+    } catch {
+      // When Android recreates the activity it releases every player, and only a failing call tells.
+      const status = await sound?.getStatusAsync().catch(() => null)
+      if (status?.isLoaded) return true
+      if (loading === used) loading = null
+      sound?.unloadAsync().catch(() => {})
+      return false
+    }
+  }
+
+  async function withSound(action) {
+    latest = action
+    if (!(await attempt(action)) && latest === action) await attempt(action)
   }
 
   return {

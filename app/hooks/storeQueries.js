@@ -26,6 +26,9 @@ export const useLastUsed = (controllerId, select) => useStoreQuery(storeQueries.
 
 export const usePrefs = () => useStoreQuery(storeQueries.prefs())
 
+/** Everything that needs a person, gravest first: see `api/attention/attention.js`. */
+export const useAttention = select => useStoreQuery(storeQueries.attention(), select)
+
 export const useNotices = select => useStoreQuery(storeQueries.notices(), select)
 
 export const useSettings = controllerId => useSnapshot(controllerId, snapshot => snapshot.settings)

@@ -22,7 +22,9 @@ const STORED = {
         lastSeenAt: z.number(),
         mode: z.string(),
         state: z.string(),
-        // The kinds of alarm that the user has silenced.
+        // The conditions that the user has silenced or seen.
+        acknowledged: z.array(z.string()),
+        // Release 1.0.0's silence. It names no alarm for certain, so it silences none.
         hushed: z.object({ runId: z.string().nullable(), kinds: z.array(z.string()) }).nullable(),
         announcedTakeoff: z.string(),
         offersPing: z.boolean(),

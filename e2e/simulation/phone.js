@@ -13,7 +13,7 @@ export async function startPhone({ WebSocket, random, newId, onProblem, disk }) 
   const storage = memoryStorage(small)
   const stores = createStores({ storage, onProblem: problem => storage.full || onProblem(problem) })
   await stores.loadAll()
-  const notices = createNotices({ chime() {} })
+  const notices = createNotices()
   const archive = createArchive({ bulk: createMemoryBulk(runs), newId, onProblem })
   const sessions = createSessionManager({
     stores,

@@ -59,7 +59,7 @@ export function rig(t, firstStatus = STATUS) {
         return () => {}
       },
     }
-    const notices = createNotices({ chime() {} })
+    const notices = createNotices()
     stores.controllers.put(id, CONTROLLER)
     session = createSession({
       controller: CONTROLLER,

@@ -16,7 +16,6 @@ import { themeForNavigator } from '../../style/themes'
 import { colors } from '../../style/tokens'
 import AlarmScreen from '../alarm/AlarmScreen'
 import EmergencyStop from '../alarm/EmergencyStop'
-import Siren from '../alarm/Siren'
 import { preloadLazyComponents } from '../core/lazyComponent'
 import Banners from './Banners'
 import KeyboardAvoider from './KeyboardAvoider'
@@ -100,7 +99,6 @@ export default function Shell() {
           <EmergencyStop controllerId={stopId} />
         </View>
       )}
-      {alarms.length > 0 && <Siren name={(shown ?? alarms[0]).name} sounding={alarms.some(alarm => !alarm.silenced)} />}
     </KeyboardAvoider>
   )
 }
