@@ -3,13 +3,15 @@ import { formatPower, formatRate, formatTemperature, formatVolume } from '../../
 import { describeEvent } from '../../protocol/wording/index.js'
 import { END_REASON_NAMES, modeName } from './labels.js'
 
-export const runStartTime = run => moment(run.startedAt).format('D MMM YYYY, HH:mm')
+export const runStartTime = ({ startedAt }) =>
+  startedAt === null ? 'Date unknown' : moment(startedAt).format('D MMM YYYY, HH:mm')
 
 export const runTitle = run => `${modeName(run.mode)}, ${runStartTime(run)}`
 
 export const runOutcome = run => END_REASON_NAMES[run.endReason] ?? 'In progress'
 
-export const clockTime = at => moment(at).format('HH:mm:ss')
+/** Null for a date that is unknown. */
+export const clockTime = at => (at === null ? null : moment(at).format('HH:mm:ss'))
 
 // An event with no code names its value's unit at the end of its detail, if at all.
 const UNIT_AT_END = /^(.*), (ml\/h|ml|%|°C)$/

@@ -7,6 +7,7 @@ import { controllerKeys } from './storing/keys.js'
 import { loadList } from './storing/load.js'
 import { deleteRun, markWarned } from './storing/runList.js'
 import { createTransactions } from './storing/transactions.js'
+import { saveRun } from './storing/writer.js'
 
 const EMIT_EVERY_MS = 250
 
@@ -98,6 +99,15 @@ export function createArchive({ bulk, newId, onProblem }) {
       changedRuns.delete(`${controllerId}/${runId}`)
       emitter.emit('list', controllerId)
       return deleted
+    },
+
+    /** An empty `text` removes the note. Resolves to false if the run is not stored. */
+    async setJarNote(controllerId, runId, number, text) {
+      await recorders.get(controllerId)?.flush()
+      const changes = [{ jarNote: { number, text } }]
+      const saved = await transact(tx => saveRun(tx, controllerId, runId, changes))
+      if (saved) emitSaved(controllerId, saved, changes)
+      return saved !== null
     },
 
     /** The user has been shown that this run is next to go. */

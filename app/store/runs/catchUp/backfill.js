@@ -2,8 +2,10 @@ import { READING_COLUMNS } from '../../../../protocol/history.js'
 import { STATUS_EVERY_S } from '../../../../protocol/timing.js'
 import { firstMissing, NOTHING_COVERED } from '../storing/coverage.js'
 import { eventOf } from '../storing/events.js'
+import { believedDate } from '../storing/headerChanges.js'
 import { changeProgress, loadHeader, loadList, loadProgress } from '../storing/load.js'
 import { readingOf } from '../storing/readings.js'
+import { resultOf } from '../storing/result.js'
 import { beginRun } from '../storing/runList.js'
 
 const loggedSpans = (toS, nextSeq) => ({
@@ -22,12 +24,18 @@ function changeFromPage(page, header) {
   })
   const events = page.events.map(event => eventOf(event, event.atS ?? 0))
   const logged = page.next ? loggedSpans(readings.at(-1)?.atS ?? -1, page.next.fromSeq) : wholeOf(header)
-  return { readings, events, logged, elapsedS: readings.at(-1)?.atS }
+  // While a run goes on, its statuses have later news of the jars.
+  const jars = header.endReason && page.jars && { list: page.jars, asOf: header.loggedEvents }
+  return { readings, events, logged, jars, elapsedS: readings.at(-1)?.atS }
 }
 
-function changeFromEntry({ program, startedAgoMs, elapsedS, eventCount, endReason, alarm, alarmProbe }, now) {
-  const startedAt = startedAgoMs === null ? undefined : Math.round(now - startedAgoMs)
-  return { program, startedAt, elapsedS, endReason, alarm, alarmProbe, loggedEvents: eventCount, missed: true }
+const dateOf = ({ startedAt, startedAgoMs }, now) =>
+  believedDate(startedAt, now) ?? (startedAgoMs === null ? null : Math.round(now - startedAgoMs))
+
+function changeFromEntry(entry, now) {
+  const { mode, elapsedS, eventCount: loggedEvents, endReason, alarm, alarmProbe } = entry
+  const result = resultOf(mode, entry)
+  return { result, startedAt: dateOf(entry, now), elapsedS, endReason, alarm, alarmProbe, loggedEvents, missed: true }
 }
 
 /** Reads what this device missed from the controller's log. Each step throws if `request` does. */
@@ -40,7 +48,7 @@ export function createBackfill({ controllerId, transact, writer, request, presen
     if (settledId !== undefined) return logged.slice(logged.findIndex(({ id }) => id === settledId) + 1)
     const { runs, deleted } = await loadList(tx, controllerId)
     const seen = [...runs.map(({ id }) => id), ...deleted]
-    const isOurs = ({ id, startedAgoMs }) => seen.includes(id) || now - (startedAgoMs ?? Infinity) > firstSeenAt
+    const isOurs = run => seen.includes(run.id) || dateOf(run, now) > firstSeenAt
     const first = logged.findIndex(isOurs)
     return first === -1 ? [] : logged.slice(first)
   }
@@ -49,7 +57,12 @@ export function createBackfill({ controllerId, transact, writer, request, presen
     const runs = await unsettled(tx, logged, now)
     for (const run of runs) {
       const laterIds = logged.slice(logged.indexOf(run) + 1).map(({ id }) => id)
-      const start = { id: run.id, mode: run.mode, startedAt: now - Math.round(run.elapsedS * 1000) }
+      const start = {
+        id: run.id,
+        mode: run.startMode ?? run.mode,
+        startedAt: dateOf(run, now),
+        foundAt: now - laterIds.length,
+      }
       await beginRun(tx, controllerId, start, [...laterIds, presentId()])
     }
     return runs

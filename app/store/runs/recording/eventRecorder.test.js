@@ -23,8 +23,8 @@ test("a core-only mash takes the start's id and program, and notes when each pau
 
   const { run, events, commands } = await app.whole('mash')
   assert.deepEqual(run.pauses, [
-    { index: 1, tempC: 55, holdMin: 10, reachedAt: START + 10000 },
-    { index: 2, tempC: 67, holdMin: 10, reachedAt: null },
+    { index: 1, tempC: 55, holdMin: 10, reachedS: 5, reachedAt: START + 10000 },
+    { index: 2, tempC: 67, holdMin: 10, reachedS: null, reachedAt: null },
   ])
   assert.deepEqual(linesOf(events), ['stage_change: heating', 'setpoint: Target for pause 1', 'stage_change: pause 1'])
   assert.deepEqual([commands[0].name, commands[0].status], ['start_run', 'acked'])
@@ -96,7 +96,7 @@ test('beside a controller that numbers its events, only failures and the connect
   assert.deepEqual(linesOf((await app.whole()).events), [
     'stage_change: heating',
     'setpoint: Heater power set',
-    'command: Setting the take-off rate failed: the controller did not answer.',
+    'command: Setting the take-off rate was not confirmed: the controller did not answer.',
     'connection: Connection lost',
   ])
 })

@@ -2,6 +2,7 @@ import { FEATURES } from '../../../../protocol/status.js'
 import { OFFLINE_AFTER_MS } from '../../../../protocol/timing.js'
 import { createCatchUpScheduler } from '../catchUp/scheduler.js'
 import { firstMissing } from '../storing/coverage.js'
+import { believedDate } from '../storing/headerChanges.js'
 import { loadHeader } from '../storing/load.js'
 import { beginRun, initProgress } from '../storing/runList.js'
 import { createWriter } from '../storing/writer.js'
@@ -45,7 +46,10 @@ export function createRecorder({
 
   async function findNamedRun({ mode, run }, now) {
     const header = await transact(async tx => {
-      await beginRun(tx, controllerId, { id: run.id, mode, startedAt: now - Math.round(run.elapsedS * 1000) })
+      // The run time says nothing of when a run that has ended began.
+      const startedAt =
+        believedDate(run.startedAt, now) ?? (run.endReason ? null : now - Math.round(run.elapsedS * 1000))
+      await beginRun(tx, controllerId, { id: run.id, mode: run.startMode ?? mode, startedAt, foundAt: now })
       return loadHeader(tx, controllerId, run.id)
     })
     return { id: run.id, mode, state: header?.place?.state }

@@ -1,9 +1,16 @@
 import { isRunning } from '../../../../protocol/states.js'
 import { LONGEST_ENERGY_INTERVAL_S, OFFLINE_AFTER_MS, STATUS_EVERY_S } from '../../../../protocol/timing.js'
 import { eventOf } from '../storing/events.js'
+import { believedDate } from '../storing/headerChanges.js'
 import { createSampler, readingOf } from '../storing/readings.js'
+import { resultOf } from '../storing/result.js'
 import { advanceClock } from './runClock.js'
 import { continues } from './unnamedRuns.js'
+
+const resultIn = ({ mode, run }) => ({
+  result: resultOf(mode, run),
+  jars: { list: run.jars, asOf: run.eventCount ?? 0 },
+})
 
 /**
  * Works out what each status of one run changes in its record. `known` is the run's `id`, `mode` and last `state`, and
@@ -33,7 +40,8 @@ export function createRunTracker(known) {
     if (run.endReason && !wasResumed(status.run)) {
       const hasNewEvents = loggedEvents !== run.loggedEvents
       run.loggedEvents = loggedEvents
-      return hasNewEvents ? { loggedEvents } : null
+      // A jar can still be given another fraction, which moves its volume.
+      return hasNewEvents ? { loggedEvents, endReason: run.endReason, ...resultIn(status) } : null
     }
 
     const { state, settings } = status
@@ -45,7 +53,7 @@ export function createRunTracker(known) {
     const atS = endedUnseen && !isNamed ? run.atS : shownS
 
     const change = { elapsedS: atS, loggedEvents, endReason, position: { state, clock }, watched: previous !== null }
-    if (isNamed) change.program = status.run.program
+    if (isNamed) Object.assign(change, resultIn(status))
     if (endsNow || (!endReason && isReadingDue(atS))) {
       const reading = readingOf(atS, { ...status, rateMlH: status.flowMlH ?? status.rateMlH }, settings)
       change.readings = [{ ...reading, closing: endsNow, showsEnd: endsNow }]
@@ -54,7 +62,7 @@ export function createRunTracker(known) {
       change.events = [eventOf({ type: 'stage_change', detail: state }, atS)]
     }
     const sawStart = !previous && !endReason && atS <= STATUS_EVERY_S
-    if (sawStart) change.startedAt = now - Math.round(atS * 1000)
+    change.startedAt = believedDate(status.run.startedAt, now) ?? (sawStart ? now - Math.round(atS * 1000) : undefined)
 
     if (status.leak) run.alarm ??= { alarm: 'leak' }
     if (status.alarm) run.alarm = { alarm: status.alarm, alarmProbe: status.alarmProbe }

@@ -1,8 +1,9 @@
-import { pausesReached, readBlocks } from './events.js'
+import { readBlocks, summariseEvents } from './events.js'
 import { extendLines, NO_LINES, packLines, unpackLines } from './graphLines.js'
-import { newHeader } from './header.js'
+import { HEADER_VERSION, newHeader } from './header.js'
 import { chunkOf, controllerKeys, numbersUnder, runKeys } from './keys.js'
 import { energyMilliJ, readChunks } from './readings.js'
+import { jarsAfterEvent } from './result.js'
 
 // The list, a header and an overview sum up other records, so one that was lost is rebuilt from those.
 
@@ -16,8 +17,11 @@ export async function loadList(tx, controllerId) {
   const stored = await tx.get(keys.list)
   if (stored) return stored
   const headers = await tx.getMany((await tx.keys(keys.all)).filter(key => key.endsWith('/head')))
-  const runs = headers.filter(Boolean).map(listEntry)
-  const list = { runs: runs.sort((a, b) => a.startedAt - b.startedAt), deleted: [], warned: null }
+  const runs = headers
+    .filter(Boolean)
+    .sort((a, b) => (a.startedAt ?? a.foundAt) - (b.startedAt ?? b.foundAt))
+    .map(listEntry)
+  const list = { runs, deleted: [] }
   if (runs.length > 0) tx.put(keys.list, list)
   return list
 }
@@ -43,7 +47,8 @@ async function rebuildHeader(tx, controllerId, entry) {
     ...newHeader(entry),
     elapsedS,
     endReason: entry.endReason,
-    pausesReachedS: pausesReached({}, events),
+    ...summariseEvents(events),
+    jars: events.reduce(jarsAfterEvent, []),
     energyMilliJ: energyMilliJ(readings),
     readingCount: readings.length,
     newestChunk: chunkOf(elapsedS),
@@ -54,10 +59,19 @@ async function rebuildHeader(tx, controllerId, entry) {
   return header
 }
 
+/** A header of release 1.0.0 has no result, but its events tell the stages. */
+async function upgradeHeader(tx, keys, old) {
+  const { events } = await readBlocks(tx, keys, old.blocks)
+  const header = { ...newHeader(old), ...old, ...summariseEvents(events), version: HEADER_VERSION }
+  tx.put(keys.header, header)
+  return header
+}
+
 /** Undefined for a run that is not stored. */
 export async function loadHeader(tx, controllerId, runId) {
-  const stored = await tx.get(runKeys(controllerId, runId).header)
-  if (stored) return stored
+  const keys = runKeys(controllerId, runId)
+  const stored = await tx.get(keys.header)
+  if (stored) return stored.version === undefined ? upgradeHeader(tx, keys, stored) : stored
   const entry = (await loadList(tx, controllerId)).runs.find(({ id }) => id === runId)
   return entry && rebuildHeader(tx, controllerId, entry)
 }

@@ -3,9 +3,9 @@ import { LONGEST_ENERGY_INTERVAL_S } from '../../../../protocol/timing.js'
 import { addCoverage } from './coverage.js'
 import { saveEvents } from './events.js'
 import { extendLines, packLines } from './graphLines.js'
+import { applyToHeader } from './headerChanges.js'
 import { chunkOf, runKeys } from './keys.js'
 import { loadHeader, loadOverview } from './load.js'
-import { quantise } from './packing.js'
 import { energyMilliJ, mergeReadings, packReadings, readChunks } from './readings.js'
 import { updateListEntry } from './runList.js'
 
@@ -46,36 +46,12 @@ async function saveReadings(tx, keys, header, fresh) {
   }
 }
 
-function applyToHeader(header, change) {
-  const { program = null, startedAt, loggedEvents = 0, position, endReason = null, alarm, alarmProbe = null } = change
-  const elapsedS = quantise(change.elapsedS ?? 0, 1000)
-  const next = { ...header }
-  next.program ??= program
-  next.loggedEvents = Math.max(header.loggedEvents, loggedEvents)
-  if (startedAt !== undefined && !header.dated) {
-    next.startedAt = startedAt
-    next.dated = true
-  }
-  // A run that a power cut ended can be resumed, so later news of it counts.
-  const mayBeResumed = header.endReason === 'connection_lost' && 'endReason' in change
-  if (!header.endReason || (mayBeResumed && loggedEvents > header.loggedEvents)) {
-    next.endReason = endReason
-    next.elapsedS = Math.max(header.elapsedS, elapsedS)
-    if (position && elapsedS >= header.elapsedS) next.place = position
-  }
-  if (next.endReason === 'emergency' && alarm && !header.alarm) {
-    next.alarm = alarm
-    next.alarmProbe = alarmProbe
-  }
-  return next
-}
-
 /**
  * Merges `changes` into a stored run, and resolves to its header `before` and `after`, or to null if it was deleted.
- * A change holds any of the fields above, `readings`, `events`, `commands`, and the `logged` spans that it completes.
+ * A change holds news for the header, `readings`, `events`, `commands`, and the `logged` spans that it completes.
  * Making one twice changes nothing, which is what lets two tabs record the same run.
  */
-async function saveRun(tx, controllerId, runId, changes) {
+export async function saveRun(tx, controllerId, runId, changes) {
   const before = await loadHeader(tx, controllerId, runId)
   if (!before) return null
   const keys = runKeys(controllerId, runId)
