@@ -26,6 +26,8 @@ export function appOn(page) {
     shown: testId => page.getByTestId(testId),
     text: text => page.getByText(text),
     press,
+    /** Needs a page with touch. */
+    tap: name => button(name).tap(),
     fill,
     submitPairing,
 

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { test as base } from './test.js'
 
 const SWIPE_STEPS = 8
 
@@ -34,3 +35,9 @@ export async function fingerOn(page) {
     },
   }
 }
+
+/** A test on a device with touch, and a `finger` for its page. */
+export const test = base.extend({
+  hasTouch: true,
+  finger: async ({ page }, use) => use(await fingerOn(page)),
+})
