@@ -10,26 +10,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { GestureRoot } from './app/components/core/gestures'
 import Shell from './app/components/shell/Shell'
 import { ServicesProvider } from './app/context/ServicesContext'
-import startServices from './app/context/startServices'
 import { themeForPaper } from './app/style/themes'
 import { colors } from './app/style/tokens'
 
 SplashScreen.preventAutoHideAsync()
 SystemUI.setBackgroundColorAsync(colors.page)
 
-/** The app's stores and sockets, or null while they load. */
-function useStartedServices() {
+/** `starting` resolves to the app's stores and sockets. */
+export default function App({ starting }) {
   const [services, setServices] = useState(null)
   useEffect(() => {
-    const starting = startServices()
     starting.then(setServices)
-    return () => starting.then(started => started.close())
-  }, [])
-  return services
-}
-
-export default function App() {
-  const services = useStartedServices()
+  }, [starting])
   const [fontsLoaded, fontError] = useFonts({
     AtkinsonHyperlegible_400Regular,
     AtkinsonHyperlegible_700Bold,

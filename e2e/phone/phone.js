@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { WebSocket } from 'ws'
 import App from '../../App'
+import startServices from '../../app/context/startServices'
 import { keychain, screenLock, setAppState, setNetwork } from '../../app/device/testing/nativeModules'
 import { CODE, ID, startRig } from './rig'
 
@@ -10,11 +11,23 @@ export const find = (role, name) => soon(() => screen.getByRole(role, { name, di
 export const press = async name => fireEvent.press(await find('button', name))
 export const shows = (testID, text) => soon(() => expect(screen.getByTestId(testID)).toHaveTextContent(text))
 
-/** Gives each test a fresh phone, server and stand-in. The result's `pair` opens the app and pairs it. */
+/** Gives each test a fresh phone, server and stand-in. */
 export function withPhone() {
   const phone = {
+    /** Starts the app's process, with no screen. */
+    async launch() {
+      phone.services = await startServices()
+    },
+    /** Mounts the screens, as Android does for each new activity. */
+    show: () => render(<App starting={Promise.resolve(phone.services)} />),
+    /** Ends the process. */
+    quit() {
+      phone.services?.close()
+      phone.services = null
+    },
     async pair() {
-      render(<App />)
+      await phone.launch()
+      phone.show()
       await press('Add controller')
       const typed = { Name: 'Shed still', 'Controller ID': ID, 'Pairing code': CODE, Server: phone.rig.address }
       for (const [label, text] of Object.entries(typed)) {
@@ -42,6 +55,9 @@ export function withPhone() {
     setNetwork(true)
     phone.rig = await startRig()
   })
-  afterEach(() => phone.rig.stop())
+  afterEach(() => {
+    phone.quit()
+    return phone.rig.stop()
+  })
   return phone
 }

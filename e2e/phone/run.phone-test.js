@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { render, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
-import App from '../../App'
 import { haptics, keychain, setNetwork, shared, speaker } from '../../app/device/testing/nativeModules'
 import { find, press, shows, soon, withPhone } from './phone'
 import { ID } from './rig'
@@ -45,8 +44,10 @@ test('after a restart it is still paired, Emergency stop works with no siren, an
   for (const name of ['Start run', 'Distillation', 'Start']) await press(name)
   await shows('state', /heating/)
   screen.unmount()
+  phone.quit()
 
-  render(<App />)
+  await phone.launch()
+  phone.show()
   await press(/^Shed still/)
   await shows('state', /heating/)
   await press('Emergency stop')
