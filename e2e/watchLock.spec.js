@@ -93,10 +93,31 @@ test('a refused lock is admitted with its reason, and taken once it can be', asy
   await screen.expectHolds(1)
   await screen.refuse(true)
   await screen.drop()
+  await app.shown('state').click()
   await expect(app.shown('screen-lock')).toContainText(/not being kept on.*Battery saver/)
   await expect(app.shown('screen-lock')).not.toContainText(HELD)
   await screen.refuse(false)
   await expect(app.shown('screen-lock')).toContainText(HELD)
+  await screen.expectHolds(1)
+})
+
+test('a browser that wants a tap for the lock, as Safari does, is not said to be saving battery', async ({
+  app,
+  apps,
+  context,
+  standIn,
+}) => {
+  await app.pair(standIn)
+  const untouched = await apps(await context.newPage())
+  const screen = await screenOf(untouched.page)
+  await untouched.page.addInitScript(() => (window.screenUnderTest.wantsTap = true))
+  const peek = await peekerOf(untouched.page)
+  await untouched.page.goto(app.page.url())
+  await expect.poll(() => peek('document.body.innerText')).toContain('needs a tap on the page first')
+  expect(await peek('document.body.innerText')).not.toMatch(/Battery saver|plain http/)
+
+  await untouched.press('Tap to allow alarm sound')
+  await expect(untouched.shown('screen-lock')).toContainText(HELD)
   await screen.expectHolds(1)
 })
 

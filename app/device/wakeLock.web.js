@@ -1,20 +1,31 @@
-import { addListener, isAvailableAsync } from 'expo-keep-awake'
-import { takeTaggedLock } from './wakeLockTags'
+import { activateKeepAwakeAsync, addListener, deactivateKeepAwake, isAvailableAsync } from 'expo-keep-awake'
 
-let noSleep = null
+let locksTaken = 0
+let refusedInTap = false
 
 async function takeSystemLock(onLost) {
-  const { tag, release } = await takeTaggedLock()
+  // A tag of its own, so that a late release cannot undo a newer lock.
+  const tag = `screen-${++locksTaken}`
+  const isInTap = navigator.userActivation?.isActive ?? true
+  try {
+    await activateKeepAwakeAsync(tag)
+  } catch {
+    // Safari gives the lock only within a tap, and refuses it with the same error as battery saver does.
+    refusedInTap ||= isInTap
+    return { refusal: refusedInTap ? 'browser' : 'tap' }
+  }
+  refusedInTap = false
   const subscription = addListener(tag, onLost)
   return {
     release() {
       subscription.remove()
-      release()
+      deactivateKeepAwake(tag)
     },
   }
 }
 
 // Browsers offer no lock on plain http, but they keep the screen on for a playing video.
+let noSleep = null
 let videoHolders = 0
 
 async function takeVideoLock(onLost) {
@@ -39,6 +50,6 @@ async function takeVideoLock(onLost) {
 
 /** Resolves to `{ release }` or to `{ refusal }`. `onLost` is called if the browser takes the lock back. */
 export async function takeWakeLock(onLost) {
-  if (await isAvailableAsync()) return takeSystemLock(onLost).catch(() => ({ refusal: 'browser' }))
+  if (await isAvailableAsync()) return takeSystemLock(onLost)
   return takeVideoLock(onLost).catch(error => ({ refusal: error.name === 'NotAllowedError' ? 'tap' : 'fallback' }))
 }

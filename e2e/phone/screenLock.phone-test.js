@@ -3,7 +3,7 @@ import { screenLock, setAppState } from '../../app/device/testing/nativeModules'
 import { find, press, shows, soon, withPhone } from './phone'
 
 const phone = withPhone()
-const holds = count => soon(() => expect(screenLock.tags.size).toBe(count))
+const holds = count => soon(() => expect([screenLock.tags.size, screenLock.isOn]).toEqual([count, count > 0]))
 const toggle = async () => fireEvent.press(await find('switch', 'Keep screen on'))
 
 test('the lock follows the screen, the switch and the foreground', async () => {
@@ -39,6 +39,21 @@ test('a refusal is admitted, and mends itself', async () => {
   screenLock.refusing = false
   await shows('screen-lock', /The screen stays on/)
   await holds(1)
+})
+
+test('the lock holds a new activity, although the old one went before it could be released', async () => {
+  await phone.pair()
+  await holds(1)
+  Object.assign(screenLock, { refusing: true, isOn: false })
+  screen.unmount()
+  screenLock.refusing = false
+  expect(screenLock.tags.size).toBe(1)
+
+  phone.show()
+  await press(/^Shed still/)
+  await holds(1)
+  await press('Back')
+  await holds(0)
 })
 
 test('the dark view ends at a touch, and leaves Emergency stop within reach', async () => {

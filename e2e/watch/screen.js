@@ -2,11 +2,12 @@ import { expect } from '@playwright/test'
 
 // Runs in the page. The browser's own lock is used, and only counted.
 function instrument() {
-  const screen = (window.screenUnderTest = { locks: [], refusing: false, video: null })
+  const screen = (window.screenUnderTest = { locks: [], refusing: false, wantsTap: false, video: null })
   if (navigator.wakeLock) {
     const request = navigator.wakeLock.request.bind(navigator.wakeLock)
     navigator.wakeLock.request = async type => {
       if (screen.refusing) throw new DOMException('Battery saver is on', 'NotAllowedError')
+      if (screen.wantsTap && !navigator.userActivation.isActive) throw new DOMException('No tap', 'NotAllowedError')
       const lock = await request(type)
       screen.locks.push(lock)
       return lock

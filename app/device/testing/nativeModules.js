@@ -2,15 +2,19 @@ import { DeviceEventEmitter } from 'react-native'
 
 // Stand-ins for native modules, written from each library's Swift and Kotlin. The libraries' JavaScript runs as it is.
 
-/** The tags under which the screen is held on. */
-export const screenLock = { tags: new Set(), refusing: false }
+/** Whether the window keeps the screen on, and under which tags. Android is `refusing` while it has no activity. */
+export const screenLock = { isOn: false, tags: new Set(), refusing: false }
 
 export const ExpoKeepAwake = {
   async activate(tag) {
     if (screenLock.refusing) throw new Error('Unable to activate keep awake')
+    if (screenLock.tags.size === 0) screenLock.isOn = true
     screenLock.tags.add(tag)
   },
-  deactivate: async tag => screenLock.tags.delete(tag),
+  async deactivate(tag) {
+    if (screenLock.refusing) return
+    if (screenLock.tags.delete(tag) && screenLock.tags.size === 0) screenLock.isOn = false
+  },
 }
 
 export const INSETS = { top: 47, bottom: 34, left: 0, right: 0 }
