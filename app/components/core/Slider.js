@@ -1,21 +1,15 @@
 import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { clampTo } from '../../../protocol/ranges'
+import useSidewaysDrag from '../../hooks/useSidewaysDrag'
 import { colors, TOUCH_SIZE } from '../../style/tokens'
 import Tappable from './Tappable'
 
 const THUMB = 28
-// How far a finger must go before its direction counts.
-const SLOP = 10
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 }
 const SPOKEN_STEPS = { decrement: -5, increment: 5 }
 const SPOKEN_ACTIONS = Object.keys(SPOKEN_STEPS).map(name => ({ name }))
-
-function directionOf(across, down) {
-  if (Math.hypot(across, down) < SLOP) return null
-  return Math.abs(across) > 2 * Math.abs(down) ? 'along' : 'scroll'
-}
 
 /**
  * Whole numbers in a `range`, by a tap or a sideways drag. A touch that sets off up or down scrolls the page and changes
@@ -23,7 +17,6 @@ function directionOf(across, down) {
  */
 export default function Slider({ label, range, value, disabled, onChange }) {
   const width = useRef(0)
-  const touch = useRef(null)
   // In a drag the thumb stays under the finger, whatever `value` does.
   const [dragged, setDragged] = useState(null)
   const shown = dragged ?? value
@@ -36,37 +29,13 @@ export default function Slider({ label, range, value, disabled, onChange }) {
     return next
   }
 
-  function changeTo(pageX) {
-    const share = (pageX - touch.current.left - THUMB / 2) / (width.current - THUMB)
-    return change(range.min + share * span)
-  }
-
-  function begin({ nativeEvent: { pageX, pageY, locationX } }) {
-    touch.current = { pageX, pageY, left: pageX - locationX, direction: null }
-    return false
-  }
-
-  function isDrag({ nativeEvent: { pageX, pageY } }) {
-    if (disabled || !touch.current) return false
-    touch.current.direction ??= directionOf(pageX - touch.current.pageX, pageY - touch.current.pageY)
-    return touch.current.direction === 'along'
-  }
-
-  function drag({ nativeEvent }) {
-    setDragged(changeTo(nativeEvent.pageX))
-    // Keeps Android's scroll view from taking the touch back.
-    return true
-  }
-
-  function end() {
-    touch.current = null
-    setDragged(null)
-  }
-
-  function tap() {
-    if (touch.current?.direction === null) changeTo(touch.current.pageX)
-    end()
-  }
+  const changeAt = x => change(range.min + (span * (x - THUMB / 2)) / (width.current - THUMB))
+  const { handlers, tap } = useSidewaysDrag({
+    disabled,
+    onTap: changeAt,
+    onDrag: x => setDragged(changeAt(x)),
+    onEnd: () => setDragged(null),
+  })
 
   function stepByKey(event) {
     if (!KEY_STEPS[event.key]) return
@@ -75,16 +44,7 @@ export default function Slider({ label, range, value, disabled, onChange }) {
   }
 
   return (
-    <View
-      onLayout={event => (width.current = event.nativeEvent.layout.width)}
-      onStartShouldSetResponderCapture={begin}
-      onMoveShouldSetResponderCapture={isDrag}
-      onResponderGrant={drag}
-      onResponderMove={drag}
-      onResponderTerminationRequest={() => false}
-      onResponderRelease={end}
-      onResponderTerminate={end}
-    >
+    <View onLayout={event => (width.current = event.nativeEvent.layout.width)} {...handlers}>
       <Tappable
         role='slider'
         aria-label={label}
