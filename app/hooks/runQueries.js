@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useServices } from '../context/ServicesContext'
-import { graphRevision } from '../store/runs/reading/queries'
+import { graphRevision } from '../store/runs/reading/graph'
 
 /** `data` is `{runs, presentId}`: the stored runs, newest first, and which of them the controller's status shows. */
 export function useRunList(controllerId) {

@@ -79,7 +79,8 @@ export async function loadHeader(tx, controllerId, runId) {
 /** The thinned lines of every chunk but perhaps the newest. */
 export async function loadOverview(tx, keys, header) {
   const stored = await tx.get(keys.overview)
-  if (stored) return unpackLines(stored)
+  const unpacked = stored && unpackLines(stored)
+  if (unpacked) return unpacked
   const overview = extendLines(NO_LINES, await readAllReadings(tx, keys), header.elapsedS)
   tx.put(keys.overview, packLines(overview))
   return overview
