@@ -1,10 +1,10 @@
+import { changesBetween } from '../../protocol/changes.js'
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import { EMERGENCY_STOP, refusalOf, startsManualRun } from '../../protocol/commands.js'
 import { programSchemas } from '../../protocol/programs.js'
 import { FEATURES } from '../../protocol/status.js'
 import { describeRefusal } from '../../protocol/wording/index.js'
-import { changesBetween } from './changes.js'
 import { report } from './report.js'
 
 /** Returns `carryOut(name, args, id)` for arguments that fit their schema. It gives a refusal, or null. */

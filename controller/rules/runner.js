@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
-import { changesBetween } from './changes.js'
+import { changesBetween } from '../../protocol/changes.js'
 import { stagesOf, withDefaults } from './programs/index.js'
 import { newId, newRun } from './saved.js'
 
