@@ -1,15 +1,15 @@
+import isEqual from 'fast-deep-equal'
 import { z } from 'zod'
 import { conflictsWithSettings } from '../../protocol/conflicts.js'
 import { SENSORS } from '../../protocol/equipment.js'
 import { controllerId, pairingCode } from '../../protocol/messages.js'
-import { programShapes } from '../../protocol/programs.js'
 import { readServerAddress } from '../../protocol/serverAddress.js'
 import { settingsShape } from '../../protocol/settings.js'
-import { formatRate, formatTemperature, rateIn } from '../../protocol/wording/format.js'
+import { formatRate, formatTemperature } from '../../protocol/wording/format.js'
 import { readNumber } from './typedNumber.js'
 
 /** A text field that is read by `read`, which gives `{problem}` or the result under `key`. */
-const typed = (read, key) =>
+export const typed = (read, key) =>
   z.string().transform((text, context) => {
     const result = read(text)
     if (!result.problem) return result[key]
@@ -17,7 +17,7 @@ const typed = (read, key) =>
     return z.NEVER
   })
 
-const typedNumber = rateUnit => range => typed(text => readNumber(text, range, rateUnit), 'value')
+export const typedNumber = rateUnit => range => typed(text => readNumber(text, range, rateUnit), 'value')
 
 const LONGEST = 32
 
@@ -43,21 +43,6 @@ export const pairingForm = z.object({
   server: typed(readServerAddress, 'url'),
 })
 
-export const programForm = (mode, settings) =>
-  programShapes(typedNumber(settings.rateUnit))[mode].superRefine((program, context) => {
-    for (const problem of settingsProblems('start_run', { mode, program }, settings)) {
-      context.addIssue({ code: 'custom', ...problem })
-    }
-  })
-
-export function programTexts(program, rateUnit) {
-  const text = ([key, value]) => {
-    if (Array.isArray(value)) return [key, value.map(row => programTexts(row, rateUnit))]
-    return [key, key.endsWith('MlH') ? rateIn(value, rateUnit) : String(value)]
-  }
-  return Object.fromEntries(Object.entries(program).map(text))
-}
-
 export const settingsForm = settingsShape(typedNumber())
 
 export const settingsTexts = ({ rateUnit, heaterPowerW, headsValve, bodyValve, offsets, boilerMaxC, ventMaxC }) => ({
@@ -69,3 +54,14 @@ export const settingsTexts = ({ rateUnit, heaterPowerW, headsValve, bodyValve, o
   boilerMaxC: String(boilerMaxC),
   ventMaxC: String(ventMaxC),
 })
+
+/**
+ * What a form should show once the values behind it have gone from `before` to `after`. A field follows unless it was
+ * edited, which includes being typed back to what it was after another value had been `sent`.
+ */
+export function followChanges({ shown, before, after, sent = shown }) {
+  if (isEqual(before, after)) return shown
+  if (shown?.constructor !== Object) return isEqual(shown, before) && isEqual(shown, sent) ? after : shown
+  const follow = key => followChanges({ shown: shown[key], before: before[key], after: after[key], sent: sent[key] })
+  return Object.fromEntries(Object.keys(shown).map(key => [key, follow(key)]))
+}

@@ -12,6 +12,7 @@ const Stack = createNativeStackNavigator()
 // Whatever watches or works the equipment is in the first download. These follow it.
 const AddController = lazyComponent(() => import('./formsChunk').then(chunk => chunk.AddController), ScreenFallback)
 const StartRun = lazyComponent(() => import('./formsChunk').then(chunk => chunk.StartRun), ScreenFallback)
+const EditProgram = lazyComponent(() => import('./formsChunk').then(chunk => chunk.EditProgram), ScreenFallback)
 const Settings = lazyComponent(() => import('./formsChunk').then(chunk => chunk.Settings), ScreenFallback)
 const Data = lazyComponent(() => import('./dataChunk').then(chunk => chunk.Data), ScreenFallback)
 
@@ -26,6 +27,7 @@ export default function Screens() {
       <Stack.Screen name='AddController' component={AddController} options={form('Add controller')} />
       <Stack.Screen name='Dashboard' component={Dashboard} options={pushed(undefined)} getId={byController} />
       <Stack.Screen name='StartRun' component={StartRun} options={form('Start run')} />
+      <Stack.Screen name='EditProgram' component={EditProgram} options={form('Edit program')} />
       <Stack.Screen name='Manual' component={Manual} options={pushed('Manual')} />
       <Stack.Screen name='Calibration' component={Calibration} options={form('Calibrate valve')} />
       <Stack.Screen name='Data' component={Data} options={pushed('Data')} />

@@ -15,6 +15,7 @@ export default {
       AddController: 'add',
       Dashboard: ofController(''),
       StartRun: ofController('/start'),
+      EditProgram: ofController('/program'),
       Manual: ofController('/manual'),
       Calibration: ofController('/calibration'),
       Data: ofController('/data'),

@@ -1,71 +1,105 @@
-import DeleteOutlineIcon from '@mdi/svg/svg/delete-outline.svg'
 import PlusIcon from '@mdi/svg/svg/plus.svg'
-import { useFieldArray } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
+import { useFieldArray, useWatch } from 'react-hook-form'
 import { MAX_PAUSES } from '../../../protocol/programs'
 import { RANGES } from '../../../protocol/ranges'
+import { isBeforeBoil, isBoil, NEW_PAUSE, pauseBefore } from '../../domain/programForm'
 import ActionButton from '../core/ActionButton'
 import Card from '../core/Card'
 import Hint from '../core/Hint'
-import Row from '../core/Row'
+import ListRow from '../core/ListRow'
 import FormField from '../forms/FormField'
+import PauseCard from './PauseCard'
+import PowerField from './PowerField'
 
-// Mash-out, which is what usually follows.
-const NEW_PAUSE = { tempC: '78', holdMin: '10' }
+const UNFOCUSED = { shouldFocus: false }
 
-export default function MashingFields({ control }) {
-  const { fields, append, remove } = useFieldArray({ control, name: 'pauses' })
-  const full = fields.length >= MAX_PAUSES
+function Pauses({ pauses, setup, progress: { past, pausesDone, heldPause } }) {
+  const { fields, append, insert, move, remove } = useFieldArray({ name: 'pauses' })
+  const isFull = fields.length >= MAX_PAUSES
+
+  function waitsOf(index, isHeld) {
+    if (!setup.hasWaits) return {}
+    const { wait, waitAfter = isBeforeBoil(pauses, index, setup) || undefined } = pauses[index] ?? {}
+    return isHeld ? { waitAfter } : { wait, waitAfter }
+  }
+
+  const movesOf = index => [
+    {
+      label: 'Insert a pause before it',
+      disabled: isFull,
+      onPress: () => insert(index, pauseBefore(pauses, index), UNFOCUSED),
+    },
+    { label: 'Move up', disabled: index === pausesDone, onPress: () => move(index, index - 1) },
+    { label: 'Move down', disabled: index === fields.length - 1, onPress: () => move(index, index + 1) },
+  ]
+
+  function cardOf({ id, number }, index) {
+    if (index < pausesDone) return null
+    const isHeld = heldPause !== undefined && number === heldPause
+    return (
+      <PauseCard
+        key={id}
+        index={index}
+        waits={waitsOf(index, isHeld)}
+        moves={movesOf(index)}
+        isHeld={isHeld}
+        onRemove={fields.length > 1 ? () => remove(index) : undefined}
+      />
+    )
+  }
 
   return (
     <>
-      {fields.map(({ id }, index) => {
-        const title = `Pause ${index + 1}`
-        const field = (key, label, range) => (
-          <FormField
-            control={control}
-            name={`pauses.${index}.${key}`}
-            label={label}
-            ariaLabel={`${title} ${label.toLowerCase()}`}
-            range={range}
-            style={styles.field}
-          />
-        )
-        const removal = fields.length > 1 && (
+      {pausesDone > 0 && (
+        <Card>
+          {pauses.slice(0, pausesDone).map(({ tempC, holdMin }, index) => (
+            <ListRow key={index} quiet label={`Pause ${index + 1}`} value={`${tempC} °C for ${holdMin} min`} />
+          ))}
+        </Card>
+      )}
+      {fields.map(cardOf)}
+      {!past.includes('pauses') && (
+        <>
           <ActionButton
-            kind='bare'
-            iconOnly
-            icon={DeleteOutlineIcon}
-            label={`Remove ${title.toLowerCase()}`}
-            onPress={() => remove(index)}
-            style={styles.remove}
+            icon={PlusIcon}
+            label='Add pause'
+            disabled={isFull}
+            onPress={() => append(NEW_PAUSE, UNFOCUSED)}
           />
-        )
-        return (
-          <Card key={id} title={title} aside={removal}>
-            <Row style={styles.fields}>
-              {field('tempC', 'Temperature', RANGES.pauseTempC)}
-              {field('holdMin', 'Hold time', RANGES.holdMin)}
-            </Row>
-          </Card>
-        )
-      })}
-      <ActionButton
-        icon={PlusIcon}
-        label='Add pause'
-        disabled={full}
-        onPress={() => append(NEW_PAUSE, { shouldFocus: false })}
-      />
-      <Hint>{full && `A mash has at most ${MAX_PAUSES} pauses.`}</Hint>
-      <Card>
-        <FormField control={control} name='chillC' label='Chiller target' range={RANGES.chillC} />
-      </Card>
+          <Hint>{isFull && `A mash has at most ${MAX_PAUSES} pauses.`}</Hint>
+        </>
+      )}
     </>
   )
 }
 
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-  field: { flex: 1 },
-  remove: { margin: -10 },
-})
+export default function MashingFields({ field, setup, progress }) {
+  const { settings, hasOptions } = setup
+  const pauses = useWatch({ name: 'pauses' })
+  return (
+    <>
+      <Pauses pauses={pauses} setup={setup} progress={progress} />
+      <Card>
+        <FormField {...field('chillC')} label='Chiller target' range={RANGES.chillC} />
+        {hasOptions && (
+          <PowerField
+            {...field('rampPowerPct')}
+            label='Ramp power'
+            settings={settings}
+            placeholder='Full'
+            whenEmpty='The most that it heats with. Lower it if the mash scorches'
+          />
+        )}
+        {hasOptions && pauses.some(pause => isBoil(pause, setup)) && (
+          <PowerField
+            {...field('boilPowerPct')}
+            label='Boil power'
+            settings={settings}
+            placeholder='Automatic'
+            whenEmpty='Enough for a rolling boil, judged by how the kettle heated'
+          />
+        )}
+      </Card>
+    </>
+  )
+}

@@ -1,34 +1,68 @@
+import { DEFAULT_OPTIONS, TAILS_CHOICES } from '../../../protocol/programs'
 import { RANGES } from '../../../protocol/ranges'
+import { TAILS_NAMES } from '../../../protocol/wording/names'
 import Card from '../core/Card'
 import Hint from '../core/Hint'
-import FormField from '../forms/FormField'
+import FieldRow from '../forms/FieldRow'
+import FormField, { FormRadioGroup } from '../forms/FormField'
+import PowerField, { wattsAt } from './PowerField'
 
-export function DistillationFields({ control }) {
+const TAILS_OPTIONS = TAILS_CHOICES.map(value => ({ value, label: TAILS_NAMES[value] }))
+const USUAL_PCT = DEFAULT_OPTIONS.rectification.workingPowerPct
+
+function JarField() {
+  return (
+    <FormField
+      name='jarMl'
+      label='Jar size'
+      range={RANGES.jarMl}
+      placeholder='No limit'
+      hint='The run waits for you whenever a jar is full'
+    />
+  )
+}
+
+export function DistillationFields({ field, setup, hasJarField }) {
   return (
     <Card>
-      <Hint>Turns wash into raw spirit, as a pot still.</Hint>
-      <FormField control={control} name='endBoilerC' label='End boiler temperature' range={RANGES.endBoilerC} />
-      <FormField control={control} name='powerPct' label='Heater power' range={RANGES.programPowerPct} />
+      <FormField {...field('endBoilerC')} label='End boiler temperature' range={RANGES.endBoilerC} />
+      <PowerField {...field('powerPct')} label='Heater power' settings={setup.settings} />
+      {hasJarField && <JarField />}
     </Card>
   )
 }
 
-export function RectificationFields({ control, settings }) {
-  const rate = { control, range: RANGES.programRateMlH, rateUnit: settings.rateUnit }
+export function RectificationFields({ field, setup: { settings, hasOptions }, hasJarField }) {
+  const rate = { range: RANGES.programRateMlH, rateUnit: settings.rateUnit }
   return (
-    <Card>
-      <Hint>{`Takes heads by outlet ${settings.headsValve}, then body and tails by outlet ${settings.bodyValve}.`}</Hint>
-      <FormField control={control} name='stabiliseMin' label='Stabilisation time' range={RANGES.stabiliseMin} />
-      <FormField control={control} name='headsMl' label='Heads volume' range={RANGES.headsMl} />
-      <FormField {...rate} name='headsRateMlH' label='Heads rate' />
-      <FormField {...rate} name='bodyRateMlH' label='Body rate' />
-      <FormField
-        control={control}
-        name='bodyDeltaC'
-        label='Body stop delta'
-        range={RANGES.bodyDeltaC}
-        hint='Take-off pauses while the column is this much warmer than when the body began'
-      />
-    </Card>
+    <>
+      <Card>
+        <FormField {...field('stabiliseMin')} label='Stabilisation time' range={RANGES.stabiliseMin} />
+        <FieldRow>
+          <FormField {...field('headsMl')} label='Heads volume' range={RANGES.headsMl} />
+          <FormField {...field('headsRateMlH')} {...rate} label='Heads rate' />
+        </FieldRow>
+        <FieldRow>
+          <FormField {...field('bodyRateMlH')} {...rate} label='Body rate' />
+          <FormField {...field('bodyDeltaC')} label='Body stop delta' range={RANGES.bodyDeltaC} />
+        </FieldRow>
+        <Hint>
+          {`Heads leave by valve ${settings.headsValve} and the body by valve ${settings.bodyValve}. The body pauses while the column is the delta warmer than when it began.`}
+        </Hint>
+      </Card>
+      {hasOptions && (
+        <Card>
+          <PowerField
+            {...field('workingPowerPct')}
+            label='Working power'
+            settings={settings}
+            placeholder='Automatic'
+            whenEmpty={`${USUAL_PCT}% (${wattsAt(USUAL_PCT, settings)}) from the boil on, or more if the kettle needs it`}
+          />
+          <FormRadioGroup {...field('tails')} label='Tails' options={TAILS_OPTIONS} />
+          {hasJarField && <JarField />}
+        </Card>
+      )}
+    </>
   )
 }
