@@ -28,7 +28,10 @@ export function createReferee({ firmware, world, events }) {
       const { connection, pending, unconfirmed } = world.session.snapshot()
       const mustHeal = promised('it heals itself')
       mustHeal(connection === 'online', `it is still ${connection}`)
-      mustHeal(Object.keys({ ...pending, ...unconfirmed }).length === 0, 'a command has no outcome')
+      mustHeal(
+        Object.keys({ ...pending, ...unconfirmed }).length === 0,
+        `${Object.keys({ ...pending, ...unconfirmed })} has no outcome`,
+      )
       for (const conclude of conclusions) await conclude?.()
     },
   }

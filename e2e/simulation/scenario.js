@@ -8,7 +8,8 @@ import { createWorld } from './world.js'
 const STEPS = 32
 const PAUSES_MS = [1, 30, 300, 1000, 3000, 6000, 12000, 20000]
 const HEALING_MS = 90000
-const SETTLING_MS = 15000
+// Long enough for a command to go unanswered, and for a status to tell what became of it.
+const SETTLING_MS = 20000
 const FIRMWARE = ['full', 'full', 'full', 'core-only', 'core-only', 'older']
 const TIMERS = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance']
 
