@@ -43,7 +43,8 @@ export async function connect(t, url, options) {
 
   /** Takes the first message that has these fields, waiting for it if need be. */
   async function next(fields = {}) {
-    const fits = message => Object.entries(fields).every(([name, value]) => equals(message[name], value))
+    const wanted = Object.entries(fields)
+    const fits = message => wanted.every(([name, value]) => equals(message[name], value))
     const signal = AbortSignal.timeout(PATIENCE_MS)
     while (!inbox.some(fits)) {
       if (socket.readyState === WebSocket.CLOSED || signal.aborted) {
