@@ -68,10 +68,10 @@ export function createAlarmState({ clock, acknowledged, isOwnStop }) {
   }
 
   function namedCause(condition) {
-    const { id, code, figures } = condition
-    const at = beganAt.get(id)
+    const { id, code, figures, detail } = condition
     const silenced = acknowledged.has(condition) || (code === BY_HAND && isOwnStop(figures.stopId))
-    return { kind: code, probe: figures.probe ?? null, figures, detail: condition.detail, ...at, silenced }
+    const values = Object.keys(figures).length > 0 ? figures : null
+    return { kind: code, probe: figures.probe ?? null, figures: values, detail, ...beganAt.get(id), silenced }
   }
 
   function noteTimes(next) {

@@ -11,7 +11,7 @@ export function describeCause({ kind, probe, figures, detail, at, isLate }, { se
       facts: describeStop({ ...latchedStop, pressedAt: latchedStop.pressedAt ?? (isLate ? null : at) }),
     }
   }
-  if (!figures) return { ...plain, facts: time }
-  const { title, text, advice } = describeCondition({ code: kind, figures, detail }, settings)
-  return { title, facts: `${time} ${text}`.trim(), advice: advice || plain.advice }
+  if (!figures && !detail) return { ...plain, facts: time }
+  const { title, text, advice } = describeCondition({ code: kind, figures: figures ?? {}, detail }, settings)
+  return { title, facts: figures && text ? `${time} ${text}` : time, advice: advice || plain.advice }
 }
