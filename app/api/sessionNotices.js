@@ -1,3 +1,4 @@
+import { isOffered } from '../../protocol/commands.js'
 import { isRunning } from '../../protocol/states.js'
 import { formatVolume } from '../../protocol/wording/format.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
@@ -7,11 +8,16 @@ import { UNASKED_STOP } from './commandNotices.js'
 
 const NEXT_FRACTION = { heads: 'body', body: 'tails' }
 
+// Whoever clears a run has seen how it ended. A run that ended in an emergency is reset, so that was an earlier one.
+const CLEARED_ENDINGS = ['ending/completed', 'ending/user_stop', 'ending/connection_lost', UNASKED_STOP]
+
 /** Tells the user of what a session hears that they must not miss, whichever screen is open. */
 export function showSessionNotices({ id, session, stores, notices }) {
   const { show, dismiss } = bannersAbout(id, { stores, notices })
   let state = null
   let hasShownUnreadable = false
+  // Until the first live status, a run that was going on when the app closed is as good as lost.
+  let firstContact = 'trying'
 
   function showTakeoffDone({ measured }) {
     if (!measured?.done) return dismiss('takeoff')
@@ -21,7 +27,9 @@ export function showSessionNotices({ id, session, stores, notices }) {
     return show('takeoff', 'measured take-off is done', { tone: 'good', body })
   }
 
+  /** For a controller that goes on without waiting for the jar. */
   function showJarChange(status) {
+    if (isOffered('continue_run', status)) return undefined
     const { headsValve, bodyValve } = session.settings()
     const sharesOutlet = status.state === 'tails' || headsValve === bodyValve
     if (NEXT_FRACTION[state] !== status.state || !sharesOutlet) return dismiss('jar')
@@ -29,7 +37,27 @@ export function showSessionNotices({ id, session, stores, notices }) {
     return show('jar', 'change the jar', { tone: 'caution', body })
   }
 
+  function showContactLost({ status, heardAt }) {
+    if (!status || !isRunning(status.state)) return
+    const body = 'It may still be running, and its alarms cannot reach you.'
+    show('offline', 'contact lost', { kind: 'contact', tone: 'caution', body, at: heardAt })
+  }
+
+  // What an earlier pairing lost is for this one to find out afresh.
+  dismiss('offline')
+
   const handlers = {
+    change() {
+      if (firstContact === 'made') return
+      const snapshot = session.snapshot()
+      if (snapshot.live) {
+        firstContact = 'made'
+        dismiss('offline')
+      } else if (firstContact === 'trying' && snapshot.connection !== 'connecting') {
+        firstContact = 'failed'
+        showContactLost(snapshot)
+      }
+    },
     status(status) {
       showTakeoffDone(status)
       if (status.state !== state) showJarChange(status)
@@ -37,14 +65,9 @@ export function showSessionNotices({ id, session, stores, notices }) {
       state = status.state
     },
     command(command) {
-      // Whoever clears a run has seen how it ended.
-      if (command.status === 'acked' && command.name === 'clear_run') dismiss('ending')
+      if (command.status === 'acked' && command.name === 'clear_run') CLEARED_ENDINGS.forEach(dismiss)
     },
-    lost(status) {
-      if (!isRunning(status.state)) return
-      const body = 'It may still be running, and its alarms cannot reach you.'
-      show('offline', 'contact lost', { kind: 'contact', tone: 'caution', body })
-    },
+    lost: () => showContactLost(session.snapshot()),
     regained: () => dismiss('offline'),
     unreadable(problem) {
       // A newer controller may send messages that this app has no use for.
@@ -65,6 +88,7 @@ export function showRunEndNotice({ controllerId, run, missed }, { stores, notice
     notices.showBanner({
       controllerId,
       kind: 'ended',
+      at: run.endedAt ?? undefined,
       key: `${controllerId}/ending/${run.endReason}/${run.id}`,
       title: `${subject} ${ending}`,
       ...rest,
@@ -79,6 +103,8 @@ export function showRunEndNotice({ controllerId, run, missed }, { stores, notice
   } else if (run.endReason === 'emergency' && missed) {
     const { title } = describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
     show('ended in an emergency', { tone: 'caution', body: `${title}. ${body}` })
+  } else if (run.endReason === 'completed' && run.missedAim) {
+    show('has ended, and missed its aim', { tone: 'caution', body: 'Its events, in Data, say why.' })
   } else if (run.endReason === 'completed') show('is complete', { tone: 'good', body })
   else if (missed && !isToldAlready) show('was stopped', { tone: 'info', body, silent: true })
 }

@@ -1,9 +1,13 @@
 import { useState } from 'react'
+import { rankOf } from '../api/alarmState'
 import { useUrgentControllers } from './storeQueries'
 
-/** Every controller's alarm, as `{controllerId, name, kind, probe, silenced, latched}`. */
+/** Every controller's alarm, as `{controllerId, name, kind, probe, silenced, causes, latched}`, the gravest first. */
 const alarmsOf = urgent =>
-  urgent.filter(({ alarm }) => alarm).map(({ alarm, ...controller }) => ({ ...controller, ...alarm }))
+  urgent
+    .filter(({ alarm }) => alarm)
+    .map(({ alarm, ...controller }) => ({ ...controller, ...alarm }))
+    .sort((a, b) => rankOf(a) - rankOf(b))
 
 /** Which alarm fills the screen. A silenced one may be set aside to reach the controls; a sounding one comes first. */
 export default function useShownAlarm() {
@@ -16,7 +20,6 @@ export default function useShownAlarm() {
   const candidates = alarms.filter(alarm => !stillAside.includes(alarm.controllerId))
 
   return {
-    alarms,
     shown:
       candidates.find(alarm => !alarm.silenced) ??
       candidates.find(alarm => alarm.controllerId === wanted) ??

@@ -8,6 +8,9 @@ import { colors, radii, space, TOUCH_SIZE, widths } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 
+// A press is reported within this time of the finger's lifting.
+const RELEASE_MS = 1000
+
 /** Never disabled, and never asks. With several controllers it names the one that it stops. */
 export default function EmergencyStop({ controllerId }) {
   const { sessions } = useServices()
@@ -17,10 +20,12 @@ export default function EmergencyStop({ controllerId }) {
   const { isSideways } = useScreenSize()
 
   // Another controller's alarm may rename the button while a finger is on it.
-  const touchedId = useRef(null)
+  const touch = useRef(null)
   function stop() {
-    sessions.get(touchedId.current ?? controllerId).emergencyStop()
-    touchedId.current = null
+    // A screen reader presses with no touch, and a finger that slid off earlier must not aim that.
+    const isTouched = touch.current && performance.now() < touch.current.until
+    sessions.get(isTouched ? touch.current.controllerId : controllerId).emergencyStop()
+    touch.current = null
   }
 
   return (
@@ -29,7 +34,8 @@ export default function EmergencyStop({ controllerId }) {
         role='button'
         aria-label='Emergency stop'
         accessibilityHint={name}
-        onPressIn={() => (touchedId.current = controllerId)}
+        onPressIn={() => (touch.current = { controllerId, until: Infinity })}
+        onPressOut={() => touch.current && (touch.current.until = performance.now() + RELEASE_MS)}
         onPress={stop}
         style={({ pressed }) => [styles.button, isSideways && styles.lowButton, pressed && styles.pressed]}
       >

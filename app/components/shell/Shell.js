@@ -9,6 +9,7 @@ import { useServices } from '../../context/ServicesContext'
 import { TapGuardProvider, useGuardedChange } from '../../context/TapGuardContext'
 import { usePairedController } from '../../hooks/storeQueries'
 import useScreenSize from '../../hooks/useScreenSize'
+import useSeenOnTap from '../../hooks/useSeenOnTap'
 import useShownAlarm from '../../hooks/useShownAlarm'
 import linking from '../../navigation/linking'
 import Screens from '../../navigation/Screens'
@@ -43,7 +44,8 @@ export default function Shell() {
   const [route, setRoute] = useState(null)
   const [dark, setDark] = useState(false)
   const controller = usePairedController(route?.params?.controllerId)
-  const { alarms, shown, setAside, bringBack } = useShownAlarm()
+  const { shown, setAside, bringBack } = useShownAlarm()
+  const { inView, tapProps } = useSeenOnTap()
   const { bottom, left, right } = useSafeAreaInsets()
   const { isSideways } = useScreenSize()
 
@@ -52,6 +54,16 @@ export default function Shell() {
     followRoute()
     setTimeout(sessions.connectAll)
     setTimeout(() => preloadLazyComponents(queryClient), FETCH_AFTER_MS)
+  }
+
+  function show({ kind, controllerId }) {
+    if (kind === 'alarm') return bringBack({ controllerId })
+    if (shown?.silenced) setAside(shown)
+    // Not pushed over the open screen: a form must get to ask before it is left.
+    return navigation.reset({
+      index: 1,
+      routes: [{ name: 'Controllers' }, { name: 'Dashboard', params: { controllerId } }],
+    })
   }
 
   const stopId = shown?.controllerId ?? controller?.id
@@ -68,7 +80,7 @@ export default function Shell() {
     <KeyboardAvoider>
       <StatusBar style={background === colors.card ? 'dark' : 'light'} />
       <TapGuardProvider>
-        <View style={styles.fill}>
+        <View style={styles.fill} {...tapProps}>
           {/* Not collapsable, or hiding it would move the native screens to a new parent view. */}
           <View collapsable={false} style={styles.fill} aria-hidden={shown !== undefined} inert={shown !== undefined}>
             <ScreenOnProvider routeName={controller && route.name} controllerId={controller?.id} onDarkChange={setDark}>
@@ -86,11 +98,20 @@ export default function Shell() {
             </ScreenOnProvider>
           </View>
           {/* In a fragment it is removed after the screens stop being inert, so it can hand the focus back. */}
-          <>{shown && <AlarmScreen key={shown.controllerId} alarm={shown} onSetAside={() => setAside(shown)} />}</>
+          <>
+            {shown && (
+              <AlarmScreen
+                key={shown.controllerId}
+                alarm={shown}
+                isOverOwnScreen={shown.controllerId === controller?.id}
+                onSetAside={() => setAside(shown)}
+              />
+            )}
+          </>
           <Toast />
         </View>
-        <View role='region' aria-label='Notices' style={[styles.notices, foot, noticesRoom]}>
-          <Banners alarms={alarms.filter(alarm => alarm !== shown)} inViewId={inViewId} onShowAlarm={bringBack} />
+        <View role='region' aria-label='Notices' style={[foot, noticesRoom]} {...tapProps}>
+          <Banners alarmId={shown?.controllerId} inViewId={inViewId} inView={inView} onShow={show} />
         </View>
         <SceneGuard scene={`${route?.key}/${shown?.controllerId}/${dark}`} />
       </TapGuardProvider>
@@ -105,7 +126,6 @@ export default function Shell() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  notices: { maxHeight: '35%' },
   aboveStop: { paddingBottom: 0 },
   corner: { position: 'absolute', right: 0, bottom: 0, paddingLeft: 0 },
 })

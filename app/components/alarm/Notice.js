@@ -1,0 +1,40 @@
+import CloseIcon from '@mdi/svg/svg/close.svg'
+import { capitalised } from '../../../protocol/wording/names'
+import { useServices } from '../../context/ServicesContext'
+import { describeTime } from '../../domain/labels'
+import ActionButton from '../core/ActionButton'
+import Note from '../core/Note'
+
+function Answer({ item, onShow }) {
+  const { attention, notices } = useServices()
+  const { id, kind, dismissible } = item
+  if (kind === 'test') return <ActionButton label='Silence' onPress={() => attention.acknowledge(id)} />
+  if (kind === 'stop') return null
+  if (!dismissible) return <ActionButton label='Show' ariaLabel={`Show ${kind}`} onPress={() => onShow(item)} />
+  return (
+    <ActionButton
+      kind={item.tone === 'alarm' ? 'plain' : 'bare'}
+      iconOnly
+      icon={CloseIcon}
+      label='Dismiss'
+      onPress={() => notices.dismiss(id)}
+    />
+  )
+}
+
+/** One item of `attention`, with its time. An alarm says the rest on its own screen. */
+export default function Notice({ item, onShow, ...rest }) {
+  const { kind, tone, title, body, at, dismissible } = item
+  const text = [kind !== 'alarm' && body, `${capitalised(describeTime(at))}.`].filter(Boolean).join(' ')
+  return (
+    <Note
+      testID={dismissible ? 'announcement' : `notice-${kind}`}
+      tone={tone}
+      title={title}
+      aside={<Answer item={item} onShow={onShow} />}
+      {...rest}
+    >
+      {text}
+    </Note>
+  )
+}
