@@ -23,14 +23,13 @@ test('another controller’s wait chimes until a tap, and graver news never goes
   page,
   server,
   standIns,
-  wire,
 }) => {
   const [column, pot, far] = [await standIns({ speed: 1 }), await standIns({ speed: 1 }), await standIns()]
   const heard = await listenTo(page)
   await storePairings(page, [
     await pairingOf(column, 'Column', server.url),
     await pairingOf(pot, 'Pot', server.url),
-    await pairingOf(far, 'Far shed', wire.url),
+    await pairingOf(far, 'Far shed', server.url),
   ])
   await page.goto('/')
   await app.text('Column').tap()
@@ -52,7 +51,7 @@ test('another controller’s wait chimes until a tap, and graver news never goes
 
   await app.tap('Back')
   await app.text('Far shed').tap()
-  wire.cut()
+  far.cause('ignore')
   await app.tap('Emergency stop')
   await app.tap('Back')
   await app.text('Pot').tap()
@@ -69,7 +68,7 @@ test('another controller’s wait chimes until a tap, and graver news never goes
   await expect(app.button('Emergency stop')).toContainText('Column')
   await expect(app.shown('more-notices')).toHaveCount(0)
   await app.tap('Continue')
-  wire.restore()
+  far.clear('ignore')
   await expect(app.shown('alarm')).toContainText(/Far shed.*Your own stop, pressed on this device/)
   await expect(stop).toHaveCount(0)
 })

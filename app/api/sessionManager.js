@@ -91,10 +91,8 @@ export function createSessionManager({ stores, secrets, archive, notices, newId,
     urgent: () =>
       stores.controllers.all().flatMap(({ id, name }) => {
         if (!sessionOf(id)?.needsAttention()) return []
-        const { alarm, stopWaiting, status, connection } = snapshot(id)
-        const latched = status?.state === 'emergency'
-        const revoked = connection === 'revoked'
-        return { controllerId: id, name, alarm, latched, stopWaiting, revoked }
+        const { alarm, stopWaiting } = snapshot(id)
+        return { controllerId: id, name, alarm, stopWaiting }
       }),
 
     /** Resolves to `{}` once the controller is saved, or to the `{reason}` why nothing was. */

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { rankOf } from '../api/alarmState'
 import { useUrgentControllers } from './storeQueries'
 
-/** Every controller's alarm, as `{controllerId, name, kind, probe, silenced, causes, latched}`, the gravest first. */
+/** Every controller's alarm, as `{controllerId, name, kind, probe, silenced, causes}`, the gravest first. */
 const alarmsOf = urgent =>
   urgent
     .filter(({ alarm }) => alarm)

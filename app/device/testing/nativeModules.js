@@ -36,6 +36,8 @@ export const speaker = {
     for (const key of players.keys()) DeviceEventEmitter.emit('ExponentAV.onError', { key, error: 'Player died' })
     players.clear()
   },
+  /** As Android does when it destroys the activity, with no event. */
+  release: () => players.clear(),
 }
 
 async function setStatusForSound(key, status) {
@@ -54,6 +56,11 @@ export const ExponentAV = {
   },
   getStatusForSound: key => setStatusForSound(key, {}),
   setStatusForSound,
+  async unloadForSound(key) {
+    await setStatusForSound(key, {})
+    players.delete(key)
+    return { isLoaded: false }
+  },
   async replaySound(key, status) {
     const player = await setStatusForSound(key, status)
     speaker.chimes++
