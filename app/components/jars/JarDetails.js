@@ -6,10 +6,11 @@ import { useSnapshot } from '../../hooks/storeQueries'
 import useCommand from '../../hooks/useCommand'
 import ListRow from '../core/ListRow'
 import RadioGroup from '../core/RadioGroup'
+import JarNote from './JarNote'
 
 export const FRACTION_OPTIONS = FRACTIONS.map(value => ({ value, label: FRACTION_NAMES[value] }))
 
-/** A jar's record, with the fraction that the user takes it for. With `brief`, only its volume is listed. */
+/** A jar's record, with the user's fraction and note. With `brief`, only its volume is listed. */
 export default function JarDetails({ controllerId, number, brief }) {
   const { jar, runId, estimated } = useSnapshot(controllerId, ({ status: { run } }) => ({
     jar: run?.jars.find(each => each.number === number),
@@ -34,6 +35,7 @@ export default function JarDetails({ controllerId, number, brief }) {
         disabled={disabled || pending !== null}
         onChange={fraction => send({ fraction })}
       />
+      <JarNote controllerId={controllerId} number={number} />
     </>
   )
 }

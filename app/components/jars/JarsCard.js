@@ -6,6 +6,7 @@ import { FRACTIONS } from '../../../protocol/equipment'
 import { FRACTION_NAMES } from '../../../protocol/wording/names'
 import { equipmentOf } from '../../domain/still'
 import { describeStrength, formatCounted } from '../../domain/takeoff'
+import { useCurrentRun } from '../../hooks/runQueries'
 import { useSnapshot } from '../../hooks/storeQueries'
 import ActionButton from '../core/ActionButton'
 import Card from '../core/Card'
@@ -39,20 +40,22 @@ const jarsOf = ({ status: { run }, live }) =>
     }))
     .reverse()
 
-const JarRow = memo(function JarRow({ number, isFilling, contents, onOpen, ...row }) {
+const JarRow = memo(function JarRow({ number, isFilling, contents, note, onOpen, ...row }) {
+  const detail = note ? `${contents}\n${note}` : contents
   const icon = isFilling ? BottleTonicOutlineIcon : BottleTonicIcon
-  return <ListRow icon={icon} label={`Jar ${number}`} detail={contents} onPress={() => onOpen(number)} {...row} />
+  return <ListRow icon={icon} label={`Jar ${number}`} detail={detail} onPress={() => onOpen(number)} {...row} />
 })
 
 function Jars({ controllerId }) {
   const jars = useSnapshot(controllerId, jarsOf)
+  const notes = useCurrentRun(controllerId)?.jarNotes
   const [openNumber, setOpenNumber] = useState(null)
   const close = () => setOpenNumber(null)
   if (jars.length === 0) return null
   return (
     <View testID='jars'>
       {jars.map(jar => (
-        <JarRow key={jar.number} {...jar} onOpen={setOpenNumber} />
+        <JarRow key={jar.number} {...jar} note={notes?.[jar.number]} onOpen={setOpenNumber} />
       ))}
       {openNumber && (
         <Sheet title={`Jar ${openNumber}`} onClose={close}>
