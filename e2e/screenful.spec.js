@@ -64,6 +64,7 @@ test('a distillation shows a pot still, and marks its volume as an estimate', as
   standIn.fastForward(1200)
   await look('collecting', inRun(app, ['equipment-pot', 'temp-boiler', 'volume'], ['Next jar', 'Change power']))
   await expect(app.shown('volume-meter')).toHaveText(/^Collected~\d.*Estimated$/s)
+  await expect(app.shown('rate')).toHaveText(/^~\d\d00 ml\/h$/)
   await expect(app.shown('column-drift')).toBeHidden()
 })
 

@@ -40,9 +40,12 @@ export function describeRate(snapshot) {
   const { status, settings } = snapshot
   const warning = status && takeoffWarning(snapshot)
   const isEstimate = status?.run?.estimated && (status.mode === 'distillation' || !hasProductValve(status))
+  const isRough = isEstimate && status.rateMlH > 0
+  // Two figures are all that an estimate is good for, and they keep it steady.
+  const mlH = isRough ? Number(status.rateMlH.toPrecision(2)) : status?.rateMlH
   return {
     label: warning ? 'Rate set' : 'Take-off rate',
-    value: formatRate(status?.rateMlH, settings.rateUnit),
+    value: `${isRough ? '~' : ''}${formatRate(mlH, settings.rateUnit)}`,
     warning,
     note: isEstimate ? 'Estimated from the heat' : null,
   }

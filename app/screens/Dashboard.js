@@ -30,10 +30,22 @@ export default function Dashboard({ route }) {
   const { running, distilling, mode } = useSnapshot(controllerId, layoutOf)
   const { isWide, isSideways, columns } = useScreenSize()
   const isStillBeside = isSideways && columns > 1
+  const areControlsBeside = isWide && columns > 2
   useGuardedChange(`${mode}/${running}`)
 
   const still = (
     <StillCard controllerId={controllerId}>{distilling && <TakeoffMeters controllerId={controllerId} />}</StillCard>
+  )
+  const controls = (
+    <>
+      <RunControls controllerId={controllerId} />
+      <PausesCard controllerId={controllerId} />
+    </>
+  )
+  const screen = (
+    <Card dense>
+      <KeepScreenOnSwitch />
+    </Card>
   )
   const graph = isWide && <LazyLiveGraph controllerId={controllerId} />
 
@@ -52,19 +64,18 @@ export default function Dashboard({ route }) {
           <>
             <RunCard controllerId={controllerId} />
             {!isStillBeside && still}
-            <RunControls controllerId={controllerId} />
-            <PausesCard controllerId={controllerId} />
+            {!areControlsBeside && controls}
+            {isStillBeside && screen}
           </>
         }
         second={isStillBeside ? still : graph}
         third={
           <>
+            {areControlsBeside && controls}
             {distilling && <LimitsCard controllerId={controllerId} names={['cutoff', 'jarSize', 'alerts']} />}
             <JarsCard controllerId={controllerId} />
             <ReadingsCard controllerId={controllerId} showsRate={!distilling} />
-            <Card dense>
-              <KeepScreenOnSwitch />
-            </Card>
+            {!isStillBeside && screen}
             {!distilling && <LimitsCard controllerId={controllerId} names={['alerts']} />}
             {running && <StartRunButton controllerId={controllerId} />}
           </>

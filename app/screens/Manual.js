@@ -22,22 +22,27 @@ import RunActions from '../components/runActions/RunActions'
 import TakeoffMeters from '../components/still/TakeoffMeters'
 import { whyUnavailable } from '../domain/availability'
 import { listActions } from '../domain/runActions'
-import { equipmentOf, hasProductValve } from '../domain/still'
+import { stageKeyOf } from '../domain/stages'
+import { equipmentOf, hasProductValve, hasValve } from '../domain/still'
 import { useSnapshot } from '../hooks/storeQueries'
 
 function describeControl(snapshot) {
-  if (snapshot.live && snapshot.status.state === 'idle') return 'Switching anything on starts a manual run.'
+  const { live, status } = snapshot
+  if (live && status.state === 'idle') return 'Switching anything on starts a manual run.'
+  if (live && isProgramRunning(status)) return 'A program is running, and controls whatever is greyed out.'
   return whyUnavailable(snapshot, 'set_pid') ?? 'A manual run is under way.'
 }
 
 function layoutOf(snapshot) {
   const { status } = snapshot
   const hasValves = hasProductValve(status)
+  const isStill = hasValves || equipmentOf(status) !== 'tun'
   return {
     control: describeControl(snapshot),
-    inProgram: status !== null && isProgramRunning(status),
+    programStage: status !== null && isProgramRunning(status) ? stageKeyOf(status) : null,
     hasValves,
-    isStill: hasValves || equipmentOf(status) !== 'tun',
+    isStill,
+    hasOnlyHeater: !isStill && !hasValve(status, 'cooling'),
     canMeasure: listActions(['measure'], snapshot).length > 0,
     canCalibrate: hasValves && isOffered('test_valve', status ?? {}),
   }
@@ -45,7 +50,10 @@ function layoutOf(snapshot) {
 
 export default function Manual({ navigation, route }) {
   const { controllerId } = route.params
-  const { control, inProgram, hasValves, isStill, canMeasure, canCalibrate } = useSnapshot(controllerId, layoutOf)
+  const { control, programStage, hasValves, isStill, hasOnlyHeater, canMeasure, canCalibrate } = useSnapshot(
+    controllerId,
+    layoutOf,
+  )
   const calibrate = () => navigation.navigate('Calibration', { controllerId })
 
   const toolbar = (
@@ -55,6 +63,12 @@ export default function Manual({ navigation, route }) {
         <StopRunButton stacked controllerId={controllerId} />
         <DoneButton stacked controllerId={controllerId} />
       </View>
+    </>
+  )
+  const heater = (
+    <>
+      <HeaterControl title='Heater' controllerId={controllerId} />
+      <PidControl controllerId={controllerId} />
     </>
   )
 
@@ -75,20 +89,17 @@ export default function Manual({ navigation, route }) {
               <Hint>{control}</Hint>
               {isStill && <TakeoffMeters controllerId={controllerId} />}
               <ValveSwitches controllerId={controllerId} />
-              {hasValves && <RateControl controllerId={controllerId} />}
+              {/* A rate that was typed for one stage must not be sent in the next. */}
+              {hasValves && <RateControl key={programStage} controllerId={controllerId} />}
+              {hasOnlyHeater && heater}
             </Card>
             <RunActions
               controllerId={controllerId}
-              names={['hold', 'nextJar', 'reference', ...(inProgram ? ['takeOver'] : [])]}
+              names={['hold', 'nextJar', 'reference', ...(programStage ? ['takeOver'] : [])]}
             />
           </>
         }
-        second={
-          <Card dense>
-            <HeaterControl title='Heater' controllerId={controllerId} />
-            <PidControl controllerId={controllerId} />
-          </Card>
-        }
+        second={!hasOnlyHeater && <Card dense>{heater}</Card>}
         third={
           <>
             {canMeasure && (
@@ -100,7 +111,7 @@ export default function Manual({ navigation, route }) {
               {canCalibrate && <ListRow icon={BeakerCheckOutlineIcon} label='Calibrate valve' onPress={calibrate} />}
             </LimitsCard>
             <JarsCard controllerId={controllerId} />
-            <Hint>The screen is kept on only on the Dashboard, which has the controls for cuts too, and on Data.</Hint>
+            <Hint>{`The screen stays on only on the Dashboard${hasValves ? ', which has the controls for cuts too,' : ''} and on Data.`}</Hint>
           </>
         }
       />

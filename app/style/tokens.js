@@ -3,6 +3,8 @@ export const colors = {
   card: '#efede3',
   field: '#ffffff',
   rule: '#d9d5c3',
+  // The outline of a control that its label identifies. A text field needs the darker `quiet`.
+  edge: '#c2bda8',
   ink: '#292521',
   quiet: '#706b57',
   // White on the accent is only 3.1:1, so it carries dark text. `ember` is its shade for text and outlines.

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     gap: space.s,
   },
   accent: { backgroundColor: colors.accent, borderColor: colors.accent },
-  plain: { backgroundColor: colors.page, borderColor: colors.quiet },
+  plain: { backgroundColor: colors.field, borderColor: colors.edge },
   bare: { borderColor: 'transparent' },
   square: { paddingHorizontal: 0 },
   stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: 2, paddingVertical: 2 },

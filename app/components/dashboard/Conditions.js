@@ -11,6 +11,7 @@ import OfflineNote from '../controllers/OfflineNote'
 import ActionButton from '../core/ActionButton'
 import AppText from '../core/AppText'
 import Note from '../core/Note'
+import Row from '../core/Row'
 
 function Wait({ controllerId, wait: { id, title, body, left } }) {
   const { send, pending, offered, disabled } = useCommand(controllerId, 'continue_run', { waitId: id })
@@ -20,7 +21,10 @@ function Wait({ controllerId, wait: { id, title, body, left } }) {
   return (
     <View role='alert' testID='wait' style={[styles.wait, isOneRow && styles.oneRow]}>
       <View style={isOneRow && styles.fill}>
-        <AppText kind='figure'>{title}</AppText>
+        <Row wrap spread={!isOneRow}>
+          <AppText kind='figure'>{title}</AppText>
+          {left && <AppText kind='strong' color={colors.caution} aria-live='off'>{`${left} left`}</AppText>}
+        </Row>
         <AppText kind='note'>{body}</AppText>
       </View>
       {offered && (
@@ -32,11 +36,6 @@ function Wait({ controllerId, wait: { id, title, body, left } }) {
           onPress={() => send()}
           style={styles.answer}
         />
-      )}
-      {left && (
-        <AppText kind='strong' color={colors.caution} aria-live='off' style={styles.left}>
-          {`${left} left`}
-        </AppText>
       )}
     </View>
   )
@@ -98,10 +97,9 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', backgroundColor: colors.cautionWash },
   list: { width: '100%', maxWidth: widths.wide, alignSelf: 'center' },
   tall: { maxHeight: '65%' },
-  wait: { padding: space.m, paddingBottom: space.s, gap: space.s },
+  // Its foot keeps the button a finger's width from Emergency stop.
+  wait: { padding: space.m, paddingBottom: space.xl, gap: space.s },
   oneRow: { flexDirection: 'row', alignItems: 'center', paddingTop: space.s, paddingBottom: space.l, gap: space.l },
-  // It also keeps the button a finger's width from Emergency stop.
-  left: { textAlign: 'center' },
   fill: { flex: 1 },
   answer: { minHeight: 60, minWidth: 160 },
 })

@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native'
 import { isRunning } from '../../../protocol/states'
 import { formatSpan } from '../../../protocol/wording/format'
 import { equipmentOf, hasProductValve, hasValve } from '../../domain/still'
 import { useSnapshot } from '../../hooks/storeQueries'
 import useValve from '../../hooks/useValve'
+import { colors, radii } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
 import RateControl from '../manual/RateControl'
@@ -34,7 +36,7 @@ export function WaterNote({ controllerId }) {
   )
   return (
     <>
-      <Note testID='water' aside={shut}>
+      <Note testID='water' aside={shut} style={styles.water}>
         {text}
       </Note>
       {confirmation}
@@ -73,3 +75,7 @@ export default function RunControls({ controllerId }) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  water: { backgroundColor: colors.card, borderRadius: radii.card },
+})

@@ -117,6 +117,6 @@ export default function RunActions({ controllerId, names }) {
 const styles = StyleSheet.create({
   rows: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1, minHeight: 52 },
+  button: { flexGrow: 1, minHeight: 50 },
   even: { flexBasis: 0 },
 })

@@ -15,7 +15,7 @@ const ASKING = 'Asking to keep the screen on…'
 const NOT_HELD = 'The screen may sleep, and then no alarm can reach you.'
 
 const REFUSALS = {
-  tap: 'Over plain http the browser needs a tap on the page first.',
+  tap: 'The browser needs a tap on the page first.',
   fallback: 'This browser cannot keep a plain http page awake. Use https, or lengthen the screen timeout.',
   browser: 'The browser refused. Battery saver or a low battery is the usual cause.',
   phone: 'The phone refused. The app keeps asking.',
