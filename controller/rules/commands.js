@@ -1,6 +1,6 @@
-import { changesBetween } from '../../protocol/changes.js'
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
+import { changesBetween } from '../../protocol/changes.js'
 import { EMERGENCY_STOP, refusalOf, startsManualRun } from '../../protocol/commands.js'
 import { programSchemas } from '../../protocol/programs.js'
 import { FEATURES } from '../../protocol/status.js'

@@ -1,50 +1,39 @@
 import DeleteOutlineIcon from '@mdi/svg/svg/delete-outline.svg'
 import TrayArrowUpIcon from '@mdi/svg/svg/tray-arrow-up.svg'
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useServices } from '../../context/ServicesContext'
-import shareCsv from '../../device/share'
 import { runTitle } from '../../domain/runLabels'
-import { toCsv } from '../../store/runs/reading/csv'
+import useRunActions, { writesDecimalComma } from '../../hooks/useRunActions'
 import ActionButton from '../core/ActionButton'
 import ConfirmSheet from '../core/ConfirmSheet'
 import Row from '../core/Row'
 
-export async function exportRun(archive, controllerId, runId) {
-  await archive.flush()
-  const whole = await archive.readWholeRun(controllerId, runId)
-  if (!whole) throw new Error('It has been deleted.')
-  const { name, text } = toCsv(whole)
-  await shareCsv(name, text)
-}
-
-/** Export and delete. `which` tells these buttons from another pair on the same screen. */
-export default function RunActions({ controllerId, run, which }) {
-  const { archive, notices } = useServices()
+export default function RunActions({ controllerId, run }) {
+  const { exporting, deleting } = useRunActions(controllerId)
   const [runToDelete, setRunToDelete] = useState(null)
-  const action = (done, mutationFn) => ({
-    mutationFn,
-    onError: error => notices.toast(`The run could not be ${done}. ${error.message}`),
-    networkMode: 'always',
-    gcTime: 0,
-  })
-  const exporting = useMutation(action('exported', () => exportRun(archive, controllerId, run.id)))
-  const deleting = useMutation(action('deleted', runId => archive.deleteRun(controllerId, runId)))
 
   return (
     <Row wrap>
       <ActionButton
         icon={TrayArrowUpIcon}
-        label={which ? `Export ${which}` : 'Export CSV'}
-        kind={which ? 'plain' : 'accent'}
+        label='Export CSV'
+        kind='accent'
         disabled={exporting.isPending}
-        onPress={() => exporting.mutate()}
+        onPress={() => exporting.mutate({ runId: run.id })}
         style={styles.button}
       />
+      {writesDecimalComma() && (
+        <ActionButton
+          icon={TrayArrowUpIcon}
+          label='Export with decimal points'
+          disabled={exporting.isPending}
+          onPress={() => exporting.mutate({ runId: run.id, decimalComma: false })}
+          style={styles.button}
+        />
+      )}
       <ActionButton
         icon={DeleteOutlineIcon}
-        label={`Delete ${which ?? 'run'}`}
+        label='Delete run'
         disabled={!run.endReason}
         onPress={() => setRunToDelete(run)}
         style={styles.button}
@@ -53,10 +42,10 @@ export default function RunActions({ controllerId, run, which }) {
         <ConfirmSheet
           title='Delete this run?'
           confirmLabel='Delete'
-          onConfirm={() => deleting.mutate(runToDelete.id)}
+          onConfirm={() => deleting.mutate([runToDelete.id])}
           onClose={() => setRunToDelete(null)}
         >
-          {runTitle(runToDelete)}. Its readings and events will be deleted from this device for good.
+          {runTitle(runToDelete)}. Its readings, events and jars will be deleted from this device for good.
         </ConfirmSheet>
       )}
     </Row>

@@ -1,38 +1,42 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useEffect } from 'react'
-import { useServices } from '../../context/ServicesContext'
-import { runTitle } from '../../domain/runLabels'
+import { useState } from 'react'
 import { useRunList } from '../../hooks/runQueries'
-import { nextToDelete, RUNS_KEPT } from '../../store/runs/storing/runList'
+import { MOST_RUNS, RUNS_KEPT, surplusOf } from '../../store/runs/storing/runList'
+import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
-import RunActions from './RunActions'
+import RunLimitSheet from './RunLimitSheet'
 
-/** Showing this is what allows the `run` to be deleted. */
-function OldestRunNote({ controllerId, run, runCount }) {
-  const { archive } = useServices()
-  const isSeen = useIsFocused()
-  useEffect(() => {
-    if (isSeen) archive.markWarned(controllerId, run.id)
-  }, [archive, controllerId, run.id, isSeen])
-
-  return (
-    <Note
-      tone='caution'
-      testID='run-limit'
-      title={`${runCount} runs are stored, and ${RUNS_KEPT} is the limit`}
-      action={<RunActions controllerId={controllerId} run={run} which='oldest' />}
-    >
-      The oldest ({runTitle(run)}) will be deleted when the next run starts. Export it to keep it.
-    </Note>
-  )
-}
-
-/** The warning about the oldest run, when one is due. */
+/** Over the limit, it asks whether the oldest runs may go. Showing it deletes nothing. */
 export default function RunLimitNotice({ controllerId }) {
   const runs = useRunList(controllerId).data?.runs ?? []
-  // At the limit this would stand over every run from then on, so it waits for the run to end.
-  const canWait = runs.length === RUNS_KEPT && !runs[0].endReason
-  const oldest = canWait ? undefined : nextToDelete([...runs].reverse())
-  if (!oldest) return null
-  return <OldestRunNote controllerId={controllerId} run={oldest} runCount={runs.length} />
+  // Fixed as the sheet opens, so that the answer is about the runs that it named.
+  const [inQuestion, setInQuestion] = useState(null)
+  const [putOffAt, setPutOffAt] = useState(null)
+  const surplus = surplusOf([...runs].reverse())
+  const isFull = runs.length >= MOST_RUNS
+  const isDue = surplus.length > 0 && (isFull || putOffAt !== runs.length)
+
+  return (
+    <>
+      {isDue && (
+        <Note
+          tone='caution'
+          testID='run-limit'
+          title={surplus.length === 1 ? 'Delete the oldest run?' : `Delete the ${surplus.length} oldest runs?`}
+          aside={<ActionButton label='Review' ariaLabel='Review old runs' onPress={() => setInQuestion(surplus)} />}
+        >
+          {isFull
+            ? `${runs.length} runs are stored, so new ones are not recorded.`
+            : `${runs.length} runs are stored, and ${RUNS_KEPT} is the limit.`}
+        </Note>
+      )}
+      {inQuestion && (
+        <RunLimitSheet
+          controllerId={controllerId}
+          runs={inQuestion}
+          onPutOff={() => setPutOffAt(runs.length)}
+          onClose={() => setInQuestion(null)}
+        />
+      )}
+    </>
+  )
 }

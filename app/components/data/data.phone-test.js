@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen } from '@testing-library/react-native'
 import bulk from '../../device/bulk'
 import { shared } from '../../device/testing/nativeModules'
+import { exportRun } from '../../hooks/useRunActions'
 import { createArchive } from '../../store/runs/archive'
 import { beats, runStatus } from '../../store/runs/testing/statuses'
 import Plots from './Plots'
-import { exportRun } from './RunActions'
 
 const ID = 'A1B2C3D4E5F6'
 
@@ -30,7 +30,7 @@ test('a run is stored in AsyncStorage, drawn with its gap, shared as CSV and del
   expect(shared).toMatchObject([{ uri: expect.stringMatching(/cache\/distillation-.*\.csv$/), mimeType: 'text/csv' }])
   expect(shared[0].text).toMatch(/,4200,reading,.*,2000,1(,*)$/)
 
-  await archive.deleteRun(ID, 'a')
+  await archive.deleteRuns(ID, ['a'])
   expect((await AsyncStorage.getAllKeys()).sort()).toEqual([`runs1/${ID}/list`, `runs1/${ID}/progress`])
   expect(onProblem).not.toHaveBeenCalled()
 })

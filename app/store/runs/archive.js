@@ -4,8 +4,8 @@ import { createQueries } from './reading/queries.js'
 import { createRecorder } from './recording/recorder.js'
 import { runOf } from './storing/header.js'
 import { controllerKeys } from './storing/keys.js'
-import { loadList } from './storing/load.js'
-import { deleteRun, markWarned } from './storing/runList.js'
+import { loadHeader, loadList } from './storing/load.js'
+import { deleteRuns } from './storing/runList.js'
 import { createTransactions } from './storing/transactions.js'
 import { saveRun } from './storing/writer.js'
 
@@ -49,7 +49,7 @@ export function createArchive({ bulk, newId, onProblem }) {
     // A tab that watched the run end says so too, though another tab was first to store it.
     const ended = end && (!before.endReason || wasResumed || end.watched) && !emittedEnds.has(key)
     if (listChanged || ended) emitter.emit('list', controllerId)
-    if (!ended) return
+    if (!ended || end.restored) return
     emittedEnds.add(key)
     emitter.emit('ended', { controllerId, run, missed: Boolean(end.missed) })
   }
@@ -60,6 +60,7 @@ export function createArchive({ bulk, newId, onProblem }) {
       controllerId,
       transact,
       newId,
+      onProblem,
       requestHistory,
       onUnnamedRun,
       onSaved: (saved, changes) => emitSaved(controllerId, saved, changes),
@@ -88,17 +89,23 @@ export function createArchive({ bulk, newId, onProblem }) {
         () => 0,
       ),
 
-    /** Resolves to false, deleting nothing, for a run that has not ended. */
-    async deleteRun(controllerId, runId) {
-      const deleted = await transact(async tx => {
-        const { runs } = await loadList(tx, controllerId)
-        if (runs.some(({ id, endReason }) => id === runId && !endReason)) return false
-        await deleteRun(tx, controllerId, runId)
-        return true
-      })
-      changedRuns.delete(`${controllerId}/${runId}`)
+    /** The ids of ended runs that have no reading to speak of, as a controller leaves that keeps changing its run's id. */
+    listEmptyRuns: controllerId =>
+      transact(async tx => {
+        const ids = []
+        for (const { id, endReason } of (await loadList(tx, controllerId)).runs) {
+          if (endReason && (await loadHeader(tx, controllerId, id)).readingCount <= 1) ids.push(id)
+        }
+        return ids
+      }),
+
+    /** Only the user's word leads here. A run that has not ended is left. Resolves to how many were deleted. */
+    async deleteRuns(controllerId, runIds) {
+      const deleted = await transact(tx => deleteRuns(tx, controllerId, runIds))
+      for (const id of deleted) changedRuns.delete(`${controllerId}/${id}`)
       emitter.emit('list', controllerId)
-      return deleted
+      recorders.get(controllerId)?.roomMade()
+      return deleted.length
     },
 
     /** An empty `text` removes the note. Resolves to false if the run is not stored. */
@@ -109,9 +116,6 @@ export function createArchive({ bulk, newId, onProblem }) {
       if (saved) emitSaved(controllerId, saved, changes)
       return saved !== null
     },
-
-    /** The user has been shown that this run is next to go. */
-    markWarned: (controllerId, runId) => transact(tx => markWarned(tx, controllerId, runId)).catch(() => {}),
 
     async removeController(controllerId) {
       await recorders.get(controllerId)?.close()

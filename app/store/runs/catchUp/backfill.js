@@ -1,9 +1,10 @@
+import isEqual from 'fast-deep-equal'
 import { READING_COLUMNS } from '../../../../protocol/history.js'
 import { STATUS_EVERY_S } from '../../../../protocol/timing.js'
 import { firstMissing, NOTHING_COVERED } from '../storing/coverage.js'
 import { eventOf } from '../storing/events.js'
-import { believedDate } from '../storing/headerChanges.js'
-import { changeProgress, loadHeader, loadList, loadProgress } from '../storing/load.js'
+import { applyToHeader, believedDate } from '../storing/headerChanges.js'
+import { changeProgress, isEmpty, loadHeader, loadList, loadProgress } from '../storing/load.js'
 import { readingOf } from '../storing/readings.js'
 import { resultOf } from '../storing/result.js'
 import { beginRun } from '../storing/runList.js'
@@ -39,7 +40,7 @@ function changeFromEntry(entry, now) {
 }
 
 /** Reads what this device missed from the controller's log. Each step throws if `request` does. */
-export function createBackfill({ controllerId, transact, writer, request, presentId, onListChanged }) {
+export function createBackfill({ controllerId, transact, writer, request, presentId, onListChanged, onFull }) {
   const headerOf = runId => transact(tx => loadHeader(tx, controllerId, runId))
 
   /** The logged runs that are this device's business, but that it has not yet stored whole. */
@@ -53,17 +54,28 @@ export function createBackfill({ controllerId, transact, writer, request, presen
     return first === -1 ? [] : logged.slice(first)
   }
 
+  /** Resolves to the unsettled `runs`, and whether there was room for them all. */
   async function beginUnsettledRuns(tx, logged, now) {
     const runs = await unsettled(tx, logged, now)
+    let hadRoom = true
     for (const run of runs) {
       const laterIds = logged.slice(logged.indexOf(run) + 1).map(({ id }) => id)
-      const start = {
-        id: run.id,
-        mode: run.startMode ?? run.mode,
-        startedAt: dateOf(run, now),
-        foundAt: now - laterIds.length,
-      }
-      await beginRun(tx, controllerId, start, [...laterIds, presentId()])
+      const start = { id: run.id, mode: run.startMode ?? run.mode, startedAt: dateOf(run, now) }
+      const outcome = await beginRun(tx, controllerId, { ...start, foundAt: now - laterIds.length }, [
+        ...laterIds,
+        presentId(),
+      ])
+      hadRoom &&= outcome !== 'full'
+    }
+    return { runs, hadRoom }
+  }
+
+  /** The stored runs of which the log knows more. Even one that was cleared gains the water's last shutting. */
+  async function outdated(tx, logged, now) {
+    const runs = []
+    for (const entry of logged) {
+      const header = await loadHeader(tx, controllerId, entry.id)
+      if (header && !isEqual(header, applyToHeader(header, changeFromEntry(entry, now)))) runs.push(entry)
     }
     return runs
   }
@@ -87,16 +99,17 @@ export function createBackfill({ controllerId, transact, writer, request, presen
 
   async function fillAll() {
     await writer.flush()
-    const { openIds } = await transact(tx => loadProgress(tx, controllerId))
+    const { openIds, clearedAt } = await transact(tx => loadProgress(tx, controllerId))
     const { runs: logged } = await request({})
     const now = Date.now()
     const loggedIds = logged.map(({ id }) => id)
 
-    const fresh = await transact(tx => beginUnsettledRuns(tx, logged, now))
+    const { runs: fresh, hadRoom } = await transact(tx => beginUnsettledRuns(tx, logged, now))
     if (fresh.length > 0) onListChanged()
-    for (const entry of logged.filter(run => fresh.includes(run) || openIds.includes(run.id))) {
-      writer.add(entry.id, changeFromEntry(entry, now))
-    }
+    const stale = await transact(tx => outdated(tx, logged, now))
+    // How these ended was told before the store was cleared.
+    const isRestored = ({ id }) => clearedAt !== undefined && !openIds.includes(id)
+    for (const entry of stale) writer.add(entry.id, { ...changeFromEntry(entry, now), restored: isRestored(entry) })
     for (const id of openIds.filter(open => open !== presentId() && !loggedIds.includes(open))) {
       writer.add(id, { endReason: 'connection_lost', missed: true })
     }
@@ -104,10 +117,16 @@ export function createBackfill({ controllerId, transact, writer, request, presen
     if (unlogged) writer.add(unlogged.id, { logged: wholeOf(unlogged) })
     await writer.flush()
 
-    for (const { id } of [...fresh].reverse()) await fillRun(id)
-    // The newest run may still gain events, until the status no longer shows it.
-    const settled = logged.filter(({ id, endReason }) => endReason && id !== presentId())
-    await transact(tx => changeProgress(tx, controllerId, () => ({ settledId: settled.at(-1)?.id ?? null })))
+    for (const { id } of logged.filter(run => fresh.includes(run) || stale.includes(run)).reverse()) await fillRun(id)
+    if (!hadRoom) return onFull()
+    // The run in the status may yet be resumed.
+    const settledId = logged.findLast(({ id, endReason }) => endReason && id !== presentId())?.id ?? null
+    await transact(async tx => {
+      // The store may have been cleared meanwhile, and then everything is still to be read.
+      const wasCleared =
+        (await isEmpty(tx, controllerId)) || (await loadProgress(tx, controllerId)).clearedAt !== clearedAt
+      if (!wasCleared) await changeProgress(tx, controllerId, () => ({ settledId, clearedAt: undefined }))
+    })
   }
 
   return { fillRun, fillAll }

@@ -102,7 +102,7 @@ test('a deleted run does not come back from the log', async t => {
   const { app, controller, reopen } = await watchStart(t)
   app.recorder.event(controller.end('completed'))
   await app.watch([controller.status()])
-  await app.archive.deleteRun(ID, 'a')
+  await app.archive.deleteRuns(ID, ['a'])
   controller.clear()
   const later = reopen()
   await later.watch([controller.status()])

@@ -1,8 +1,8 @@
 import { EMERGENCY_STOP } from '../../../../protocol/commands.js'
 import { OFFLINE_AFTER_MS } from '../../../../protocol/timing.js'
-import { SENSOR_NAMES, VALVE_NAMES } from '../../../../protocol/wording/names.js'
 import { describeFailure } from '../../../domain/labels.js'
 import { eventOf } from '../storing/events.js'
+import { eventsForCommand, worded } from './commandEvents.js'
 
 // Messages about one moment, such as an ack and its event, or an end and its alarm, come within this of each other.
 const SAME_MOMENT_MS = 1000
@@ -11,26 +11,16 @@ const MOST_EARLY_EVENTS = 100
 
 const numbersItsEvents = run => run.loggedEvents !== undefined
 
-const setpoint = (detail, value) => ({ type: 'setpoint', detail, value })
-const commandEvent = detail => () => ({ type: 'command', detail })
+/** What still belongs to a run that has ended: the water's last shutting, and an alarm's reset. */
+const LATE_TYPES = ['valve', 'command']
+const LATE_COMMANDS = ['set_valve', 'reset_alarm']
 
-const EVENT_BY_COMMAND = {
-  [EMERGENCY_STOP]: commandEvent('Emergency stop'),
-  stop_run: commandEvent('Stop run'),
-  next_stage: commandEvent('Next stage'),
-  set_settings: commandEvent('Settings saved'),
-  set_power: ({ pct }) => setpoint('Heater power, %', pct),
-  set_rate: ({ mlH }) => setpoint('Take-off rate, ml/h', mlH),
-  set_pid: ({ on, targetC, sensor }) =>
-    on ? setpoint(`PID on ${SENSOR_NAMES[sensor]}, °C`, targetC) : setpoint('PID off'),
-  set_valve: ({ valve, open }) => ({
-    type: 'valve',
-    detail: `${VALVE_NAMES[valve]} ${open ? 'opened' : 'shut'}`,
-  }),
+/** The run's clock has stopped, so this goes on from when its end was heard. If that was late, only the date is true. */
+function eventAfterEnd(run, message, now) {
+  const atS = run.atS + Math.max(0, Math.round((now - (run.heardAt ?? now)) / 1000))
+  const at = run.endedUnseen === false ? undefined : now
+  return { ...eventOf({ ...message, at }, atS), id: `late|${run.t}|${message.detail}` }
 }
-
-/** The event for a command that was carried out, if it changed anything in the run. */
-const eventForCommand = ({ name, args }) => EVENT_BY_COMMAND[name]?.(args)
 
 /**
  * Records events, alarms and commands under the present run, each change once. A controller that numbers its events logs
@@ -43,6 +33,8 @@ export function createEventRecorder({ writer, presentRun }) {
   let sentStart = null
   let lastEvent = {}
   let connectionChange = null
+  // The run whose cooling water is still on.
+  let cooledRun = null
 
   /** The present run, if it is going on or has only just ended. */
   function liveRun(now) {
@@ -70,28 +62,57 @@ export function createEventRecorder({ writer, presentRun }) {
     writer.add(run.id, run.alarm)
   }
 
-  /** False if it belongs to no run that is known yet. */
+  /** Such an event may come when its run has been cleared. One for a run that is not stored is dropped by the writer. */
+  function addNumbered(message, now) {
+    const run = presentRun()
+    const runId = message.runId ?? run?.id
+    // What the controller cannot date, this device can, since it is happening now.
+    const at = message.at ?? (message.at === null || message.code === 'resumed' ? now : undefined)
+    if (runId) writer.add(runId, { events: [eventOf({ ...message, at }, message.atS ?? run?.atS ?? 0)] })
+    return Boolean(run) && runId === run.id
+  }
+
+  function addLate(message, now) {
+    const run = presentRun() ?? cooledRun
+    if (!run?.endReason || numbersItsEvents(run) || !LATE_TYPES.includes(message.type)) return
+    if (message.type === 'valve') cooledRun = null
+    // Once the run is cleared, anything but a valve's event has nothing to do with it.
+    if (presentRun() || message.type === 'valve') writer.add(run.id, { events: [eventAfterEnd(run, message, now)] })
+  }
+
+  /** False if it belongs to no run that is under way. */
   function addEvent(message, now) {
-    const run = message.seq === undefined ? liveRun(now) : presentRun()
+    if (message.seq !== undefined) return addNumbered(message, now)
+    const run = liveRun(now)
     if (!run || (message.runId ?? run.id) !== run.id) return false
-    if (message.seq !== undefined) writer.add(run.id, { events: [eventOf(message, message.atS ?? run.atS)] })
-    else if (numbersItsEvents(run)) return true
-    else if (message.type === 'alarm') addAlarmEvent(run, message)
+    if (numbersItsEvents(run)) return true
+    if (message.type === 'alarm') addAlarmEvent(run, message)
     else if (message.type !== 'stage_change') addUnnumbered(run, message)
+    if (message.type === 'valve' && run.endReason) cooledRun = null
     return true
   }
 
   function event(message, now) {
     for (const { eventTypesSince } of [...sent.values(), ...awaitingEvent.values()]) eventTypesSince.add(message.type)
+    if (addEvent(message, now)) return
+    addLate(message, now)
     // The events that open a run come just ahead of the status that shows it.
-    if (!addEvent(message, now) && earlyEvents.length < MOST_EARLY_EVENTS) earlyEvents.push({ message, now })
+    if (earlyEvents.length < MOST_EARLY_EVENTS) earlyEvents.push({ message, now })
   }
 
-  function afterStatus(now) {
+  /** The water runs on after the heat, and a controller may shut it with no event. */
+  function watchWater({ valves }, now) {
+    const run = presentRun()
+    if (run && !run.endReason) cooledRun = valves.cooling ? run : null
+    else if (cooledRun && valves.cooling === false) addLate(worded('valve', 'water_shut_off'), now)
+  }
+
+  function afterStatus(status, now) {
     const recent = earlyEvents.filter(held => now - held.now <= SAME_MOMENT_MS)
     earlyEvents = []
     addConnectionEvent()
     for (const { message } of recent) addEvent(message, now)
+    watchWater(status, now)
   }
 
   function alarm({ kind, probe }, now) {
@@ -102,20 +123,23 @@ export function createEventRecorder({ writer, presentRun }) {
   }
 
   function settle(id) {
-    const { run, change, eventTypesSince, timer } = awaitingEvent.get(id)
+    const { run, events, eventTypesSince, timer } = awaitingEvent.get(id)
     clearTimeout(timer)
     awaitingEvent.delete(id)
-    if (!eventTypesSince.has(change.type)) writer.add(run.id, { events: [change] })
+    writer.add(run.id, { events: events.filter(({ type }) => !eventTypesSince.has(type)) })
   }
 
-  function onAcked(run, command, eventTypesSince) {
+  function onAcked(run, command, { eventTypesSince = new Set(), settings = run.settings, isLate }, now) {
     const { id, name } = command
     if (name === EMERGENCY_STOP) saveAlarm(run, 'manual')
     if (name === 'stop_run') run.stopped = true
-    const change = eventForCommand(command)
-    if (!change || awaitingEvent.has(id)) return
+    if (name === 'set_valve' && isLate) cooledRun = null
+    const events = eventsForCommand(command, settings).map((change, index) =>
+      isLate ? eventAfterEnd(run, change, now) : { ...eventOf(change, run.atS), id: `${id}|${index}` },
+    )
+    if (events.length === 0 || awaitingEvent.has(id)) return
     const timer = setTimeout(() => settle(id), SAME_MOMENT_MS)
-    awaitingEvent.set(id, { run, change: { ...eventOf(change, run.atS), id }, eventTypesSince, timer })
+    awaitingEvent.set(id, { run, events, eventTypesSince, timer })
   }
 
   function command(message, now) {
@@ -128,18 +152,20 @@ export function createEventRecorder({ writer, presentRun }) {
     if (status === 'pending') {
       // One that a newer command replaced is never settled.
       for (const [oldId, old] of sent) if (now - old.now > OFFLINE_AFTER_MS) sent.delete(oldId)
-      sent.set(id, { eventTypesSince: new Set(), runWhenSent: liveRun(now), now })
+      const isLate = !liveRun(now) && LATE_COMMANDS.includes(name)
+      const run = isLate ? presentRun() : liveRun(now)
+      sent.set(id, { eventTypesSince: new Set(), run, isLate: isLate && run !== null, settings: run?.settings, now })
       return
     }
-    const { eventTypesSince = new Set(), runWhenSent } = sent.get(id) ?? {}
+    const whenSent = sent.get(id) ?? {}
     sent.delete(id)
-    const run = runWhenSent ?? liveRun(now)
+    const run = whenSent.run ?? liveRun(now)
     if (!run) return
     writer.add(run.id, { commands: [{ id, name, args, sentAt, status, atS: run.atS }] })
     if (status === 'failed') {
       const failure = { type: 'command', detail: describeFailure(message, run.settings) }
       writer.add(run.id, { events: [{ ...eventOf(failure, run.atS), id }] })
-    } else if (!numbersItsEvents(run)) onAcked(run, message, eventTypesSince)
+    } else if (!numbersItsEvents(run)) onAcked(run, message, whenSent, now)
   }
 
   /** The arguments of a start that this device has just sent, once. */

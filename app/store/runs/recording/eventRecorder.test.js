@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createLoggingController } from '../testing/loggingController.js'
 import { createRig, linesOf, START, timesOf } from '../testing/rig.js'
-import { coreStatus, IDLE, runStatus } from '../testing/statuses.js'
+import { coreStatus, IDLE, runStatus, SETTINGS } from '../testing/statuses.js'
 
 const commandOf = (id, name, args) => (status, reason) => ({ id, name, args, sentAt: START, status, reason })
 const event = (type, detail, value = null) => ({ op: 'event', type, detail, value })
@@ -99,4 +99,42 @@ test('beside a controller that numbers its events, only failures and the connect
     'command: Setting the take-off rate was not confirmed: the controller did not answer.',
     'connection: Connection lost',
   ])
+})
+
+test('of a silent core-only controller, settings, Stop run, the water and Reset alarm are all listed', async t => {
+  const app = createRig(t).openApp()
+  const valves = cooling => ({ takeoff: false, heads: false, cooling })
+  const carryOut = (name, args = {}) =>
+    ['pending', 'acked'].forEach(status => app.recorder.command(commandOf(name, name, args)(status)))
+  await app.watch([coreStatus(0, { valves: valves(true) })])
+  carryOut('set_settings', { ...SETTINGS, ventMaxC: 45, offsets: { ...SETTINGS.offsets, boiler: 0.5 } })
+  carryOut('stop_run')
+  await app.watch([5, 10].map(atS => coreStatus(atS, { state: 'emergency', valves: valves(true) })))
+  carryOut('reset_alarm')
+  await app.watch([true, true, false, false].map(on => coreStatus(15, { ...IDLE, valves: valves(on) })))
+
+  const { run, events } = await app.whole()
+  assert.deepEqual(
+    events.map(({ atS, detail }) => [atS, detail]),
+    [
+      [0, 'heating'],
+      [0, 'Settings changed: boiler offset from 0.00 °C to 0.50 °C'],
+      [0, 'Settings changed: vent condenser limit from 65.0 °C to 45.0 °C'],
+      [0, 'Stop run pressed'],
+      [5, 'emergency'],
+      [15, 'Reset alarm pressed'],
+      [25, 'Cooling water shut'],
+    ],
+  )
+  assert.equal(run.elapsedS, 5)
+})
+
+test("the water's last shutting is listed once when a core-only controller tells of it too", async t => {
+  const app = createRig(t).openApp()
+  const withWater = (atS, cooling, rest) => coreStatus(atS, { ...rest, valves: { cooling } })
+  await app.watch([withWater(0, true), withWater(5, true, { state: 'finished' }), withWater(10, true, IDLE)])
+  app.recorder.event(event('valve', 'Water off'))
+  await app.watch([withWater(15, false, IDLE)])
+  app.recorder.event(event('valve', 'Water on, for the next run'))
+  assert.deepEqual(linesOf((await app.whole()).events).slice(2), ['valve: Water off'])
 })

@@ -2,13 +2,18 @@ import { FEATURES } from '../../../../protocol/status.js'
 import { OFFLINE_AFTER_MS } from '../../../../protocol/timing.js'
 import { createCatchUpScheduler } from '../catchUp/scheduler.js'
 import { firstMissing } from '../storing/coverage.js'
-import { believedDate } from '../storing/headerChanges.js'
-import { loadHeader } from '../storing/load.js'
-import { beginRun, initProgress } from '../storing/runList.js'
+import { changeProgress, isEmpty } from '../storing/load.js'
+import { beginRun, initProgress, MOST_RUNS } from '../storing/runList.js'
 import { createWriter } from '../storing/writer.js'
 import { createEventRecorder } from './eventRecorder.js'
+import { claimNamedRun } from './namedRuns.js'
 import { createRunTracker } from './runTracker.js'
 import { claimUnnamedRun } from './unnamedRuns.js'
+
+const CLEARED = 'This device’s stored runs were cleared. Recording goes on'
+const REFILLED = `${CLEARED}, and what the controller still has is being read again.`
+const NOT_REFILLED = `${CLEARED}, but this controller keeps no log to read them from.`
+const FULL = `A controller has ${MOST_RUNS} stored runs, so new ones are not recorded. Delete some under Data. Control still works.`
 
 /**
  * Records one controller's messages as runs; its statuses must be in the full form. `onUnnamedRun` gets the run time
@@ -18,6 +23,7 @@ export function createRecorder({
   controllerId,
   transact,
   newId,
+  onProblem,
   requestHistory,
   onUnnamedRun,
   onSaved,
@@ -26,6 +32,8 @@ export function createRecorder({
 }) {
   let tracker = null
   let hasClosedStaleRuns = false
+  let keepsLog = false
+  let isFull = false
   let lastHeardAt
   let queue = Promise.resolve()
   let closed = false
@@ -40,19 +48,51 @@ export function createRecorder({
       onSaved(saved, changes)
       catchUp.onSaved(saved.after.id, firstMissing(saved.after) !== null)
     },
+    onMissing: (runId, changes) => runId === presentId() && enqueue(() => storeAgain(runId, changes)),
   })
   const eventRecorder = createEventRecorder({ writer, presentRun })
-  const catchUp = createCatchUpScheduler({ controllerId, transact, writer, requestHistory, presentId, onListChanged })
+  const catchUp = createCatchUpScheduler({
+    controllerId,
+    transact,
+    writer,
+    requestHistory,
+    presentId,
+    onListChanged,
+    onFull,
+  })
 
-  async function findNamedRun({ mode, run }, now) {
-    const header = await transact(async tx => {
-      // The run time says nothing of when a run that has ended began.
-      const startedAt =
-        believedDate(run.startedAt, now) ?? (run.endReason ? null : now - Math.round(run.elapsedS * 1000))
-      await beginRun(tx, controllerId, { id: run.id, mode: run.startMode ?? mode, startedAt, foundAt: now })
-      return loadHeader(tx, controllerId, run.id)
+  function onFull() {
+    if (!isFull) onProblem(FULL)
+    isFull = true
+  }
+
+  /** A browser lets its user, or itself, empty the store under an open page. */
+  async function recoverIfCleared() {
+    const wasCleared = await transact(async tx => {
+      if (!(await isEmpty(tx, controllerId))) return false
+      await initProgress(tx, controllerId)
+      return changeProgress(tx, controllerId, () => ({ settledId: null, clearedAt: Date.now() }))
     })
-    return { id: run.id, mode, state: header?.place?.state }
+    if (!wasCleared) return
+    onProblem(keepsLog ? REFILLED : NOT_REFILLED)
+    onListChanged()
+    catchUp.mayHaveMissedRuns()
+  }
+
+  /** The present run is not in the store: it was deleted or cleared away, or there was no room for it. */
+  async function storeAgain(runId, changes) {
+    await recoverIfCleared()
+    if (runId !== presentId()) return
+    const { mode, startedAt, program, atS, endReason } = tracker.run
+    const outcome = await transact(async tx => {
+      const begun = await beginRun(tx, controllerId, { id: runId, mode, startedAt, foundAt: Date.now() })
+      if (begun === 'added' && !tracker.isNamed) await changeProgress(tx, controllerId, () => ({ lastId: runId }))
+      return begun
+    })
+    if (outcome === 'full') onFull()
+    if (outcome === 'full' || outcome === 'deleted') return
+    for (const change of [...changes, { program, elapsedS: atS, endReason, restored: true }]) writer.add(runId, change)
+    onListChanged()
   }
 
   async function findUnnamedRun(status, now) {
@@ -65,11 +105,12 @@ export function createRecorder({
 
   function findRun(status, now) {
     if (!status.run) return null
-    return status.run.id === null ? findUnnamedRun(status, now) : findNamedRun(status, now)
+    if (status.run.id === null) return findUnnamedRun(status, now)
+    return transact(tx => claimNamedRun(tx, controllerId, status, now))
   }
 
   /** A run has left the status with no end shown. The log tells how it ended, or else what was heard before it went. */
-  function closeLostRun({ id, alarm, stopped }, keepsLog) {
+  function closeLostRun({ id, alarm, stopped }) {
     if (keepsLog) catchUp.mayHaveMissedRuns()
     else if (alarm) writer.add(id, { ...alarm, endReason: 'emergency' })
     else if (stopped) writer.add(id, { endReason: 'user_stop' })
@@ -83,18 +124,19 @@ export function createRecorder({
     return openIds.map(id => ({ id }))
   }
 
-  async function switchRun(status, now, keepsLog) {
+  async function switchRun(status, now) {
     await writer.flush()
+    if (hasClosedStaleRuns) await recoverIfCleared()
     const open = await openRuns()
     const known = await findRun(status, now)
-    for (const run of open) if (run.id !== known?.id) closeLostRun(run, keepsLog)
+    for (const run of open) if (run.id !== known?.id) closeLostRun(run)
     hasClosedStaleRuns = true
     tracker = known && createRunTracker(known)
     onPresentRun(presentId())
   }
 
   async function recordStatus(status, now) {
-    const keepsLog = status.features.includes(FEATURES.history)
+    keepsLog = status.features.includes(FEATURES.history)
     if (Math.abs(now - lastHeardAt) > OFFLINE_AFTER_MS) catchUp.mayHaveMissedRuns()
     lastHeardAt = now
 
@@ -102,15 +144,14 @@ export function createRecorder({
     if (tracker?.isNamed && status.run?.id === null) return
 
     const isSameRun = tracker ? tracker.isSameRun(status, now) : status.run === null
-    if (!isSameRun || !hasClosedStaleRuns) await switchRun(status, now, keepsLog)
+    if (!isSameRun || !hasClosedStaleRuns) await switchRun(status, now)
 
-    const change = tracker?.changeFrom(status, now)
-    if (change) writer.add(presentId(), change)
+    for (const change of tracker?.changesFrom(status, now) ?? []) writer.add(presentId(), change)
     if (tracker && !tracker.isNamed) {
       const { mode, atS, program } = tracker.run
       onUnnamedRun?.({ mode, elapsedS: atS, program })
     }
-    eventRecorder.afterStatus(now)
+    eventRecorder.afterStatus(status, now)
     catchUp.onStatus(keepsLog)
   }
 
@@ -133,6 +174,10 @@ export function createRecorder({
     alarm: alarm => enqueue(eventRecorder.alarm, alarm),
     command: command => enqueue(eventRecorder.command, command),
     connection: detail => enqueue(recordConnection, detail),
+    roomMade() {
+      if (isFull) catchUp.mayHaveMissedRuns()
+      isFull = false
+    },
     flush,
     close() {
       closed = true

@@ -77,10 +77,10 @@ for (const [kind, statusAt] of Object.entries({
     const app = openApp()
     await app.watch([statusAt(0)])
     const [runId] = await app.runIds()
-    assert.equal(await app.archive.deleteRun(ID, runId), false)
+    assert.equal(await app.archive.deleteRuns(ID, [runId]), 0)
     const finished = statusAt(5, { state: 'finished' })
     await app.watch([finished])
-    assert.equal(await app.archive.deleteRun(ID, runId), true)
+    assert.equal(await app.archive.deleteRuns(ID, [runId]), 1)
     for (const each of [app, openApp()]) {
       await each.watch([finished])
       assert.deepEqual(await each.runIds(), [])

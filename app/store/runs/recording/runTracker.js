@@ -4,6 +4,7 @@ import { eventOf } from '../storing/events.js'
 import { believedDate } from '../storing/headerChanges.js'
 import { createSampler, readingOf } from '../storing/readings.js'
 import { resultOf } from '../storing/result.js'
+import { createLeapFilter } from './leapFilter.js'
 import { advanceClock } from './runClock.js'
 import { continues } from './unnamedRuns.js'
 
@@ -13,13 +14,14 @@ const resultIn = ({ mode, run }) => ({
 })
 
 /**
- * Works out what each status of one run changes in its record. `known` is the run's `id`, `mode` and last `state`, and
- * for a run that the controller does not name also its `clock`, `program` and `endReason`.
+ * Works out what each status of one run changes in its record. `known` is the run's `id`, `mode`, `startedAt` and last
+ * `state`. A named run also has how far it is `stored`, and an unnamed one its `clock`, `program` and `endReason`.
  */
-export function createRunTracker(known) {
+export function createRunTracker({ stored, ...known }) {
   const isReadingDue = createSampler()
   const isNamed = !known.clock
-  const run = { atS: known.clock?.atS ?? 0, endReason: null, ...known }
+  const believable = isNamed ? createLeapFilter(stored) : (status, now) => [[status, now]]
+  const run = { atS: known.clock?.atS ?? stored.elapsedS, endReason: null, ...known }
   let previous = null
 
   /** A late look at an ended run shows the equipment as it is now, and not as it was at the end. */
@@ -37,6 +39,7 @@ export function createRunTracker(known) {
   /** The change to store, or null if there is none. */
   function changeFrom(status, now) {
     const loggedEvents = status.run.eventCount ?? undefined
+    run.t = status.t
     if (run.endReason && !wasResumed(status.run)) {
       const hasNewEvents = loggedEvents !== run.loggedEvents
       run.loggedEvents = loggedEvents
@@ -61,12 +64,12 @@ export function createRunTracker(known) {
     if (loggedEvents === undefined && state !== run.state) {
       change.events = [eventOf({ type: 'stage_change', detail: state }, atS)]
     }
-    const sawStart = !previous && !endReason && atS <= STATUS_EVERY_S
+    const sawStart = !previous && !endReason && Math.max(atS, run.atS) <= STATUS_EVERY_S
     change.startedAt = believedDate(status.run.startedAt, now) ?? (sawStart ? now - Math.round(atS * 1000) : undefined)
 
     if (status.leak) run.alarm ??= { alarm: 'leak' }
     if (status.alarm) run.alarm = { alarm: status.alarm, alarmProbe: status.alarmProbe }
-    Object.assign(run, { atS, state, settings, clock, endReason, loggedEvents, heardAt: now })
+    Object.assign(run, { atS, state, settings, clock, endReason, loggedEvents, heardAt: now, endedUnseen })
     previous = { t: status.t, now }
     return { ...change, ...run.alarm }
   }
@@ -78,5 +81,7 @@ export function createRunTracker(known) {
     return !isRunning(status.state) || Math.abs(now - previous.now) <= OFFLINE_AFTER_MS
   }
 
-  return { run, isNamed, changeFrom, isSameRun }
+  const changesFrom = (status, now) => believable(status, now).flatMap(heard => changeFrom(...heard) ?? [])
+
+  return { run, isNamed, changesFrom, isSameRun }
 }

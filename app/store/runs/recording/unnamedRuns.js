@@ -34,14 +34,14 @@ export async function claimUnnamedRun(tx, controllerId, status, now, newRunId) {
   const { lastId } = await loadProgress(tx, controllerId)
   const header = lastId && (await loadHeader(tx, controllerId, lastId))
   if (resumes(header, status, now)) {
-    const { id, mode, program, endReason } = header
+    const { id, mode, startedAt, program, endReason } = header
     const { state, clock } = header.place
-    return { id, mode, program, endReason, state, clock: rewindClock(clock, status.t, now) }
+    return { id, mode, startedAt, program, endReason, state, clock: rewindClock(clock, status.t, now) }
   }
   if (!isRunning(status.state)) return null
 
   const position = { state: null, clock: startClock(status.t, now) }
   await beginRun(tx, controllerId, { id: newRunId, mode: status.mode, startedAt: now, position })
   await changeProgress(tx, controllerId, () => ({ lastId: newRunId }))
-  return { id: newRunId, mode: status.mode, endReason: null, ...position }
+  return { id: newRunId, mode: status.mode, startedAt: now, endReason: null, ...position }
 }

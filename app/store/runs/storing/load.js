@@ -11,7 +11,7 @@ export const listEntry = ({ id, mode, startedAt, endReason }) => ({ id, mode, st
 
 export const readAllReadings = async (tx, keys) => readChunks(tx, keys, await numbersUnder(tx, keys.chunks))
 
-/** `runs` oldest first, the ids of those lately `deleted`, and the id that the user was `warned` is next to go. */
+/** `runs` oldest first, and the ids of those lately `deleted`. */
 export async function loadList(tx, controllerId) {
   const keys = controllerKeys(controllerId)
   const stored = await tx.get(keys.list)
@@ -29,6 +29,12 @@ export async function loadList(tx, controllerId) {
 /** Where recording stands; see docs/storage.md. */
 export const loadProgress = async (tx, controllerId) =>
   (await tx.get(controllerKeys(controllerId).progress)) ?? { firstSeenAt: Date.now(), openIds: [], lastId: null }
+
+/** Whether every record of a controller has gone. It has at least one from its first status on. */
+export async function isEmpty(tx, controllerId) {
+  const keys = controllerKeys(controllerId)
+  return !(await tx.get(keys.progress)) && (await tx.keys(keys.all)).length === 0
+}
 
 export async function changeProgress(tx, controllerId, change) {
   const progress = await loadProgress(tx, controllerId)

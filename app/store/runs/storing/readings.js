@@ -74,6 +74,7 @@ export function createSampler() {
   let dueS = -Infinity
   let lastS = -Infinity
   return function isDue(atS) {
+    if (lastS - atS > LONGEST_ENERGY_INTERVAL_S) dueS = lastS = -Infinity
     if (atS < dueS - SAME_WITHIN_S || atS - lastS <= SAME_WITHIN_S) return false
     dueS = (atS - dueS > SAME_WITHIN_S ? atS : dueS) + STATUS_EVERY_S
     lastS = atS

@@ -3,10 +3,11 @@ import { newHeader } from './header.js'
 import { controllerKeys, runKeys } from './keys.js'
 import { changeProgress, listEntry, loadList } from './load.js'
 
+/** Over this many, the user is asked to let the oldest go. */
 export const RUNS_KEPT = 50
 
-// Far more than a controller's log holds.
-const DELETIONS_REMEMBERED = 100
+/** Until they answer, new runs are recorded up to this many. */
+export const MOST_RUNS = 200
 
 async function changeList(tx, controllerId, change) {
   const list = await loadList(tx, controllerId)
@@ -29,27 +30,33 @@ export async function initProgress(tx, controllerId) {
   return changeProgress(tx, controllerId, () => ({ openIds: runs.filter(run => !run.endReason).map(({ id }) => id) }))
 }
 
-/** The run that the limit will take next, once there are that many. */
-export const nextToDelete = runs => (runs.length >= RUNS_KEPT ? runs.find(run => run.endReason) : undefined)
+/** Those that would have to go for the list to be back at its limit. `runs` and the result are oldest first. */
+export const surplusOf = runs => runs.filter(run => run.endReason).slice(0, Math.max(0, runs.length - RUNS_KEPT))
 
-export const markWarned = (tx, controllerId, runId) => changeList(tx, controllerId, () => ({ warned: runId }))
-
-export async function deleteRun(tx, controllerId, runId) {
-  await changeList(tx, controllerId, ({ runs, deleted }) => ({
-    runs: runs.filter(({ id }) => id !== runId),
-    deleted: [...deleted, runId].slice(-DELETIONS_REMEMBERED),
+/** Deletes those of them that have ended, and resolves to their ids. */
+export async function deleteRuns(tx, controllerId, runIds) {
+  const { runs, deleted } = await loadList(tx, controllerId)
+  const ids = runs.filter(({ id, endReason }) => endReason && runIds.includes(id)).map(({ id }) => id)
+  await changeList(tx, controllerId, () => ({
+    runs: runs.filter(({ id }) => !ids.includes(id)),
+    deleted: [...deleted, ...ids].slice(-MOST_RUNS),
   }))
-  await closeRun(tx, controllerId, runId)
-  for (const key of await tx.keys(runKeys(controllerId, runId).all)) tx.drop(key)
+  const prefixes = ids.map(id => runKeys(controllerId, id).all)
+  for (const key of await tx.keys(controllerKeys(controllerId).all)) {
+    if (prefixes.some(prefix => key.startsWith(prefix))) tx.drop(key)
+  }
+  return ids
 }
 
 /**
- * Adds a run unless it is stored already or was deleted. It goes last, or ahead of the first of `laterIds`. Over the
- * limit the oldest run goes, but only if the user has seen the warning about it.
+ * Adds a run at the end, or ahead of the first of `laterIds`. Resolves to `added`, or to why not: it is `stored` already,
+ * it was `deleted`, or the list is `full`. It never deletes to make room.
  */
 export async function beginRun(tx, controllerId, start, laterIds = []) {
-  const { runs, deleted, warned } = await loadList(tx, controllerId)
-  if (deleted.includes(start.id) || runs.some(({ id }) => id === start.id)) return
+  const { runs, deleted } = await loadList(tx, controllerId)
+  if (deleted.includes(start.id)) return 'deleted'
+  if (runs.some(({ id }) => id === start.id)) return 'stored'
+  if (runs.length >= MOST_RUNS) return 'full'
 
   const header = newHeader(start)
   const keys = runKeys(controllerId, header.id)
@@ -59,7 +66,7 @@ export async function beginRun(tx, controllerId, start, laterIds = []) {
   const at = later === -1 ? runs.length : later
   await changeList(tx, controllerId, () => ({ runs: [...runs.slice(0, at), listEntry(header), ...runs.slice(at)] }))
   await openRun(tx, controllerId, header.id)
-  if (nextToDelete(runs)?.id === warned) await deleteRun(tx, controllerId, warned)
+  return 'added'
 }
 
 /** Brings the list up to date with a run's header. */

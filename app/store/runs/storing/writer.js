@@ -47,7 +47,7 @@ async function saveReadings(tx, keys, header, fresh) {
 }
 
 /**
- * Merges `changes` into a stored run, and resolves to its header `before` and `after`, or to null if it was deleted.
+ * Merges `changes` into a stored run, and resolves to its header `before` and `after`, or to null if it is not stored.
  * A change holds news for the header, `readings`, `events`, `commands`, and the `logged` spans that it completes.
  * Making one twice changes nothing, which is what lets two tabs record the same run.
  */
@@ -73,7 +73,7 @@ export async function saveRun(tx, controllerId, runId, changes) {
 }
 
 /** Gathers changes to a controller's runs, and saves them a few times a second however fast they come. */
-export function createWriter({ controllerId, transact, onSaved }) {
+export function createWriter({ controllerId, transact, onSaved, onMissing }) {
   let waiting = new Map()
   let writing = Promise.resolve()
 
@@ -81,6 +81,7 @@ export function createWriter({ controllerId, transact, onSaved }) {
     try {
       const saved = await transact(tx => saveRun(tx, controllerId, runId, changes))
       if (saved) onSaved(saved, changes)
+      else onMissing(runId, changes)
     } catch {
       waiting.set(runId, [...changes, ...(waiting.get(runId) ?? [])].slice(0, MOST_WAITING))
     }
