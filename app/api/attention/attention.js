@@ -58,7 +58,8 @@ export function createAttention({ stores, sessions, notices }) {
     const conditions = snapshot.live
       ? conditionItems(snapshot).map(complete)
       : before.filter(({ kind }) => kind === 'wait' || kind === 'warning')
-    return [...urgentItems(snapshot).map(complete), ...conditions]
+    const stops = stores.stops.all().filter(stop => stop.controllerId === controllerId)
+    return [...urgentItems(snapshot, stops).map(complete), ...conditions]
   }
 
   function refresh(controllerId) {

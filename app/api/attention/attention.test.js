@@ -171,12 +171,16 @@ test('each change of stage chimes once, and the jar is asked for only where the 
   assert.deepEqual([heard(), titles()], [['chime'], ['Tun: change the jar']])
 })
 
-test('a stop that is not delivered is quiet at first, and then reminds', async t => {
-  const { sessions, pass, heard } = await open(t, fakeTimers(t))
+test('a stop that is not delivered is quiet at first, then reminds, and keeps its time over a restart', async t => {
+  const timers = fakeTimers(t)
+  const { sessions, pass, heard, close, storage } = await open(t, timers)
+  const pressedAt = Date.now()
   sessions.get(IDS.Shed).emergencyStop()
   assert.deepEqual(heard(), [])
   await pass(REMIND_EVERY_MS)
   assert.deepEqual(heard(), ['chime'])
+  close()
+  assert.equal((await open(t, timers, storage)).attention.list()[0].at, pressedAt)
 })
 
 test('"contact lost" comes back after a restart, and goes with contact, a new pairing or the controller', async t => {

@@ -1,10 +1,11 @@
 import { describeCause } from '../../domain/alarms.js'
 import { describeWait, listWarnings } from '../../domain/warnings.js'
 
-function stopItem({ connection }) {
+function stopItem({ connection }, stops) {
   const next = connection === 'revoked' ? 'Pair again to send the stop.' : 'The app keeps trying.'
   const body = `The equipment may still be running. Switch it off by hand if you can. ${next}`
-  return { topic: 'stop', kind: 'stop', tone: 'alarm', title: 'stop not delivered yet', body, sound: 'chime' }
+  const at = stops.at(-1)?.sentAt
+  return { topic: 'stop', kind: 'stop', tone: 'alarm', title: 'stop not delivered yet', body, at, sound: 'chime' }
 }
 
 function alarmItem(snapshot) {
@@ -24,9 +25,9 @@ function alarmItem(snapshot) {
   }
 }
 
-/** A controller's undelivered stop and its alarm. */
-export const urgentItems = snapshot => [
-  ...(snapshot.stopWaiting ? [stopItem(snapshot)] : []),
+/** A controller's undelivered `stops` and its alarm. */
+export const urgentItems = (snapshot, stops) => [
+  ...(snapshot.stopWaiting ? [stopItem(snapshot, stops)] : []),
   ...(snapshot.alarm ? [alarmItem(snapshot)] : []),
 ]
 

@@ -47,6 +47,6 @@ export default function AlarmReadings({ alarm }) {
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   readings: { gap: space.s },
-  row: { justifyContent: 'center', columnGap: space.xl },
-  reading: { alignItems: 'center' },
+  row: { justifyContent: 'center' },
+  reading: { alignItems: 'center', paddingHorizontal: space.s },
 })

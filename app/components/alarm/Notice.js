@@ -1,7 +1,9 @@
 import CloseIcon from '@mdi/svg/svg/close.svg'
+import { StyleSheet } from 'react-native'
 import { capitalised } from '../../../protocol/wording/names'
 import { useServices } from '../../context/ServicesContext'
 import { describeTime } from '../../domain/labels'
+import { space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
 
@@ -22,19 +24,25 @@ function Answer({ item, onShow }) {
   )
 }
 
-/** One item of `attention`, with its time. An alarm says the rest on its own screen. */
-export default function Notice({ item, onShow, ...rest }) {
+/** One item of `attention`, with its time. When `isBrief`, one that has a screen of its own leaves the rest to that. */
+export default function Notice({ item, isBrief, onShow, style, ...rest }) {
   const { kind, tone, title, body, at, dismissible } = item
-  const text = [kind !== 'alarm' && body, `${capitalised(describeTime(at))}.`].filter(Boolean).join(' ')
+  const hasBody = kind !== 'alarm' && !(isBrief && ['wait', 'warning'].includes(kind))
+  const text = [hasBody && body, `${capitalised(describeTime(at))}.`].filter(Boolean).join(' ')
   return (
     <Note
       testID={dismissible ? 'announcement' : `notice-${kind}`}
       tone={tone}
       title={title}
       aside={<Answer item={item} onShow={onShow} />}
+      style={[styles.note, style]}
       {...rest}
     >
       {text}
     </Note>
   )
 }
+
+const styles = StyleSheet.create({
+  note: { paddingVertical: space.xs, paddingRight: space.xs, justifyContent: 'center' },
+})

@@ -14,7 +14,9 @@ import Notice from './Notice'
 // Of the window's height.
 const OPEN_SHARE = 0.35
 
-/** It names the next gravest, so that two things which need a person are both in view. */
+const needsPerson = ({ tone, kind }) => tone === 'alarm' || ['contact', 'wait', 'warning'].includes(kind)
+
+/** Unless it is compact it names the next gravest, so that two things which need a person are both in view. */
 function FoldButton({ rest, isOpen, isCompact, onPress }) {
   const count = `${rest.length} more`
   const label = isOpen ? 'Show fewer' : `${count}: ${rest[0].title}`
@@ -26,10 +28,10 @@ function FoldButton({ rest, isOpen, isCompact, onPress }) {
       aria-expanded={isOpen}
       testID='more-notices'
       onPress={onPress}
-      style={[styles.fold, isCalling && styles.calling]}
+      style={[styles.fold, isCompact && styles.compact, isCalling && styles.calling]}
     >
       <Icon source={isOpen ? ChevronDownIcon : ChevronUpIcon} color={colors.ink} />
-      <AppText kind='note' numberOfLines={2} style={styles.foldText}>
+      <AppText kind={isCompact ? 'label' : 'note'} numberOfLines={2} style={styles.foldText}>
         {isCompact ? count : label}
       </AppText>
     </Tappable>
@@ -60,12 +62,20 @@ export default function NoticeList({ items: [gravest, ...rest], onShow, onInView
     onShow(item)
   }
 
-  const fold = rest.length > 0 && <FoldButton rest={rest} isOpen={isOpen} isCompact={isSideways} onPress={toggle} />
+  const isOneRow = isSideways || !rest.some(needsPerson)
+  const fold = rest.length > 0 && <FoldButton rest={rest} isOpen={isOpen} isCompact={isOneRow} onPress={toggle} />
   return (
     <View style={styles.list}>
-      <View style={isSideways && styles.beside}>
-        <Notice key={gravest.id} role='alert' item={gravest} onShow={show} style={isSideways && styles.fill} />
-        {isSideways && fold}
+      <View style={isOneRow && styles.beside}>
+        <Notice
+          key={gravest.id}
+          role='alert'
+          item={gravest}
+          isBrief={!isOpen}
+          onShow={show}
+          style={isOneRow && styles.fill}
+        />
+        {isOneRow && fold}
       </View>
       {isOpen && (
         <ScrollView
@@ -80,7 +90,7 @@ export default function NoticeList({ items: [gravest, ...rest], onShow, onInView
           ))}
         </ScrollView>
       )}
-      {!isSideways && fold}
+      {!isOneRow && fold}
     </View>
   )
 }
@@ -107,6 +117,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.page,
   },
+  compact: { flexDirection: 'column', justifyContent: 'center', paddingHorizontal: space.s, gap: 0 },
   calling: { backgroundColor: colors.cautionFill },
   foldText: { flexShrink: 1 },
 })
