@@ -14,7 +14,7 @@ import { colors, space } from '../style/tokens'
 
 function ModeButtons({ value, onChange }) {
   return (
-    <Row wrap>
+    <Row wrap style={styles.modes}>
       {PROGRAM_MODES.map(mode => (
         <ActionButton
           key={mode}
@@ -60,6 +60,7 @@ export default function StartRun({ route }) {
 }
 
 const styles = StyleSheet.create({
-  mode: { flexGrow: 1, paddingHorizontal: space.s },
+  modes: { gap: 6 },
+  mode: { flexGrow: 1, paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.accentWash, borderColor: colors.ember, borderBottomWidth: 4 },
 })

@@ -32,7 +32,7 @@ export default function EquipmentNote({ mode, fitted, settings, refusal }) {
         </Note>
       )}
       {missing.length > 0 && (
-        <Note tone='caution' testID='protections' title='Protections that this equipment lacks'>
+        <Note tone='caution' testID='protections' title='Missing protections'>
           {missing.map(part => PROTECTION_WORDS[part]).join('\n')}
         </Note>
       )}

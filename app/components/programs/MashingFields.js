@@ -1,3 +1,5 @@
+import ArrowDownIcon from '@mdi/svg/svg/arrow-down.svg'
+import ArrowUpIcon from '@mdi/svg/svg/arrow-up.svg'
 import PlusIcon from '@mdi/svg/svg/plus.svg'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { MAX_PAUSES } from '../../../protocol/programs'
@@ -26,11 +28,17 @@ function Pauses({ pauses, setup, progress: { past, pausesDone, heldPause } }) {
   const movesOf = index => [
     {
       label: 'Insert a pause before it',
+      icon: PlusIcon,
       disabled: isFull,
       onPress: () => insert(index, pauseBefore(pauses, index), UNFOCUSED),
     },
-    { label: 'Move up', disabled: index === pausesDone, onPress: () => move(index, index - 1) },
-    { label: 'Move down', disabled: index === fields.length - 1, onPress: () => move(index, index + 1) },
+    { label: 'Move up', icon: ArrowUpIcon, disabled: index === pausesDone, onPress: () => move(index, index - 1) },
+    {
+      label: 'Move down',
+      icon: ArrowDownIcon,
+      disabled: index === fields.length - 1,
+      onPress: () => move(index, index + 1),
+    },
   ]
 
   function cardOf({ id, number }, index) {

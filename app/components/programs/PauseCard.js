@@ -1,5 +1,6 @@
 import DeleteOutlineIcon from '@mdi/svg/svg/delete-outline.svg'
 import DotsVerticalIcon from '@mdi/svg/svg/dots-vertical.svg'
+import TimerSandIcon from '@mdi/svg/svg/timer-sand.svg'
 import { useState } from 'react'
 import { useFormContext } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
@@ -7,7 +8,6 @@ import { RANGES } from '../../../protocol/ranges'
 import { space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import Card from '../core/Card'
-import ListRow from '../core/ListRow'
 import Row from '../core/Row'
 import Sheet from '../core/Sheet'
 import SwitchRow from '../core/SwitchRow'
@@ -26,8 +26,8 @@ function PauseMenu({ title, choices, onClose }) {
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      {choices.map(({ onPress, ...row }) => (
-        <ListRow key={row.label} {...row} onPress={choose(onPress)} />
+      {choices.map(({ onPress, ...button }) => (
+        <ActionButton key={button.label} {...button} onPress={choose(onPress)} />
       ))}
     </Sheet>
   )
@@ -46,7 +46,7 @@ export default function PauseCard({ index, waits, moves, isHeld, onRemove }) {
   const switches = Object.keys(waits).filter(key => waits[key] !== undefined)
   const waitsToAdd = Object.keys(waits)
     .filter(key => !switches.includes(key))
-    .map(key => ({ ...WAITS[key], onPress: () => setValue(path(key), true) }))
+    .map(key => ({ label: WAITS[key].label, icon: TimerSandIcon, onPress: () => setValue(path(key), true) }))
 
   const button = (icon, action, onPress) => (
     <ActionButton kind='bare' iconOnly icon={icon} label={`${action} ${title.toLowerCase()}`} onPress={onPress} />
