@@ -1,3 +1,4 @@
+import * as fc from 'fast-check'
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { readServerAddress } from './serverAddress.js'
@@ -27,4 +28,24 @@ test('plain ws is refused outside the home network, however the address is dress
   for (const text of ['', 'ftp://shed.local', 'http://', 'http://127.0.0.1@example.com', 'two words']) {
     assert.match(readServerAddress(text).problem, /^Enter/, text)
   }
+})
+
+test('a mistyped number is refused, and never read as another machine’s', () => {
+  const slips = ['192.168..20:8080', '192.168.1', '192.168.1.020', '192.168.1.256', '192,168,1,20', '0x7f.0.0.1']
+  for (const text of [...slips, 'shed..local', '.local', 'shed.local:0', `${'a'.repeat(64)}.example.com`]) {
+    assert.match(readServerAddress(text).problem, /^Enter an address/, text)
+  }
+})
+
+test('whatever is typed gives a problem, or the very host that was typed', () => {
+  const parts = fc.array(fc.constantFrom('', '0', '1', '08', '10', '168', '192', '300', 'shed', 'local', ' ', '-'))
+  const property = fc.property(fc.constantFrom('', 'https://'), parts, (scheme, labels) => {
+    const host = labels.join('.').trim()
+    const { url, problem } = readServerAddress(`${scheme}${host}:8080`)
+    if (problem) return
+    assert.equal(new URL(url).host, `${host}:8080`)
+    assert.doesNotMatch(host, /^\.|\.\./)
+    assert.deepEqual(readServerAddress(url), { url })
+  })
+  fc.assert(property, { seed: 16, numRuns: 3000 })
 })

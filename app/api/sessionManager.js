@@ -96,8 +96,8 @@ export function createSessionManager({ stores, secrets, archive, notices, newId,
       }),
 
     /** Resolves to `{}` once the controller is saved, or to the `{reason}` why nothing was. */
-    async pair({ name, id, code, server }) {
-      const { token, reason, retryAfterS } = await requestPairing({ WebSocket, server, id, code })
+    async pair({ name, id, code, server, signal }) {
+      const { token, reason, retryAfterS } = await requestPairing({ WebSocket, server, id, code, signal })
       if (!token) return { reason, retryAfterS }
       try {
         await secrets.set(tokenKey(id), token)

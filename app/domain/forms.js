@@ -1,10 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import { z } from 'zod'
 import { conflictsWithSettings } from '../../protocol/conflicts.js'
-import { SENSORS } from '../../protocol/equipment.js'
-import { controllerId, pairingCode } from '../../protocol/messages.js'
-import { readServerAddress } from '../../protocol/serverAddress.js'
-import { settingsShape } from '../../protocol/settings.js'
 import { formatRate, formatTemperature } from '../../protocol/wording/format.js'
 import { readNumber } from './typedNumber.js'
 
@@ -35,25 +31,6 @@ export function settingsProblems(name, args, settings) {
   }
   return conflictsWithSettings(name, args, settings).map(({ path, kind }) => ({ path, message: messages[kind] }))
 }
-
-export const pairingForm = z.object({
-  name: controllerName,
-  id: controllerId,
-  code: pairingCode,
-  server: typed(readServerAddress, 'url'),
-})
-
-export const settingsForm = settingsShape(typedNumber())
-
-export const settingsTexts = ({ rateUnit, heaterPowerW, headsValve, bodyValve, offsets, boilerMaxC, ventMaxC }) => ({
-  rateUnit,
-  headsValve,
-  bodyValve,
-  heaterPowerW: String(heaterPowerW),
-  offsets: Object.fromEntries(SENSORS.map(sensor => [sensor, String(offsets[sensor])])),
-  boilerMaxC: String(boilerMaxC),
-  ventMaxC: String(ventMaxC),
-})
 
 /**
  * What a form should show once the values behind it have gone from `before` to `after`. A field follows unless it was

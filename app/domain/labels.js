@@ -1,6 +1,5 @@
 import { outletOf } from '../../protocol/equipment.js'
 import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
-import { formatSpan } from '../../protocol/wording/format.js'
 import { describeCondition, describeRefusal } from '../../protocol/wording/index.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
 
@@ -149,25 +148,4 @@ export function explainFailure(command, settings) {
 export function describeFailure(command, settings) {
   const { outcome, cause } = explainFailure(command, settings)
   return `${describeAction(command)} ${outcome}: ${cause}.`
-}
-
-const NO_ANSWER = 'Controller did not answer'
-
-export function describePairingFailure({ reason, retryAfterS }) {
-  switch (reason) {
-    case 'wrong_code':
-      return { title: 'Wrong pairing code', advice: 'Check the code on the controller.' }
-    case 'no_answer':
-      return { title: NO_ANSWER, advice: 'Check its ID, and that it is switched on and connected.' }
-    case 'unreachable':
-      return { title: NO_ANSWER, advice: 'The server could not be reached. Check the network and its address.' }
-    case 'too_many_tries':
-      return { title: 'Too many tries', advice: `Try again in ${formatSpan(retryAfterS ?? 60)}.` }
-    case 'unavailable':
-      return { title: 'The server is not ready', advice: 'It cannot reach its records. Try again shortly.' }
-    case 'not_saved':
-      return { title: 'The pairing could not be saved', advice: 'This device’s secure storage is full or locked.' }
-    default:
-      return { title: 'The server refused to pair', advice: `It said: ${reason}. Try again shortly.` }
-  }
 }

@@ -1,4 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native'
+import { takeFragments } from './addressBar'
+import { offerPairingLink } from './pairingLink'
+
+takeFragments(offerPairingLink)
 
 const ofController = tail => ({
   path: `controllers/:controllerId${tail}`,
@@ -24,7 +28,9 @@ export default {
   },
 
   /** Puts the Dashboard under a controller's other screens, so that Back works after a reload. */
-  getStateFromPath(path, config) {
+  getStateFromPath(link, config) {
+    const [path, fragment] = link.split('#')
+    if (fragment) offerPairingLink(`/${link}`)
     const state = getStateFromPath(path, config)
     const { name, params } = state?.routes.at(-1) ?? {}
     if (!params?.controllerId || name === 'Dashboard') return state

@@ -1,55 +1,76 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import isEqual from 'fast-deep-equal'
-import { useMemo, useRef } from 'react'
-import { useForm } from 'react-hook-form'
-import ActionButton from '../components/core/ActionButton'
+import { useMemo, useState } from 'react'
+import ConfirmSheet from '../components/core/ConfirmSheet'
 import Hint from '../components/core/Hint'
-import Page from '../components/core/Page'
+import Note from '../components/core/Note'
+import Form from '../components/forms/Form'
 import LeaveGuard from '../components/forms/LeaveGuard'
 import SettingsFields from '../components/settings/SettingsFields'
-import { settingsForm, settingsTexts } from '../domain/forms'
-import { useSettings } from '../hooks/storeQueries'
+import { useServices } from '../context/ServicesContext'
+import {
+  describeBlindSave,
+  describeRedirection,
+  settingsForm,
+  settingsLayoutOf,
+  settingsTexts,
+} from '../domain/settingsForm'
+import { useSettings, useSnapshot } from '../hooks/storeQueries'
 import useCommand from '../hooks/useCommand'
-import useGoBack from '../hooks/useGoBack'
+import useLiveForm from '../hooks/useLiveForm'
 
 export default function Settings({ route }) {
   const { controllerId } = route.params
+  const { sessions } = useServices()
   const settings = useSettings(controllerId)
-  const { send, pending, reason } = useCommand(controllerId, 'set_settings')
-  const goBack = useGoBack()
-  const saved = useRef(false)
+  const layout = useSnapshot(controllerId, settingsLayoutOf)
+  const { isBlind, hasBoilingPoint } = layout
+  const schema = useMemo(
+    () => settingsForm({ hasBoilingPoint, getStatus: () => sessions.snapshot(controllerId).status }),
+    [hasBoilingPoint, sessions, controllerId],
+  )
+  const current = useMemo(() => settingsTexts(settings), [settings])
+  const { form, texts, save, guard } = useLiveForm({ schema, current })
+  const typedSettings = schema.safeParse(texts).data
+  const { send, pending, reason, getSnapshot } = useCommand(controllerId, 'set_settings', typedSettings)
+  const [redirection, setRedirection] = useState(null)
 
-  // Fields that the user has not edited follow changes made on another device.
-  const { control, handleSubmit, formState } = useForm({
-    mode: 'onChange',
-    resolver: zodResolver(settingsForm),
-    values: useMemo(() => settingsTexts(settings), [settings]),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-  })
+  function sendSettings(edited) {
+    const isInForce = !isBlind && isEqual({ ...settings, ...edited }, settings)
+    return save(() => (isInForce ? { status: 'acked' } : send(edited)))
+  }
 
-  async function save(edited) {
-    const next = { ...settings, ...edited }
-    saved.current = isEqual(next, settings) || (await send(next)).status === 'acked'
-    if (saved.current) goBack()
+  function submit(edited) {
+    const text = describeRedirection(edited, getSnapshot())
+    return text ? setRedirection({ edited, text }) : sendSettings(edited)
   }
 
   return (
-    <Page
-      bottom={
-        <>
-          <Hint>{reason ?? (formState.isSubmitted && !formState.isValid && 'Correct the marked fields first.')}</Hint>
-          <ActionButton
-            kind='accent'
-            label='Save'
-            busy={pending !== null}
-            disabled={reason !== null}
-            onPress={() => handleSubmit(save)()}
-          />
-        </>
-      }
+    <Form
+      form={form}
+      onSubmit={submit}
+      button={{ label: 'Save' }}
+      busy={pending !== null}
+      reason={reason}
+      notes={<Hint>{isBlind && typedSettings && describeBlindSave(typedSettings)}</Hint>}
     >
-      <SettingsFields control={control} />
-      <LeaveGuard when={formState.isDirty} saved={saved} />
-    </Page>
+      {isBlind && (
+        <Note tone='caution' title='This controller cannot tell its settings'>
+          These are what this device last saved, or the defaults. Another device may have changed them, so check each
+          one.
+        </Note>
+      )}
+      <SettingsFields layout={layout} />
+      <LeaveGuard {...guard} />
+      {redirection && (
+        <ConfirmSheet
+          title='Change direction during the run?'
+          confirmLabel='Change direction'
+          onConfirm={() => sendSettings(redirection.edited)}
+          onClose={() => setRedirection(null)}
+        >
+          {`${redirection.text} Move the jars first, or heads can end up in the body.`}
+        </ConfirmSheet>
+      )}
+    </Form>
   )
 }

@@ -1,13 +1,18 @@
 import DeleteOutlineIcon from '@mdi/svg/svg/delete-outline.svg'
+import LinkVariantIcon from '@mdi/svg/svg/link-variant.svg'
 import PencilOutlineIcon from '@mdi/svg/svg/pencil-outline.svg'
+import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { isRunning } from '../../../protocol/states'
 import { useServices } from '../../context/ServicesContext'
 import { controllerName } from '../../domain/forms'
+import { CONNECTIONS } from '../../domain/labels'
 import { useSnapshot } from '../../hooks/storeQueries'
 import ActionButton from '../core/ActionButton'
+import AppText from '../core/AppText'
 import ConfirmSheet from '../core/ConfirmSheet'
+import Note from '../core/Note'
 import Sheet from '../core/Sheet'
 import TextField from '../core/TextField'
 
@@ -64,11 +69,28 @@ function RemoveSheet({ controller, onClose }) {
 }
 
 export default function ControllerMenu({ controller, onClose }) {
+  const navigation = useNavigation()
+  const { cause, advice, offersPairing } = useSnapshot(controller.id, ({ connection }) => CONNECTIONS[connection])
   const [chosen, setChosen] = useState(null)
   if (chosen === 'rename') return <RenameSheet controller={controller} onClose={onClose} />
   if (chosen === 'remove') return <RemoveSheet controller={controller} onClose={onClose} />
+
+  function pairAgain() {
+    onClose()
+    navigation.navigate('AddController', { again: controller.id })
+  }
+
   return (
     <Sheet title={controller.name} onClose={onClose}>
+      <AppText selectable>{`Controller ID: ${controller.id}\nServer: ${new URL(controller.server).host}`}</AppText>
+      {offersPairing && (
+        <>
+          <Note tone='caution' title={cause}>
+            {advice}
+          </Note>
+          <ActionButton icon={LinkVariantIcon} label='Pair again' onPress={pairAgain} />
+        </>
+      )}
       <ActionButton icon={PencilOutlineIcon} label='Rename' onPress={() => setChosen('rename')} />
       <ActionButton icon={DeleteOutlineIcon} label='Remove' onPress={() => setChosen('remove')} />
     </Sheet>

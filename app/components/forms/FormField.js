@@ -8,16 +8,16 @@ import { useEnterKey } from './Form'
 import NumberField from './NumberField'
 
 /** A field of the form round it. With a `range` it takes a number. */
-export default function FormField({ control, name, range, ...rest }) {
-  const { field, fieldState } = useController({ control, name })
+export default function FormField({ name, range, ...rest }) {
+  const { field, fieldState } = useController({ name })
   const { ref, value, onChange, onBlur } = field
   const enterKey = useEnterKey()
   const props = { ref, value, onChangeText: onChange, onBlur, problem: fieldState.error?.message, ...enterKey, ...rest }
   return range ? <NumberField range={range} {...props} /> : <TextField {...props} />
 }
 
-export function FormRadioGroup({ control, name, hint, ...rest }) {
-  const { field } = useController({ control, name })
+export function FormRadioGroup({ name, hint, ...rest }) {
+  const { field } = useController({ name })
   return (
     <View style={styles.group}>
       <RadioGroup value={field.value} onChange={field.onChange} {...rest} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { Surface, Text } from 'react-native-paper'
-import { OUTLETS, SENSORS } from '../../../protocol/equipment'
+import { OUTLETS } from '../../../protocol/equipment'
 import { RANGES } from '../../../protocol/ranges'
 import { RATE_UNITS } from '../../../protocol/settings'
 import { RATE_UNIT } from '../../../protocol/wording/format'
@@ -10,7 +10,6 @@ import Hint from '../core/Hint'
 import FormField, { FormRadioGroup } from '../forms/FormField'
 
 const UNIT_OPTIONS = RATE_UNITS.map(value => ({ value, label: RATE_UNIT[value].label }))
-const OUTLET_OPTIONS = OUTLETS.map(value => ({ value, label: `Valve ${value}` }))
 
 function Section({ title, hint, children }) {
   return (
@@ -26,32 +25,60 @@ function Section({ title, hint, children }) {
   )
 }
 
-export default function SettingsFields({ control }) {
+function TakeoffFields({ outlets }) {
+  const options = OUTLETS.map(value => ({
+    value,
+    label: outlets.includes(value) ? `Valve ${value}` : `Valve ${value} (not fitted)`,
+  }))
+  const hasValves = outlets.length > 0
+  return (
+    <Section title='Take-off' hint={hasValves && 'If both go the same way, you change the jar between them.'}>
+      <FormRadioGroup name='rateUnit' label='Rate unit' options={UNIT_OPTIONS} />
+      {hasValves && <FormRadioGroup name='headsValve' label='Heads direction' options={options} />}
+      {hasValves && <FormRadioGroup name='bodyValve' label='Body direction' options={options} />}
+    </Section>
+  )
+}
+
+/** `layout` comes from `settingsLayoutOf`. */
+export default function SettingsFields({ layout }) {
+  const { sensors, outlets, hasRate, hasBoilerLimit, hasBoilingPoint, boilingPointHint } = layout
+  const hasVent = sensors.includes('vent')
   return (
     <>
-      <Section title='Take-off' hint='If both go the same way, you change the jar between them.'>
-        <FormRadioGroup control={control} name='rateUnit' label='Rate unit' options={UNIT_OPTIONS} />
-        <FormRadioGroup control={control} name='headsValve' label='Heads direction' options={OUTLET_OPTIONS} />
-        <FormRadioGroup control={control} name='bodyValve' label='Body direction' options={OUTLET_OPTIONS} />
-      </Section>
+      {hasRate && <TakeoffFields outlets={outlets} />}
       <Section title='Electricity'>
-        <FormField control={control} name='heaterPowerW' label='Heating element power' range={RANGES.heaterPowerW} />
+        <FormField name='heaterPowerW' label='Heating element power' range={RANGES.heaterPowerW} />
       </Section>
-      <Section title='Probe calibration' hint='Each offset is added to what its probe reads.'>
-        {SENSORS.map(sensor => (
+      {(hasBoilerLimit || hasVent) && (
+        <Section title='Alarm limits' hint='Above a limit, the controller cuts the heater and shuts the take-off.'>
+          {hasBoilerLimit && <FormField name='boilerMaxC' label='Boiler maximum' range={RANGES.boilerMaxC} />}
+          {hasVent && <FormField name='ventMaxC' label='Vent condenser maximum' range={RANGES.ventMaxC} />}
+        </Section>
+      )}
+      {hasBoilingPoint && (
+        <Section title='Altitude'>
           <FormField
-            key={sensor}
-            control={control}
-            name={`offsets.${sensor}`}
-            label={`${SENSOR_NAMES[sensor]} offset`}
-            range={RANGES.offsetC}
+            name='waterBoilsC'
+            label='Boiling point of water'
+            range={RANGES.waterBoilsC}
+            placeholder='Automatic'
+            hint={boilingPointHint}
           />
-        ))}
-      </Section>
-      <Section title='Alarm limits' hint='Above either one, the controller cuts the heater and shuts the take-off.'>
-        <FormField control={control} name='boilerMaxC' label='Boiler maximum' range={RANGES.boilerMaxC} />
-        <FormField control={control} name='ventMaxC' label='Vent condenser maximum' range={RANGES.ventMaxC} />
-      </Section>
+        </Section>
+      )}
+      {sensors.length > 0 && (
+        <Section title='Probe calibration' hint='Each offset is added to what its probe reads.'>
+          {sensors.map(sensor => (
+            <FormField
+              key={sensor}
+              name={`offsets.${sensor}`}
+              label={`${SENSOR_NAMES[sensor]} offset`}
+              range={RANGES.offsetC}
+            />
+          ))}
+        </Section>
+      )}
     </>
   )
 }

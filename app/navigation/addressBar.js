@@ -1,0 +1,2 @@
+/** A phone has none: its links reach `getStateFromPath` whole. */
+export function takeFragments() {}
