@@ -75,8 +75,9 @@ export function bootController({ driver, store, calendar, onRunStart, log, ...li
   function record({ mustSave }) {
     const events = machine.takeEvents()
     report = machine.report()
+    gate.follow(report)
     runLog.record(report, events, missedS === 0)
-    const wasDated = runLog.dateLatestRun()
+    const wasDated = runLog.dateRuns()
     if (mustSave || wasDated || events.length > 0) save()
     return events.flatMap(messagesOf)
   }

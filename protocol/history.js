@@ -24,7 +24,7 @@ export const READING_COLUMNS = [
   'leak',
 ]
 
-/** `seq` counts a run's events from 0, and `atS` is the time since the run began. */
+/** `seq` counts a run's events from 0, and `atS` is the time since the run began. `at` is a date, after a restart. */
 export const eventSchema = z.object({
   type: z.enum(EVENT_TYPES),
   detail: z
@@ -37,6 +37,7 @@ export const eventSchema = z.object({
   runId: extra(shortId),
   seq: extra(z.int().min(0)),
   atS: extra(amount),
+  at: extra(calendarMs.nullable()),
 })
 
 const loggedRun = z.object({

@@ -8,6 +8,9 @@ export const ACK_WAIT_MS = 5000
 export const COMMAND_TRIES = 2
 export const OFFLINE_AFTER_MS = 15000
 
+/** A command's `untilMs` is this long after it was first sent: just before its sender gives up on it. */
+export const EXPIRES_AFTER_MS = ACK_WAIT_MS * COMMAND_TRIES - 500
+
 /** However fast its clock runs, a controller sends no more timed statuses than this in a real second. */
 export const MAX_STATUSES_PER_S = 50
 

@@ -1,11 +1,9 @@
 import debounce from 'lodash.debounce'
 import { commandFrame, controlOf } from '../../protocol/commands.js'
-import { ACK_WAIT_MS, COMMAND_TRIES } from '../../protocol/timing.js'
+import { ACK_WAIT_MS, COMMAND_TRIES, EXPIRES_AFTER_MS } from '../../protocol/timing.js'
 
 /** From the tap until the app gives up. */
 export const LIFETIME_MS = ACK_WAIT_MS * COMMAND_TRIES
-// A command is refused from this long before the app gives up on it.
-const EXPIRY_MARGIN_MS = 500
 const SETTLE_MS = 250
 
 // After these, an earlier command that was still being retried could switch something on again.
@@ -49,7 +47,7 @@ export function createDelivery({ link, clock, freshness, nextEnvelope, whyBlocke
     const dueTry = 1 + Math.floor(waitedMs(command) / ACK_WAIT_MS)
     if (dueTry > COMMAND_TRIES) return fail(command, command.lastTry > 0 ? 'no_answer' : 'offline')
 
-    const leftMs = LIFETIME_MS - EXPIRY_MARGIN_MS - (clock.now() - command.tappedAt.now)
+    const leftMs = EXPIRES_AFTER_MS - (clock.now() - command.tappedAt.now)
     if (command.lastTry < dueTry && leftMs > 0 && link.isUp()) {
       transmit(command, leftMs)
       command.lastTry = dueTry

@@ -1,5 +1,6 @@
 import QuickLRU from 'quick-lru'
-import { controlOf, EMERGENCY_STOP, readArgs } from '../../protocol/commands.js'
+import { controlOf, EMERGENCY_STOP, readArgs, waitOf } from '../../protocol/commands.js'
+import { EXPIRES_AFTER_MS } from '../../protocol/timing.js'
 
 const REMEMBERED_IDS = 2000
 const REMEMBERED_SENDERS = 200
@@ -7,6 +8,7 @@ const SAVED_IDS = 50
 
 const ANY_CONTROL = Symbol('any control')
 const EXPIRED = { reason: 'expired' }
+const MOVED_ON = { reason: 'not_now', cause: 'moved_on' }
 
 /** After a restart, a repeat of one of these would stop the resumed run or answer a later wait. */
 const SAVED_COMMANDS = ['stop_run', 'continue_run', 'next_jar']
@@ -28,6 +30,7 @@ export function createGate({ bootId, upMs, carryOut, saved = { stopIds: [], othe
   const stops = acknowledged(saved.stopIds)
   const answers = acknowledged(saved.otherIds)
   const senders = new QuickLRU({ maxSize: REMEMBERED_SENDERS })
+  let wait = null
 
   const latestSeq = (sender, control) => senders.get(sender)?.get(control) ?? -Infinity
 
@@ -49,6 +52,11 @@ export function createGate({ bootId, upMs, carryOut, saved = { stopIds: [], othe
     return null
   }
 
+  /** An answer that names no wait or jar is for the wait that stood when it was sent, which its deadline tells. */
+  function isOlderThanWait({ untilMs }, { waitId, jar }) {
+    return wait !== null && (waitId ?? jar) === undefined && untilMs - EXPIRES_AFTER_MS < wait.beganAtMs
+  }
+
   function judge(command) {
     const { id, name, sender, seq } = command
     const { args, refusal: badCommand } = readArgs(name, command.args)
@@ -58,6 +66,7 @@ export function createGate({ bootId, upMs, carryOut, saved = { stopIds: [], othe
 
     const control = controlOf(name, args)
     if (seq < Math.max(latestSeq(sender, ANY_CONTROL), latestSeq(sender, control))) return EXPIRED
+    if (control === 'wait' && isOlderThanWait(command, args)) return MOVED_ON
     remember(command, name === 'stop_run' ? ANY_CONTROL : control)
     const refusal = carryOut(name, args, id)
     if (!refusal && SAVED_COMMANDS.includes(name)) addSavedId(saved.otherIds, id)
@@ -66,6 +75,12 @@ export function createGate({ bootId, upMs, carryOut, saved = { stopIds: [], othe
 
   return {
     saved,
+
+    /** Takes each status before it is sent. */
+    follow(status) {
+      const id = waitOf(status)?.id
+      if (id !== wait?.id) wait = id === undefined ? null : { id, beganAtMs: upMs() }
+    },
 
     /** Gives the command's refusal, or null. `refusal` is one that has been decided already, if the command is new. */
     admit(command, refusal) {

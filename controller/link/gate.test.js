@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
 import { DEFAULT_PROGRAMS } from '../../protocol/programs.js'
+import { EXPIRES_AFTER_MS } from '../../protocol/timing.js'
 import { openStandIn } from '../testing/standIn.js'
 
 const mash = runId => ['start_run', { runId, mode: 'mashing', program: DEFAULT_PROGRAMS.mashing }]
@@ -45,6 +46,23 @@ test('an answer to a wait that is repeated after a power cut does not answer the
   standIn.until(isWaiting)
   standIn.do('continue_run', {}, { id: 'grain is in' })
   assert.ok(isWaiting(standIn.status()))
+})
+
+test('an answer that names no wait is refused if it was sent before the present wait began', t => {
+  const standIn = openStandIn(t)
+  const isWaiting = ({ run }) => run.waitingFor !== null
+  const sentNow = () => ({ untilMs: standIn.status().upMs + EXPIRES_AFTER_MS })
+  standIn.start('rectification', { stabiliseMin: 0, headsMl: 100, jarMl: 10 })
+  for (const name of ['continue_run', 'next_jar']) {
+    standIn.until(isWaiting)
+    const heldUp = sentNow()
+    standIn.do(name, {}, sentNow())
+    standIn.clock.tick(1)
+    standIn.until(isWaiting)
+    assert.equal(standIn.ask(name, {}, heldUp), 'not_now')
+    assert.equal(standIn.status().run.waitingFor, 'jar_full')
+    standIn.do(name, {}, sentNow())
+  }
 })
 
 test('a stop is obeyed whatever its fields', t => {

@@ -104,6 +104,8 @@ export function createCommands(context, raise) {
   /** What only the rules can tell, since no status shows it. */
   function ownRefusal(name, args) {
     if (name === 'reset_alarm' && saved.alarms.some(alarm => guard.persists(alarm))) return { reason: 'alarm_persists' }
+    // The jar would be changed for a wait that nobody has been told of yet.
+    if (name === 'next_jar' && waits.isWaiting() && !waits.current()) return { reason: 'not_now', cause: 'moved_on' }
     const probe =
       (name === 'set_reference' && args.on && 'column') || (name === 'set_alert' && args.tempC !== null && args.probe)
     return probe && probes.smoothC(probe) === null ? { reason: 'not_now', cause: 'no_reading' } : null

@@ -8,6 +8,9 @@ const AFTERMATH = ['water_opened', 'water_shut_off', 'shut_tap', 'alarm_reset', 
 /** These do even once it has been cleared, since the water runs on for some minutes. */
 const LAST_WATER = ['water_shut_off', 'shut_tap']
 
+/** These are logged at start-up, but tell of the moment at which the power went. */
+const OF_THE_CUT = ['power_lost', 'power_cut']
+
 /** Something that the rules have to say, as it goes on the wire. */
 export function statementOf({ code, figures: exact = {} }, settings) {
   const figures = {}
@@ -16,10 +19,12 @@ export function statementOf({ code, figures: exact = {} }, settings) {
 }
 
 /** Words each event, and numbers those that belong to a run. */
-export function createEvents(saved) {
+export function createEvents(saved, calendarMs) {
   const pending = []
   let lastRun = saved.run
   let sinceEndS = 0
+  // Its clock has stood still for an unknown time, so its events need dates of their own until it is resumed.
+  let runFromLastBoot = saved.run
 
   function runOf(type, code) {
     if (!saved.run) return LAST_WATER.includes(code) ? lastRun : null
@@ -43,6 +48,8 @@ export function createEvents(saved) {
       const run = runOf(type, code)
       if (run?.endReason === null) sinceEndS = 0
       if (run) Object.assign(event, { runId: run.id, seq: run.eventCount++, atS: run.elapsedS + sinceEndS })
+      if (run && run === runFromLastBoot && !OF_THE_CUT.includes(code)) event.at = calendarMs()
+      if (code === 'resumed') runFromLastBoot = null
       lastRun = LAST_WATER.includes(code) ? saved.run : (saved.run ?? lastRun)
       pending.push(event)
     },

@@ -138,11 +138,13 @@ test('a noisy probe that falls silent in the boil is frozen', t => {
   assert.ok(expectAlarm(standIn, 'probe_stuck', 'boiler') <= 5)
 })
 
-test('an element that dies in the body is an alarm', t => {
-  const standIn = inBody(t)
-  standIn.cause('element')
-  assert.ok(expectAlarm(standIn, 'heater_dead') < 12)
-})
+for (const startC of [20, 87]) {
+  test(`an element that dies in the body is an alarm, in a still that was filled at ${startC} °C`, t => {
+    const standIn = inBody(t, { startC })
+    standIn.cause('element')
+    assert.ok(expectAlarm(standIn, 'heater_dead') < 12)
+  })
+}
 
 test('field case: a healthy column that reads the same for an hour, in steps of 0.25 °C, is no fault', t => {
   const standIn = openStandIn(t, { still: { probeStepC: 0.25 } })
@@ -175,6 +177,14 @@ test('the watch goes on after a run: a still that boils on with no contactor is 
   standIn.clear('relay')
   standIn.fastForward(900)
   standIn.do('reset_alarm')
+})
+
+test('a kettle that loses no heat, and so stays hot after its run, is no alarm', t => {
+  const standIn = openStandIn(t, { still: { litres: 10, lossWPerK: 0, fitted: ['boiler', 'heater'] } })
+  standIn.start('distillation')
+  standIn.until('finished')
+  standIn.fastForward(3600)
+  assert.equal(standIn.status().state, 'finished')
 })
 
 test('a new danger in a latched emergency is named and sounded', t => {

@@ -49,7 +49,7 @@ const BEEP_EVERY_S = 10
  */
 export function createMachine({ fitted, saved: stored, calendarMs = () => null }) {
   const saved = openSaved(stored, fitted)
-  const events = createEvents(saved)
+  const events = createEvents(saved, calendarMs)
   const has = part => fitted.includes(part)
   const context = { saved, fitted, has, calendarMs, emit: events.emit, settings: () => saved.settings }
   for (const [name, create] of Object.entries(MODULES)) context[name] = create(context)

@@ -23,9 +23,9 @@ const NOISE_FADES_S = 300
 const DEVIATIONS_PER_REVERSAL = 1.6
 
 /** One probe's raw readings: which to believe, and how coarse, noisy and frequent they are. */
-export function createProbe() {
+export function createProbe(offsetC) {
   const recentC = []
-  const trend = createTrend()
+  const trend = createTrend(offsetC)
   let rawC = null
   let lastGoodC = null
   let medianC = null
@@ -81,7 +81,7 @@ export function createProbe() {
     unchangedS: () => unchangedS,
     busPeriodS: () => (quickChanges >= QUICK_BUS.changes ? QUICK_BUS.withinS : SLOWEST_BUS_S),
 
-    read(dtS, valueC, offsetC) {
+    read(dtS, valueC) {
       rawC = isPlausible(valueC) ? valueC : null
       lastGoodC = rawC ?? lastGoodC
       if (rawC !== null && isLost()) {
@@ -93,7 +93,7 @@ export function createProbe() {
 
       unchangedS += dtS
       if (rawC !== null) accept(rawC)
-      if (medianC !== null) trend.add(medianC + offsetC)
+      if (medianC !== null) trend.add(medianC)
     },
   }
 }

@@ -43,7 +43,7 @@ function createBarometer() {
  * are for the rules: they have their offsets, and are null for a probe that is lost or not fitted.
  */
 export function createProbes({ fitted, settings }) {
-  const probes = Object.fromEntries(SENSORS.map(sensor => [sensor, createProbe()]))
+  const probes = Object.fromEntries(SENSORS.map(sensor => [sensor, createProbe(() => settings().offsets[sensor])]))
   const connected = SENSORS.filter(sensor => fitted.includes(sensor)).map(sensor => ({
     sensor,
     field: fieldOf(sensor),
@@ -120,9 +120,8 @@ export function createProbes({ fitted, settings }) {
     pressureHPa: barometer.hPa,
 
     read(dtS, sample) {
-      const { offsets } = settings()
       for (const { sensor, field, probe } of connected) {
-        probe.read(dtS, sample[sensor], offsets[sensor])
+        probe.read(dtS, sample[sensor])
         raw[field] = probe.rawC()
       }
       if (fitted.includes('leak')) readLeak(dtS, sample.leak)

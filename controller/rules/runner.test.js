@@ -180,6 +180,18 @@ test('a wait for a jar, and a hold, outlast a power cut', () => {
   assert.deepEqual([held.run().held, held.status().valves.takeoff], [true, false])
 })
 
+test("after a restart, a run's events carry a date until its clock runs again", () => {
+  const rules = openRules()
+  rules.start('mashing')
+  rules.cutPower()
+  rules.do('resume_run')
+  rules.do('emergency_stop')
+  rules.cutPower()
+  rules.do('reset_alarm')
+  const dated = rules.events.filter(event => 'at' in event).map(({ code }) => code)
+  assert.deepEqual(dated, ['resumed', 'alarm_reset'])
+})
+
 test('only a program that a power cut interrupted can be resumed', () => {
   const rules = openRules()
   assert.equal(rules.ask('resume_run'), 'not_resumable')
@@ -202,6 +214,7 @@ test('a repeated or late answer never answers a later wait', () => {
   rules.until(({ run }) => run.waitingFor)
   const [{ id: waitId }] = rules.status().conditions
   rules.do('continue_run', { waitId })
+  rules.pass(9)
   assert.equal(rules.ask('continue_run'), 'no_wait')
   rules.until(({ run }) => run.waitingFor)
   assert.equal(rules.ask('continue_run', { waitId }), 'moved_on')

@@ -1,7 +1,10 @@
 const KEPT_S = 3600
 
-/** The last hour of a value that is added once a second. Each question gives null until enough has been seen. */
-export function createTrend() {
+/**
+ * The last hour of a value that is added once a second. Each question gives null until enough has been seen.
+ * `offset()` applies to all of it, so that a new calibration is not taken for a change.
+ */
+export function createTrend(offset = () => 0) {
   // Running totals, so that a mean over any span costs the same.
   const totals = new Float64Array(KEPT_S + 1)
   let count = 0
@@ -10,7 +13,7 @@ export function createTrend() {
 
   function mean(spanS, agoS = 0) {
     if (spanS + agoS > Math.min(count, KEPT_S)) return null
-    return (totalAt(agoS) - totalAt(agoS + spanS)) / spanS
+    return (totalAt(agoS) - totalAt(agoS + spanS)) / spanS + offset()
   }
 
   return {

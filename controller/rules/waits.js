@@ -3,8 +3,8 @@ export const PATIENCE_S = 2 * 3600
 
 const HOLD_WARNING_S = 15 * 60
 
-/** The next wait takes no answer for this long, so that one answer given twice is not taken for two. */
-const BETWEEN_WAITS_S = 5
+/** The next wait takes no answer for this long, so that one answer given twice, or by two people, is not taken for two. */
+const BETWEEN_WAITS_S = 10
 
 const keyOf = ({ code, stageKey, valve }) => `${code} ${stageKey} ${valve}`
 

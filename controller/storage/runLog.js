@@ -44,6 +44,7 @@ export function createRunLog({ store, calendar, saved }) {
   const find = id => runs.find(run => run.summary.id === id)
   const erasePage = page => store.erase(pageFile(page))
   const startedAgoMs = run => (startedAtUpMs.has(run) ? Math.round(performance.now() - startedAtUpMs.get(run)) : null)
+  const isUndated = run => startedAtUpMs.has(run) && run.summary.startedAt === null
 
   function prune() {
     const { minRuns, maxRuns, pages } = LOG_LIMITS
@@ -122,12 +123,15 @@ export function createRunLog({ store, calendar, saved }) {
       addStatus(status, probesWereRead)
     },
 
-    /** Gives the latest run its start time as soon as the calendar can be believed. Returns whether it did. */
-    dateLatestRun() {
-      if (!startedAtUpMs.has(latest) || latest.summary.startedAt !== null) return false
-      const nowMs = calendar.trustedMs()
-      if (nowMs !== null) latest.summary.startedAt = nowMs - startedAgoMs(latest)
-      return nowMs !== null
+    /** Gives this boot's runs their start times as soon as the calendar can be believed. Returns whether it did. */
+    dateRuns() {
+      const nowMs = isUndated(latest) ? calendar.trustedMs() : null
+      if (nowMs === null) return false
+      for (const run of runs.filter(isUndated)) {
+        run.summary.startedAt = nowMs - startedAgoMs(run)
+        if (run !== latest) store.write(runFile(run), run)
+      }
+      return true
     },
 
     runs: () => runs.map(run => ({ ...run.summary, startedAgoMs: startedAgoMs(run) })),

@@ -1,7 +1,7 @@
 import { BARE_ML } from '../../controller/drivers/simulated/kettle.js'
+import { DISTURBANCES } from './disturbances.js'
 import { createDice, drawStill } from './draw.js'
 import { FAULTS, foundAfterS, striker } from './faults.js'
-import { HABITS } from './habits.js'
 import { play } from './play.js'
 
 /** Tails that join the body bring it down to about 90 %. */
@@ -33,11 +33,11 @@ function* harms({ leastMl, jars, endedAtS }) {
 
 const alarmOf = ({ status }) => status.conditions?.[0]?.detail ?? status.alarm
 
-function* judgeHealthy(record, habit) {
+function* judgeHealthy(record, disturbance) {
   const { alarmAtS, overshootC, holdErrorC } = record
   yield* harms(record)
   if (alarmAtS !== null) yield ['false alarm', `at ${alarmAtS} s: ${alarmOf(record)}`]
-  if (habit.upsets) return
+  if (disturbance.upsets) return
   if (overshootC > 1) yield ['overshoot', `${overshootC.toFixed(2)} °C`]
   const { probeStepC } = record.drawn.options
   const hiddenC = probeStepC > DS18B20_STEP_C ? probeStepC / 2 : 0
@@ -64,19 +64,19 @@ function* judgeFault(record, fault) {
 
 const suited = (table, drawn) => Object.keys(table).filter(name => table[name].suits?.(drawn) ?? true)
 
-/** Plays one seed's still twice: sound, with one of people's habits, and then with a fault. */
+/** Plays one seed's still twice: sound, with an everyday disturbance, and then with a fault. */
 export function judgeSeed(seed, createRules) {
   const drawn = drawStill(seed)
   const dice = createDice(`meddling ${seed}`)
-  const [habit, fault] = [HABITS, FAULTS].map(table => dice.pick(suited(table, drawn)))
+  const [disturbance, fault] = [DISTURBANCES, FAULTS].map(table => dice.pick(suited(table, drawn)))
   const worded = (circumstance, findings) =>
     [...findings].map(([promise, what]) => ({
       promise,
       text: `Seed ${seed}, ${drawn.job}, ${circumstance}: ${promise}, ${what}`,
     }))
 
-  const healthy = play(drawn, [HABITS[habit].meddler(dice)], createRules)
-  const findings = worded(habit, judgeHealthy(healthy, HABITS[habit]))
+  const healthy = play(drawn, [DISTURBANCES[disturbance].meddler(dice)], createRules)
+  const findings = worded(disturbance, judgeHealthy(healthy, DISTURBANCES[disturbance]))
   if (healthy.alarmAtS !== null || healthy.endedAtS === null) return { findings, seconds: healthy.second }
 
   const faulty = play(drawn, [striker(FAULTS[fault], healthy, dice)], createRules)

@@ -25,7 +25,7 @@ const assertWithinTenth = (actual, expected) => assertNear(actual, expected, exp
 const abvOf = ({ ml, ethanolMl }) => (100 * ethanolMl) / ml
 
 test('25 l of 12 % wash at 3 kW keeps within 10 % of the reference run', () => {
-  const still = stillWith(SETUPS.wash)
+  const still = stillWith(SETUPS.wash, { valveB: 1 })
   const jar = still.jars().spout
   assertWithinTenth(
     still.minutesUntil(({ boiler }) => boiler >= 91.59),
@@ -43,7 +43,7 @@ test('25 l of 12 % wash at 3 kW keeps within 10 % of the reference run', () => {
 })
 
 test('no more alcohol comes out than went in, and a kettle that boils dry overheats', () => {
-  const still = stillWith(SETUPS.wash)
+  const still = stillWith(SETUPS.wash, { valveB: 1 })
   still.minutesUntil(({ boiler }) => boiler > 103)
   assertNear(still.jars().spout.ethanolMl, 3000, 5)
 })

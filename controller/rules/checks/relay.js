@@ -15,12 +15,19 @@ const ASKED_TIMES = 3
 /** The best-wrapped boiler has cooled by more than this, that long after its heat was cut. */
 const STAYS_HOT = { spanS: 720, afterS: 120, fallC: 0.08 }
 
+/** A boiler that has climbed this much since then is losing alcohol, and so is being boiled. */
+const BOILS_ON_C = 0.15
+
+/** A kettle that has shown no more loss than this, in % of full power, may stay hot by itself. */
+const NO_LOSS_PCT = 0.5
+
 /** Finds heat that nobody asked for. It watches in every state, since a relay that has failed on outlasts the run. */
 export function createRelayCheck(sensor, { probes, kettle }) {
   const trend = probes.trend(sensor)
   const { heat } = kettle
   let offS = 0
   let wasBoiling = false
+  let hadVapour = false
 
   function climbsUnasked(spanS, rate) {
     const askedCPerS = agoS => ASKED_TIMES * (rate ?? RATE_C_PER_S.fastest) * heat.mean(spanS, agoS)
@@ -39,14 +46,20 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     return climbsUnasked(Math.round(Math.min(SPAN.maxS, Math.max(SPAN.minS, SPAN.degrees / rate))), rate)
   }
 
+  /** A level reading alone is no fault: the kettle must be known to cool, and nothing may speak against a boil. */
+  function shouldHaveCooled() {
+    const vapourHasGone = hadVapour && !probes.columnIsHot()
+    return !probes.has('contactor') && !vapourHasGone && (kettle.lossPct(sensor) ?? Infinity) > NO_LOSS_PCT
+  }
+
   function goesOnBoiling() {
     // A coarse probe takes longer to show its first step down.
     const spanS = Math.min(2400, Math.round(STAYS_HOT.spanS * Math.max(1, probes.toleranceC(sensor) / 0.15)))
     if (!wasBoiling || offS < spanS + STAYS_HOT.afterS) return false
     const hasFrozen = probes.wasNoisy(sensor) && probes.unchangedS(sensor) > 30
-    if (trend.mean(120, spanS - 120) - trend.mean(120) > STAYS_HOT.fallC + probes.toleranceC(sensor) / 2)
-      wasBoiling = false
-    return wasBoiling && !hasFrozen
+    const riseC = trend.mean(120) - trend.mean(120, spanS - 120)
+    if (-riseC > STAYS_HOT.fallC + probes.toleranceC(sensor) / 2) wasBoiling = false
+    return wasBoiling && !hasFrozen && (riseC > BOILS_ON_C + probes.toleranceC(sensor) || shouldHaveCooled())
   }
 
   /** Called every `dtS`. Gives an alarm's cause, or null. */
@@ -54,6 +67,7 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     offS = heat.mean(1) > 0 ? 0 : offS + dtS
     // A probe that was never seen to climb may simply be stuck.
     if (offS === 0) wasBoiling = kettle.isBoiling(sensor) && kettle.roughRateCPerS(sensor) !== null
+    if (offS === 0) hadVapour = probes.columnIsHot()
     const tempC = probes.tempC(sensor)
     if (tempC === null) wasBoiling = false
     const isHeated = tempC > ROOM_MAX_C && (goesOnBoiling() || climbs())

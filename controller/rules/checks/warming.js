@@ -29,6 +29,7 @@ const WEAK_LOSS_PCT = 20
 const NEAR_GOAL_C = 0.5
 const NOISE_STOPPED_S = 280
 const LAG_S = 120
+const STEADY_BOIL_S = 600
 
 /** Finds a probe in the liquid that does not follow the heat: it is out of its place or frozen, or the element is dead. */
 export function createWarmingCheck(sensor, { probes, kettle }) {
@@ -41,6 +42,8 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   let peakC = -Infinity
   let tempC = null
   let standingHeatC = 0
+  // The least share of full power that has been seen to keep vapour in the column.
+  let boilingHeat = Infinity
 
   const toleranceC = () => probes.toleranceC(sensor)
   const rate = () => kettle.roughRateCPerS(sensor) ?? RATE_C_PER_S.slowest
@@ -103,6 +106,15 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     return stalledS >= DEAD_AFTER_S[mayBeTheLid ? 'whenWeak' : 'usually'] ? deadHeater() : null
   }
 
+  /** A hot filling shows no climb to learn its losses from, but a steady boil shows a heat that covers them. */
+  function noteBoilingHeat() {
+    const isSteady = kettle.boilingForS(sensor) >= STEADY_BOIL_S && trend.rise(STEADY_BOIL_S) > -toleranceC() / 2
+    if (!isSteady || !probes.columnIsHot() || !kettle.isBoiling(sensor)) return
+    boilingHeat = Math.min(boilingHeat, Math.max(heat.mean(LAG_S), heat.mean(STEADY_BOIL_S)))
+  }
+
+  const coversLosses = share => kettle.spareHeat(sensor, share) > 0 || share >= boilingHeat - 0.001
+
   function coolsFromTheBoil() {
     // An open tun can lose most of its heat with the lid off, but only with no heat does it cool as fast as this.
     const leastCPerS = sensor === 'mash' ? 0.7 * lossCPerS() : 0
@@ -112,7 +124,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
       // A top-up is one sharp fall, where a kettle with no heat cools evenly.
       const fallsC = [0, spanS / 2, spanS].map(agoS => -trend.rise(spanS, agoS))
       const isEven = Math.min(...fallsC) >= Math.max(...fallsC) / 2
-      return isEven && [0, spanS, 2 * spanS].every(agoS => kettle.spareHeat(sensor, heat.mean(spanS, agoS)) > 0)
+      return isEven && [0, spanS, 2 * spanS].every(agoS => coversLosses(heat.mean(spanS, agoS)))
     })
   }
 
@@ -149,6 +161,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
     if (!mayBoil) return notWarming(run) ?? (tempC > ROOM_MAX_C && ignoresTheHeat(run) ? stuck() : null)
     if (richBoilStands(run, dtS)) return stuck()
+    noteBoilingHeat()
     return coolsFromTheBoil() ? deadHeater() : null
   }
 }

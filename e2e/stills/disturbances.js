@@ -15,7 +15,7 @@ const intoRun = ({ second }) => second === 400
 const intoHold = ({ heldS }) => heldS === 180
 
 /** Ordinary things that people and sound probes do. None is cause for an alarm; those that `upset` spoil a hold. */
-export const HABITS = {
+export const DISTURBANCES = {
   'leaves it alone': { meddler: () => () => {} },
   'adds cold grain': {
     suits: inTun,
