@@ -5,17 +5,6 @@ import { amount, extra, label, problemIn, sentence } from './fields.js'
 import { highestTargetC, partsNeededBy, programSchemas } from './programs.js'
 import { isRunning, PROGRAM_MODES } from './states.js'
 
-export const REFUSALS = [
-  'not_idle',
-  'alarm_active',
-  'alarm_persists',
-  'out_of_range',
-  'not_fitted',
-  'not_now',
-  'expired',
-  'unknown_command',
-]
-
 /** Why a command is refused. `cause` is finer than `reason`, and the rest are its figures. */
 export const refusalSchema = z.object({
   reason: label.catch('not_now'),

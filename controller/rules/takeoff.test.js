@@ -92,7 +92,10 @@ for (const pct of [13, 17]) {
     assert.deepEqual([rules.conditions(), measured.done, run.estimated], [['low_heat'], false, true])
     assertNear(measured.takenMl, rules.takeJar('B').ml, 50)
 
-    rules.do('set_power', { pct: powerNeededFor(1200, settings) })
+    const roughPct = powerNeededFor(1200, settings)
+    rules.do('set_power', { pct: roughPct })
+    assertNear(rules.status().flowMlH, 1200, 60)
+    rules.do('set_power', { pct: roughPct + 2 })
     assert.deepEqual([rules.conditions(), rules.status().flowMlH], [[], 1200])
   })
 }

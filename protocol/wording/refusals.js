@@ -1,8 +1,7 @@
 import { formatRate, formatTemperature } from './format.js'
 import { listed, partName } from './names.js'
 
-/** By a refusal's `cause`, or else its `reason`. Each is a clause, to follow "… failed: " or "Unavailable: ". */
-export const REFUSAL_WORDS = {
+export const REASON_WORDS = {
   not_idle: () => 'a run is in progress, or has not been cleared with Done',
   alarm_active: () => 'the alarm must be reset first',
   alarm_persists: () => 'its cause is still there',
@@ -11,7 +10,11 @@ export const REFUSAL_WORDS = {
   not_now: () => 'the controller does not allow it at this stage',
   expired: () => 'it arrived too late to be safe',
   unknown_command: () => 'this controller cannot do that',
+}
 
+/** By a refusal's `cause`, or else its `reason`. Each is a clause, to follow "… failed: " or "Unavailable: ". */
+export const REFUSAL_WORDS = {
+  ...REASON_WORDS,
   bad_value: ({ problem }) => `a value is missing or out of range (${problem})`,
   boiler_limit: ({ targetC, limitC }) =>
     `the run goes up to ${formatTemperature(targetC)}, so a boiler limit of ${formatTemperature(limitC)} is too low`,

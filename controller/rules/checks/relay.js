@@ -18,8 +18,8 @@ const STAYS_HOT = { spanS: 720, afterS: 120, fallC: 0.08 }
 /** A boiler that has climbed this much since then is losing alcohol, and so is being boiled. */
 const BOILS_ON_C = 0.15
 
-/** A kettle that has shown no more loss than this, in % of full power, may stay hot by itself. */
-const NO_LOSS_PCT = 0.5
+/** A ramp cannot tell a loss of this much, in % of full power, from none. */
+const NO_LOSS_PCT = 3
 
 /** Finds heat that nobody asked for. It watches in every state, since a relay that has failed on outlasts the run. */
 export function createRelayCheck(sensor, { probes, kettle }) {
@@ -46,10 +46,10 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     return climbsUnasked(Math.round(Math.min(SPAN.maxS, Math.max(SPAN.minS, SPAN.degrees / rate))), rate)
   }
 
-  /** A level reading alone is no fault: the kettle must be known to cool, and nothing may speak against a boil. */
-  function shouldHaveCooled() {
-    const vapourHasGone = hadVapour && !probes.columnIsHot()
-    return !probes.has('contactor') && !vapourHasGone && (kettle.lossPct(sensor) ?? Infinity) > NO_LOSS_PCT
+  /** A level reading alone is no fault. The column must still have vapour, or the kettle be known to cool. */
+  function levelMeansHeat() {
+    if (probes.has('contactor')) return false
+    return hadVapour ? probes.columnIsHot() : (kettle.lossPct(sensor) ?? Infinity) > NO_LOSS_PCT
   }
 
   function goesOnBoiling() {
@@ -59,7 +59,7 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     const hasFrozen = probes.wasNoisy(sensor) && probes.unchangedS(sensor) > 30
     const riseC = trend.mean(120) - trend.mean(120, spanS - 120)
     if (-riseC > STAYS_HOT.fallC + probes.toleranceC(sensor) / 2) wasBoiling = false
-    return wasBoiling && !hasFrozen && (riseC > BOILS_ON_C + probes.toleranceC(sensor) || shouldHaveCooled())
+    return wasBoiling && !hasFrozen && (riseC > BOILS_ON_C + probes.toleranceC(sensor) || levelMeansHeat())
   }
 
   /** Called every `dtS`. Gives an alarm's cause, or null. */
