@@ -1,3 +1,4 @@
+import './app/device/webSocket'
 import './app/config/zod'
 import { registerRootComponent } from 'expo'
 import App from './App'

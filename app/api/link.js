@@ -4,6 +4,7 @@ import { openSocket } from './socket.js'
 // Tries that time out wait for these in turn. Short ones find a returning server soon, and the long one a slow link.
 const OPEN_WAITS_MS = [8000, 8000, 8000, 40000]
 const INSTANT_RETRY_EVERY_MS = 10000
+const URGENT_RETRY_MS = 1000
 
 /**
  * Keeps an authenticated socket to one controller's server, and replaces one that has gone silent. `onPhase` gets `up`,
@@ -70,11 +71,13 @@ export function createLink({
   /** Android holds back a background app's timers, so a working socket that drops is replaced without one. */
   function retry() {
     const isInstant = failures === 0 && isUp && clock.now() - retriedInstantlyAt > INSTANT_RETRY_EVERY_MS
+    // A server that is away is tried often for a stop. One that answers and refuses is not.
+    const longestWaitMs = isUrgent() && !isUp ? URGENT_RETRY_MS : Infinity
     disconnect()
     if (isInstant) {
       retriedInstantlyAt = clock.now()
       connect()
-    } else setTimer(reconnectDelayMs(failures++, random), connect)
+    } else setTimer(Math.min(reconnectDelayMs(failures++, random), longestWaitMs), connect)
     setPhase('down')
   }
 

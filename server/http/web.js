@@ -59,6 +59,8 @@ export function createWebHandler({ webDir, storeReachable }) {
       return answer(405, 'Only GET and HEAD')
     }
     if (request.url.split('?')[0] === '/healthz') {
+      // A page asks this before it tries its socket again, and in development it comes from another origin.
+      response.setHeader('Access-Control-Allow-Origin', '*')
       // 200 even so: a balancer that dropped every relay would cut the sockets that still work.
       return answer(200, JSON.stringify({ status: storeReachable() ? 'ok' : 'degraded' }), 'application/json')
     }

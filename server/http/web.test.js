@@ -109,6 +109,12 @@ test('odd requests reach nothing outside the export, and crash nothing', async t
   assert.equal((await get('/healthz')).text, '{"status":"ok"}\n')
 })
 
+test('a page from another origin may read the health check, and nothing else', async t => {
+  const { get } = await site(t)
+  assert.equal((await get('/healthz')).headers['access-control-allow-origin'], '*')
+  assert.equal((await get('/')).headers['access-control-allow-origin'], undefined)
+})
+
 test('with no export it says how to build one, and relays all the same', async t => {
   const { get, url } = await site(t, {})
   const { status, text } = await get('/')
