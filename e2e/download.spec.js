@@ -41,6 +41,8 @@ test('code that failed to download costs only its screen, and only until the net
   // Not the `app` fixture, since React reports the failure on the console.
   const app = appOn(page)
   const lazyCode = /(forms|data)Chunk/
+  // With no worker, which would answer from its own store.
+  await page.addInitScript(() => delete Navigator.prototype.serviceWorker)
   await page.route(lazyCode, route => route.abort())
   await storePairings(page, [await pairingOf(standIn, 'Shed still', server.url)])
   await page.goto(`/controllers/${standIn.id}`)

@@ -7,7 +7,8 @@ test('field case: everything works, fonts and graphs included, from its own serv
   standIn,
 }) => {
   const hosts = new Set()
-  page.on('request', request => /^http/.test(request.url()) && hosts.add(new URL(request.url()).host))
+  // The context's requests include the service worker's.
+  page.context().on('request', request => /^http/.test(request.url()) && hosts.add(new URL(request.url()).host))
   page.on('websocket', socket => hosts.add(new URL(socket.url()).host))
   await app.pair(standIn)
   await app.startRun('Distillation')

@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="only light" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
     <style>
       html,
       body,

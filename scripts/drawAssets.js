@@ -6,15 +6,13 @@ import { TONES } from './assets/tones.js'
 import { findChromium } from './chromium.js'
 import { ROOT } from './run.js'
 
-const asset = name => path.join(ROOT, 'assets', name)
-
-for (const [name, bytes] of Object.entries(TONES)) writeFileSync(asset(name), bytes)
+for (const [name, bytes] of Object.entries(TONES)) writeFileSync(path.join(ROOT, 'assets', name), bytes)
 
 const browser = await chromium.launch({ executablePath: findChromium() })
 const page = await browser.newPage()
-for (const [name, { size, svg }] of Object.entries(PICTURES)) {
+for (const [file, { size, svg }] of Object.entries(PICTURES)) {
   await page.setViewportSize({ width: size, height: size })
   await page.setContent(`<body style="margin:0">${svg}</body>`)
-  await page.screenshot({ path: asset(name), omitBackground: true })
+  await page.screenshot({ path: path.join(ROOT, file), omitBackground: true })
 }
 await browser.close()

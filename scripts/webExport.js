@@ -22,7 +22,7 @@ const SOURCES = [
   'scripts/webExport.js',
 ]
 const STAMP = '.sources'
-const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/
+const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf|webmanifest)$/
 const FAST = process.env.FAST === '1'
 
 function digestOfSources() {
@@ -35,6 +35,28 @@ async function compressBeside(file) {
   const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: FAST ? 2 : 11 }
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }))
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: FAST ? 1 : 9 }))
+}
+
+/** Adds to an export the service worker that stores all its files. */
+export async function writeServiceWorker(folder) {
+  // Imported late, since the start script loads this file before anything is installed.
+  const [{ build }, { getManifest }] = await Promise.all([import('esbuild'), import('workbox-build')])
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json', '**/*.{br,gz}'],
+    // These have their content's hash in their names, so the copy that the page has just fetched will do.
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 10e6,
+  })
+  if (warnings.length > 0) throw new Error(warnings.join('\n'))
+  await build({
+    entryPoints: [path.join(ROOT, 'app', 'serviceWorker.js')],
+    outfile: path.join(folder, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { 'self.__WB_MANIFEST': JSON.stringify(manifestEntries), 'process.env.NODE_ENV': '"production"' },
+  })
 }
 
 /** Exports the web interface to WEB_DIR, unless the export there was made from these very sources. */
@@ -51,6 +73,7 @@ export async function exportWeb() {
   await inTemporaryFolder(async folder => {
     const fresh = path.join(folder, 'fresh')
     await expo(['export', '--platform', 'web', '--output-dir', fresh])
+    await writeServiceWorker(fresh)
     const compressible = filesUnder(fresh).filter(file => COMPRESSIBLE.test(file))
     await Promise.all(compressible.map(compressBeside))
     writeFileSync(path.join(fresh, STAMP), digest)

@@ -11,6 +11,8 @@ import { watchNetwork } from '../device/network'
 import secrets from '../device/secrets'
 import * as sound from '../device/sound'
 import storage from '../device/storage'
+import { startWebApp } from '../device/webApp'
+import { socketClass } from '../device/webSocket'
 import { createNotices } from '../store/notices'
 import { createArchive } from '../store/runs/archive'
 import { createPrefs, createStores } from '../store/stores'
@@ -38,7 +40,7 @@ export default async function startServices() {
     archive,
     notices,
     newId,
-    WebSocket,
+    WebSocket: socketClass(),
     openingAtOnce: OPENING_AT_ONCE,
   })
   const attention = createAttention({ stores, sessions, notices })
@@ -68,6 +70,7 @@ export default async function startServices() {
     startSounds({ attention, sessions, clock: createClock(), sound }),
     nameAlarmInTab(services),
     attention.close,
+    startWebApp(services),
     sessions.close,
     () => services.queryClient.clear(),
   ]

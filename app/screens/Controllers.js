@@ -6,6 +6,7 @@ import ControllerRow from '../components/controllers/ControllerRow'
 import ActionButton from '../components/core/ActionButton'
 import AppText from '../components/core/AppText'
 import Page from '../components/core/Page'
+import InstallNotes from '../components/install/InstallNotes'
 import StillDrawing from '../components/still/StillDrawing'
 import { usePairedControllers } from '../hooks/storeQueries'
 import { colors, space } from '../style/tokens'
@@ -33,6 +34,7 @@ export default function Controllers({ navigation }) {
       {controllers.map(controller => (
         <ControllerRow key={controller.id} controller={controller} onOpen={open} onMenu={setMenuId} />
       ))}
+      <InstallNotes />
       {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}
     </Page>
   )

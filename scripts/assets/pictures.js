@@ -22,9 +22,13 @@ const picture = (size, scale, ground = '') => ({
 const square = radius => `<rect width="100" height="100" rx="${radius}" fill="${GROUND}"/>`
 
 export const PICTURES = {
-  'icon.png': picture(1024, 0.74, square(0)),
+  'assets/icon.png': picture(1024, 0.74, square(0)),
   // Android masks an adaptive icon, and a splash picture, to a circle in the middle.
-  'adaptive-icon.png': picture(1024, 0.52),
-  'splash.png': picture(800, 0.8),
-  'favicon.png': picture(96, 0.9, square(18)),
+  'assets/adaptive-icon.png': picture(1024, 0.52),
+  'assets/splash.png': picture(800, 0.8),
+  'assets/favicon.png': picture(96, 0.9, square(18)),
+  'public/icons/192.png': picture(192, 0.8, square(18)),
+  'public/icons/512.png': picture(512, 0.8, square(18)),
+  'public/icons/maskable.png': picture(512, 0.62, square(0)),
+  'public/icons/apple.png': picture(180, 0.74, square(0)),
 }
