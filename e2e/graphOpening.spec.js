@@ -38,7 +38,7 @@ test('Data opens while storage is busy, and its graph follows', async ({ app }) 
 
 test('a graph fills its card, also after the window changes size', async ({ app }) => {
   const spareWidth = () =>
-    app.shown('graphs').evaluate(card => card.offsetWidth - card.querySelector('svg').clientWidth)
+    app.shown('graphs').evaluate(card => card.offsetWidth - card.querySelector('[data-testid=graph] svg').clientWidth)
   expect(await spareWidth()).toBe(0)
   for (const width of [320, 600]) {
     await app.page.setViewportSize({ width, height: 844 })

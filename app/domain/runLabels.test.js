@@ -20,5 +20,9 @@ test('an event with no code keeps its value, in the user’s unit if it names on
     'Take-off rate set: 1.2 l/h',
   )
   assert.equal(listed({ type: 'setpoint', detail: 'Power', value: 60.004 }), 'Power: 60')
+  const worded = { type: 'setpoint', detail: 'Take-off rate set to 1200 ml/h', value: 1200 }
+  assert.equal(listed(worded), 'Take-off rate set to 1.2 l/h')
+  const measured = { type: 'valve', detail: 'Heads valve shut: 300 ml taken', value: 300 }
+  assert.equal(listed(measured), measured.detail)
   assert.equal(listed({ type: 'stage_change', detail: 'pause 1' }), 'Pause 1')
 })

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useServices } from '../context/ServicesContext'
-import { graphRevision } from '../store/runs/reading/graph'
 
 /** `data` is `{runs, presentId}`: the stored runs, newest first, and which of them the controller's status shows. */
 export function useRunList(controllerId) {
@@ -27,8 +26,11 @@ export function useRunList(controllerId) {
   return useQuery({ queryKey: ['runs', controllerId], queryFn: readList, gcTime: 0, refetchOnWindowFocus: 'always' })
 }
 
-/** A stored run, kept up to date as it is recorded. Null without a `runId`, and until it has been read. */
-export function useRun(controllerId, runId) {
+/**
+ * A stored run, kept up to date as it is recorded. Null without a `runId`, and until it has been read. With `select`, a
+ * component redraws only when that part changes.
+ */
+export function useRun(controllerId, runId, select) {
   const { archive, queryClient } = useServices()
 
   useEffect(() => {
@@ -42,15 +44,16 @@ export function useRun(controllerId, runId) {
     queryKey: ['run', controllerId, runId],
     queryFn: () => archive.readRun(controllerId, runId),
     enabled: Boolean(runId),
+    select: select && (run => run && select(run)),
     gcTime: 0,
   })
   return data ?? null
 }
 
 /** The run in the controller's present status, or null. */
-export function useCurrentRun(controllerId) {
+export function useCurrentRun(controllerId, select) {
   const { data: list } = useRunList(controllerId)
-  return useRun(controllerId, list?.presentId)
+  return useRun(controllerId, list?.presentId, select)
 }
 
 /** Read again whenever `key` changes, with the same run's last result showing meanwhile. */
@@ -65,10 +68,11 @@ function useRunData(run, key, queryFn) {
   return data
 }
 
-export function useRunGraph(run, window) {
+/** See `store/runs/reading/graph.js`. */
+export function useRunGraph(run, { window, endS, revision }) {
   const { archive } = useServices()
-  const key = ['graph', window, graphRevision(run, window)]
-  return useRunData(run, key, () => archive.readGraph(run.controllerId, run.id, window))
+  const key = ['graph', window, endS, revision]
+  return useRunData(run, key, () => archive.readGraph(run.controllerId, run.id, window, endS))
 }
 
 export function useRunEvents(run) {

@@ -1,22 +1,44 @@
-import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import ActionButton from '../components/core/ActionButton'
 import AppText from '../components/core/AppText'
 import Card from '../components/core/Card'
-import Columns from '../components/core/Columns'
 import Note from '../components/core/Note'
 import Page from '../components/core/Page'
 import Spinner from '../components/core/Spinner'
+import EventList from '../components/data/EventList'
+import RunGraphs from '../components/data/graphs/RunGraphs'
 import RunActions from '../components/data/RunActions'
-import RunDetails from '../components/data/RunDetails'
 import RunLimitNotice from '../components/data/RunLimitNotice'
 import RunPicker from '../components/data/RunPicker'
+import RunSummary from '../components/data/RunSummary'
 import KeepScreenOnSwitch from '../components/screenOn/KeepScreenOnSwitch'
 import { useRunList } from '../hooks/runQueries'
+import useScreenSize from '../hooks/useScreenSize'
+import { space } from '../style/tokens'
 
-export default function Data({ route }) {
-  const { controllerId } = route.params
+/** On a computer the graphs take the wider column. On a phone, upright or on its side, they have all of its width. */
+function RunData({ controllerId, run }) {
+  const { isWide } = useScreenSize()
+  const which = { controllerId, runId: run.id }
+  return (
+    <View style={[styles.stack, isWide && styles.beside]}>
+      <View style={[styles.stack, isWide && styles.narrower]}>
+        <RunSummary {...which} />
+        {isWide && <EventList {...which} />}
+      </View>
+      <View style={[styles.stack, isWide && styles.wider]}>
+        <RunGraphs {...which} />
+        {!isWide && <EventList {...which} />}
+        <RunActions controllerId={controllerId} run={run} />
+      </View>
+    </View>
+  )
+}
+
+/** The chosen run is part of the address, so that a reload keeps it. */
+export default function Data({ route, navigation }) {
+  const { controllerId, run: chosenId } = route.params
   const { data: list, error, isPending, refetch } = useRunList(controllerId)
-  const [chosenId, setChosenId] = useState(null)
   const find = runId => list?.runs.find(({ id }) => id === runId)
   const shown = find(chosenId) ?? find(list?.presentId) ?? list?.runs[0]
 
@@ -31,21 +53,25 @@ export default function Data({ route }) {
       <RunLimitNotice controllerId={controllerId} />
       {list?.runs.length === 0 && (
         <Card title='No runs stored'>
-          <AppText>Start a run from the Dashboard. Its graphs, events and energy will be kept here.</AppText>
+          <AppText>Start a run from the Dashboard. Its result, graphs and events will be kept here.</AppText>
         </Card>
       )}
       {shown && (
         <>
-          <Columns
-            first={<RunPicker runs={list.runs} chosen={shown} onChoose={setChosenId} />}
-            second={<RunActions controllerId={controllerId} run={shown} />}
-          />
-          <RunDetails controllerId={controllerId} runId={shown.id} />
+          <RunPicker runs={list.runs} chosen={shown} onChoose={run => navigation.setParams({ run })} />
+          <RunData key={shown.id} controllerId={controllerId} run={shown} />
         </>
       )}
-      <Card>
+      <Card dense>
         <KeepScreenOnSwitch />
       </Card>
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: space.m },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
+  narrower: { flex: 1 },
+  wider: { flex: 2 },
+})

@@ -1,0 +1,127 @@
+import CloseIcon from '@mdi/svg/svg/close.svg'
+import { memo, useSyncExternalStore } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { formatDuration } from '../../../../protocol/wording/format'
+import { capitalised } from '../../../../protocol/wording/names'
+import { clockTime } from '../../../domain/runLabels'
+import { spanAt } from '../../../domain/timeline'
+import { useSnapshot } from '../../../hooks/storeQueries'
+import { timeOf } from '../../../store/runs/storing/header'
+import { colors, space, TOUCH_SIZE } from '../../../style/tokens'
+import ActionButton from '../../core/ActionButton'
+import AppText from '../../core/AppText'
+import Row from '../../core/Row'
+import Toggleable from '../../core/Toggleable'
+import { valuesAt, withDrift } from './cursor'
+import { SERIES, wordValue } from './series'
+import Swatch from './Swatch'
+
+const ONE_ROW_FROM = 600
+
+const Entry = memo(function Entry({ seriesKey, figure, unit, isHidden, isOld, share, onToggle }) {
+  const { name, look } = SERIES[seriesKey]
+  return (
+    <Toggleable
+      repeatable
+      role='checkbox'
+      testID={`legend-${seriesKey}`}
+      checked={!isHidden}
+      onPress={() => onToggle(seriesKey)}
+      style={[styles.entry, styles[share]]}
+    >
+      <Row style={styles.name}>
+        <AppText kind='caption' color={colors.quiet} style={isHidden && styles.struck}>
+          {name}
+        </AppText>
+        {!isHidden && <Swatch look={look} width={21} />}
+      </Row>
+      <AppText kind='strong' color={isHidden || isOld ? colors.quiet : colors.ink}>
+        {figure}
+        <AppText kind='caption' color={colors.quiet}>
+          {unit}
+        </AppText>
+      </AppText>
+    </Toggleable>
+  )
+})
+
+const ClearButton = memo(function ClearButton({ cursor }) {
+  return (
+    <ActionButton kind='bare' iconOnly icon={CloseIcon} label='Clear the cursor' onPress={() => cursor.pin(null)} />
+  )
+})
+
+/** A long window is not read again for each status, so a run that is going on takes its figures from the status. */
+function presentValues({ status, temperatures, live }, runId) {
+  if (!status?.run || (status.run.id ?? runId) !== runId) return null
+  return { ...temperatures, powerPct: status.powerPct, rateMlH: status.flowMlH ?? status.rateMlH, live }
+}
+
+function describeMoment(run, timeline, atS) {
+  const stage = spanAt(timeline.stages, atS)?.state
+  return {
+    heading: [clockTime(timeOf(run, atS)), `+${formatDuration(atS)}`].filter(Boolean).join(' · '),
+    note: [stage && capitalised(stage), spanAt(timeline.pauses, atS) && 'take-off paused'].filter(Boolean).join(', '),
+  }
+}
+
+function figuresShown({ run, graph, timeline, cursorS, present }) {
+  const pointedAt = valuesAt(graph, timeline, cursorS)
+  if (pointedAt) return { values: pointedAt, hasCursor: true, ...describeMoment(run, timeline, pointedAt.atS) }
+  const note = 'Tap a graph for values, a name to hide it'
+  if (present) {
+    const values = withDrift(present, Number.MAX_VALUE, timeline)
+    return { values, isOld: !present.live, heading: present.live ? 'Now' : 'When last heard', note }
+  }
+  const last = graph.samples.at(-1)
+  const { heading } = describeMoment(run, timeline, last.atS)
+  return { values: withDrift(last, last.atS, timeline), heading, note }
+}
+
+/** The legend, which hides and shows the lines. Its figures are those at the cursor, or else the latest. */
+export default function GraphReadout({ run, graph, timeline, keys, hidden, onToggle, cursor, rateUnit, width }) {
+  const cursorS = useSyncExternalStore(cursor.subscribe, cursor.atS)
+  const present = useSnapshot(run.controllerId, snapshot => (run.endReason ? null : presentValues(snapshot, run.id)))
+  const { values, heading, note, hasCursor, isOld } = figuresShown({ run, graph, timeline, cursorS, present })
+  return (
+    <View testID='graph-readout' role='group' aria-label='Values'>
+      <Row style={styles.head}>
+        <View style={styles.moment}>
+          <AppText kind='strong'>{heading}</AppText>
+          <AppText kind='caption' color={hasCursor ? colors.ink : colors.quiet}>
+            {note || ' '}
+          </AppText>
+        </View>
+        {hasCursor && cursor.pinnedS() !== null && <ClearButton cursor={cursor} />}
+      </Row>
+      <View style={styles.entries}>
+        {keys.map(key => {
+          const [figure, unit] = wordValue(key, values[key], rateUnit)
+          return (
+            <Entry
+              key={key}
+              seriesKey={key}
+              figure={figure}
+              unit={unit}
+              isHidden={hidden.includes(key)}
+              isOld={isOld}
+              share={width >= ONE_ROW_FROM ? 'eighth' : 'quarter'}
+              onToggle={onToggle}
+            />
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { minHeight: TOUCH_SIZE },
+  moment: { flex: 1 },
+  entries: { flexDirection: 'row', flexWrap: 'wrap' },
+  entry: { minHeight: TOUCH_SIZE, paddingTop: 2 },
+  quarter: { minWidth: '25%' },
+  eighth: { minWidth: '12.5%' },
+  name: { gap: 2 },
+  struck: { textDecorationLine: 'line-through', paddingRight: space.xs },
+})
