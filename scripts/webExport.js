@@ -45,8 +45,9 @@ export async function writeServiceWorker(folder) {
     globDirectory: folder,
     globPatterns: ['**/*'],
     globIgnores: ['metadata.json', '**/*.{br,gz}'],
-    // These have their content's hash in their names, so the copy that the page has just fetched will do.
-    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    // These have their content's hash in their names, so the copy that the page has just fetched will do. Not so for
+    // a sound, which the page fetches as a byte range: Firefox hands the worker that answer, and it cannot be stored.
+    dontCacheBustURLsMatching: /^(_expo|assets)\/(?!.*\.wav$)/,
     maximumFileSizeToCacheInBytes: 10e6,
   })
   if (warnings.length > 0) throw new Error(warnings.join('\n'))
