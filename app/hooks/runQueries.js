@@ -71,6 +71,7 @@ function useRunData(run, key, queryFn) {
 /** See `store/runs/reading/graph.js`. */
 export function useRunGraph(run, { window, endS, revision }) {
   const { archive } = useServices()
+  useEffect(() => archive.watch(run.controllerId), [archive, run.controllerId])
   const key = ['graph', window, endS, revision]
   return useRunData(run, key, () => archive.readGraph(run.controllerId, run.id, window, endS))
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import { SENSORS, VALVES } from '../../../protocol/equipment'
-import { formatEnergy, formatTemperature } from '../../../protocol/wording/format'
+import { formatEnergy, formatTemperature, NO_VALUE } from '../../../protocol/wording/format'
 import { SENSOR_NAMES, VALVE_NAMES } from '../../../protocol/wording/names'
 import { describeValve, equipmentOf, hasProductValve, hasValve, isFitted } from '../../domain/still'
 import { describeRate } from '../../domain/takeoff'
@@ -16,10 +16,10 @@ const LEAK_WORDS = new Map([
 ])
 
 function rowsOf(snapshot, showsRate) {
-  const { status, temperatures, settings } = snapshot
+  const { status, temperatures, settings, live } = snapshot
   const isDrawn = sensor => DRAWING_ROWS[equipmentOf(status)].some(({ name }) => name === sensor)
   const rows = []
-  const add = (testID, label, value, detail) => rows.push({ testID, label, value, detail })
+  const add = (testID, label, value, detail) => rows.push({ testID, label, value, detail, quiet: !live })
 
   if (showsRate && hasProductValve(status)) {
     const { label, value, warning } = describeRate(snapshot)
@@ -36,24 +36,24 @@ function rowsOf(snapshot, showsRate) {
   return rows
 }
 
-function Energy({ controllerId, quiet }) {
-  const run = useCurrentRun(controllerId)
-  return <ListRow label='Energy this run' value={formatEnergy(run?.energyKWh)} quiet={quiet} testID='energy' />
+function Energy({ controllerId }) {
+  const live = useSnapshot(controllerId, snapshot => snapshot.live)
+  const energy = useCurrentRun(controllerId, run => formatEnergy(run.energyKWh)) ?? NO_VALUE
+  return <ListRow label='Energy this run' value={energy} quiet={!live} testID='energy' />
+}
+
+function Rows({ controllerId, showsRate }) {
+  const rows = useSnapshot(controllerId, snapshot => rowsOf(snapshot, showsRate))
+  return rows.map(row => <ListRow key={row.testID} {...row} />)
 }
 
 /** Whatever is fitted and is not shown beside the drawing. */
 export default function ReadingsCard({ controllerId, showsRate }) {
-  const { rows, live } = useSnapshot(controllerId, snapshot => ({
-    rows: rowsOf(snapshot, showsRate),
-    live: snapshot.live,
-  }))
   return (
     <Card dense>
       <View>
-        <Energy controllerId={controllerId} quiet={!live} />
-        {rows.map(row => (
-          <ListRow key={row.testID} {...row} quiet={!live} />
-        ))}
+        <Energy controllerId={controllerId} />
+        <Rows controllerId={controllerId} showsRate={showsRate} />
       </View>
     </Card>
   )

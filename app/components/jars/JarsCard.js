@@ -48,7 +48,7 @@ const JarRow = memo(function JarRow({ number, isFilling, contents, note, onOpen,
 
 function Jars({ controllerId }) {
   const jars = useSnapshot(controllerId, jarsOf)
-  const notes = useCurrentRun(controllerId)?.jarNotes
+  const notes = useCurrentRun(controllerId, run => run.jarNotes)
   const [openNumber, setOpenNumber] = useState(null)
   const close = () => setOpenNumber(null)
   if (jars.length === 0) return null

@@ -19,6 +19,7 @@ export function createArchive({ bulk, newId, onProblem }) {
   const presentIds = new Map()
   const emittedEnds = new Set()
   const changedRuns = new Map()
+  const watchers = new Set()
 
   /** The run that the controller's last status showed, or null. */
   const presentRunId = controllerId => presentIds.get(controllerId) ?? null
@@ -62,6 +63,7 @@ export function createArchive({ bulk, newId, onProblem }) {
       newId,
       onProblem,
       requestHistory,
+      isWatched: () => [...watchers].some(watcher => watcher.controllerId === controllerId),
       onUnnamedRun,
       onSaved: (saved, changes) => emitSaved(controllerId, saved, changes),
       onListChanged: () => emitter.emit('list', controllerId),
@@ -125,6 +127,14 @@ export function createArchive({ bulk, newId, onProblem }) {
         for (const key of await tx.keys(controllerKeys(controllerId).all)) tx.drop(key)
       }).catch(() => {})
       emitter.emit('list', controllerId)
+    },
+
+    /** Has each of this controller's readings written as it comes, until the result is called. */
+    watch(controllerId) {
+      const watcher = { controllerId }
+      watchers.add(watcher)
+      recorders.get(controllerId)?.flush()
+      return () => void watchers.delete(watcher)
     },
 
     flush: () => Promise.all([...recorders.values()].map(each => each.flush())),

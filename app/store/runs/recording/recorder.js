@@ -4,7 +4,7 @@ import { createCatchUpScheduler } from '../catchUp/scheduler.js'
 import { firstMissing } from '../storing/coverage.js'
 import { changeProgress, isEmpty } from '../storing/load.js'
 import { beginRun, initProgress, MOST_RUNS } from '../storing/runList.js'
-import { createWriter } from '../storing/writer.js'
+import { createWriter, LONGEST_WAIT_S } from '../storing/writer.js'
 import { createEventRecorder } from './eventRecorder.js'
 import { claimNamedRun } from './namedRuns.js'
 import { createRunTracker } from './runTracker.js'
@@ -25,6 +25,7 @@ export function createRecorder({
   newId,
   onProblem,
   requestHistory,
+  isWatched,
   onUnnamedRun,
   onSaved,
   onListChanged,
@@ -35,6 +36,7 @@ export function createRecorder({
   let keepsLog = false
   let isFull = false
   let lastHeardAt
+  let lastPlace
   let queue = Promise.resolve()
   let closed = false
 
@@ -135,6 +137,14 @@ export function createRecorder({
     onPresentRun(presentId())
   }
 
+  /** Plain readings are written together, unless a graph shows them or no log could replace them after a crash. */
+  function canWait({ state, run }) {
+    const place = run && [run.id, state, run.eventCount, Math.floor(run.elapsedS / LONGEST_WAIT_S)].join()
+    const isPlain = place === lastPlace
+    lastPlace = place
+    return isPlain && keepsLog && !isWatched()
+  }
+
   async function recordStatus(status, now) {
     keepsLog = status.features.includes(FEATURES.history)
     if (Math.abs(now - lastHeardAt) > OFFLINE_AFTER_MS) catchUp.mayHaveMissedRuns()
@@ -146,7 +156,8 @@ export function createRecorder({
     const isSameRun = tracker ? tracker.isSameRun(status, now) : status.run === null
     if (!isSameRun || !hasClosedStaleRuns) await switchRun(status, now)
 
-    for (const change of tracker?.changesFrom(status, now) ?? []) writer.add(presentId(), change)
+    const timing = { canWait: canWait(status) }
+    for (const change of tracker?.changesFrom(status, now) ?? []) writer.add(presentId(), change, timing)
     if (tracker && !tracker.isNamed) {
       const { mode, atS, program } = tracker.run
       onUnnamedRun?.({ mode, elapsedS: atS, program })

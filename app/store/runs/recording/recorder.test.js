@@ -194,3 +194,30 @@ for (const [index, state] of RECTIFICATION.slice(1).entries()) {
     assert.equal((await app.runIds()).length, 2)
   })
 }
+
+test('readings that a log could replace are written together, unless a graph is open', async t => {
+  const { openApp, clock } = createRig(t)
+  const app = openApp(async () => ({ runs: [] }))
+  const storedS = async () => (await app.archive.readRun(ID, 'a')).elapsedS
+  async function hear(times, rest) {
+    for (const atS of times) {
+      app.hear(runStatus('a', atS, { features: ['history'], ...rest }))
+      await clock.tickAsync(1000)
+    }
+    return storedS()
+  }
+
+  assert.equal(await hear(beats(0, 25)), 0)
+  assert.equal(await hear([30, 35]), 30)
+  assert.equal(await hear([40], { state: 'collecting' }), 40)
+  assert.equal(await hear([45], { state: 'collecting' }), 40)
+  await clock.tickAsync(30000)
+  assert.equal(await storedS(), 45)
+
+  const unwatch = app.archive.watch(ID)
+  assert.equal(await hear(beats(50, 65)), 65)
+  unwatch()
+  assert.equal(await hear([70]), 65)
+  assert.equal(await hear([75], { features: [] }), 75)
+  assert.deepEqual(timesOf((await app.whole()).readings), beats(0, 75))
+})

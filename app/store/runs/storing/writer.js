@@ -10,6 +10,8 @@ import { energyMilliJ, mergeReadings, packReadings, readChunks } from './reading
 import { updateListEntry } from './runList.js'
 
 const WRITE_EVERY_MS = 300
+/** The longest that a change which can wait is kept in memory. */
+export const LONGEST_WAIT_S = 30
 
 // A day of statuses, should storage stay unreadable.
 const MOST_WAITING = 20000
@@ -89,6 +91,7 @@ export function createWriter({ controllerId, transact, onSaved, onMissing }) {
 
   function flush() {
     flushSoon.cancel()
+    flushLater.cancel()
     writing = writing.then(async () => {
       const batch = waiting
       waiting = new Map()
@@ -98,11 +101,13 @@ export function createWriter({ controllerId, transact, onSaved, onMissing }) {
   }
 
   const flushSoon = debounce(flush, WRITE_EVERY_MS, { maxWait: WRITE_EVERY_MS })
+  const flushLater = debounce(flush, LONGEST_WAIT_S * 1000, { maxWait: LONGEST_WAIT_S * 1000 })
 
-  function add(runId, change) {
+  function add(runId, change, { canWait } = {}) {
     if (!waiting.has(runId)) waiting.set(runId, [])
     waiting.get(runId).push(change)
-    flushSoon()
+    if (canWait) flushLater()
+    else flushSoon()
   }
 
   return { add, flush }
