@@ -1,8 +1,11 @@
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
 import debounce from 'lodash.debounce'
 
 // A sped-up controller sends 50 statuses a second, which is more than anyone can read.
 const REDRAW_MS = 200
+
+// In the status's own task, so that all of the screen shows the same one however fast they come.
+notifyManager.setScheduler(callback => queueMicrotask(callback))
 
 export const createQueryClient = () =>
   new QueryClient({

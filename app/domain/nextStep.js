@@ -3,6 +3,7 @@ import { formatPower, formatSpan, formatTemperature, formatVolume } from '../../
 import { describe } from '../../protocol/wording/index.js'
 import { SENSOR_NAMES } from '../../protocol/wording/names.js'
 import { programOf } from './stages.js'
+import { equipmentOf } from './still.js'
 
 const BY_STATE = new Map([
   ['idle', 'Start a run, or work by hand in Manual.'],
@@ -53,6 +54,8 @@ export const describeGoal = ({ targetC, sensor }) =>
 export function describePid({ pid, status, temperatures }) {
   if (status.state !== 'manual' || pid?.on === false) return null
   if (!pid) return 'Whether PID is on is unknown.'
+  // A tun's drawing has the probe, the target and the power in large figures.
+  if (equipmentOf(status) === 'tun') return `PID holds the ${describeGoal(pid)}.`
   const now = formatTemperature(temperatures[pid.sensor])
   return `PID holds the ${describeGoal(pid)}: now ${now}, heater ${formatPower(status.powerPct)}.`
 }

@@ -18,9 +18,16 @@ export default function Page({ wide, toolbar, footer, bottom, children }) {
           </View>
         )}
         <View style={styles.page}>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={column}>
-            {children}
-          </ScrollView>
+          <View style={styles.page}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps='handled'
+              style={styles.body}
+              contentContainerStyle={column}
+            >
+              {children}
+            </ScrollView>
+          </View>
           {footer}
         </View>
       </View>
@@ -35,6 +42,8 @@ export default function Page({ wide, toolbar, footer, bottom, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
+  // Contained, so that a browser lays out only this again when a figure changes.
+  body: { ...StyleSheet.absoluteFillObject, contain: 'strict' },
   sideways: { flexDirection: 'row' },
   column: { width: '100%', maxWidth: widths.column, alignSelf: 'center', padding: space.m, gap: space.m },
   wide: { maxWidth: widths.wide, paddingTop: space.s },

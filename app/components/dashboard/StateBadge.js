@@ -44,7 +44,7 @@ const STALE = { icon: HistoryIcon, background: colors.page, ink: colors.quiet }
 const caution = icon => ({ icon, background: colors.cautionFill, ink: colors.ink })
 
 function lookOf({ state, run }) {
-  if (run?.waitingFor) return caution(AccountAlertOutlineIcon)
+  if (run?.waitingFor || run?.resumable) return caution(AccountAlertOutlineIcon)
   if (run?.held || run?.takeoffPaused) return caution(PauseIcon)
   if (run?.missedAim && state !== 'emergency') return caution(AlertOutlineIcon)
   return LOOKS.get(state) ?? active(pauseNumberOf(state) ? TimerOutlineIcon : CogOutlineIcon)
