@@ -39,9 +39,7 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
 
   /** How far the smoothed reading zigzags. A steady climb adds nothing, and one real jump very little. */
   function measureJitter() {
-    const [nowC, beforeC, earlierC] = [0, 10, 20].map(agoS => probes.trend('column').mean(10, agoS))
-    const bendC = Math.min(LARGEST_JITTER_C, Math.abs(nowC - 2 * beforeC + earlierC))
-    jitterC += (bendC - jitterC) / JITTER_OVER_S
+    jitterC += (Math.min(LARGEST_JITTER_C, probes.trend('column').bend(10)) - jitterC) / JITTER_OVER_S
   }
 
   /** What the probe may show for nothing: its jitter, or the flip of a reading that sits between two steps. */

@@ -1,6 +1,7 @@
 import { liquidAbvBoilingAt, vapourAbvAt } from '../../protocol/equilibrium.js'
 import { clampTo } from '../../protocol/ranges.js'
 import { heatCapacityJPerMlK, latentHeatJPerMl } from '../heat.js'
+import { ROOM_MAX_C } from './liquid.js'
 
 /** Assumed when a hot start leaves no ramp from which to judge the kettle. It may be out by this factor either way. */
 const TYPICAL_KETTLE_ML = 20000
@@ -21,6 +22,9 @@ const WINDOW_SHARE = 0.05
 const FLAT_C = 0.22
 const LEFT_C = 0.3
 
+/** A boiler that swirls by more than this is judged over a longer window, and a greater climb, in proportion. */
+const CALM = { wanderC: 0.06, stretch: { min: 1, max: 2.5 } }
+
 /** A boiler that has climbed this much had alcohol in it. */
 const HAD_ALCOHOL_C = 2
 
@@ -39,11 +43,15 @@ const STUCK_WINDOWS = { weak: 3, rich: 6 }
 /** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
 const NEARLY_DRY_SHARE = 0.75
 
+/** A charge that boils above this is under 50 %, and has given up its alcohol before that much of it has gone. */
+const MODERATE_CHARGE_C = 82.6
+
 /** Plain water may be boiled on purpose, so by hand it is allowed to go down this far. */
 const WATER_SHARE = 0.45
 
-/** A boiler that falls this far has been given a fresh charge. */
+/** A boiler that falls this far has been given a fresh charge. One that jumps this far was not boiling before. */
 const REFILLED_C = 5
+const JUMP_C = 2
 
 /**
  * How far the kettle has been boiled down, and whether its alcohol is gone. The boiler's climb is judged against what
@@ -61,7 +69,8 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     marks = []
   }
 
-  const sensor = () => (saved.run.isTun || probes.tempC('boiler') === null ? 'mash' : 'boiler')
+  // By hand, the boiler's probe may lie on the bench, with the mash's in the kettle.
+  const sensor = () => (!saved.run.isTun && probes.tempC('boiler') > ROOM_MAX_C ? 'boiler' : 'mash')
   const climbC = () => (marks.length > 0 ? marks.at(-1).tempC - marks[0].tempC : 0)
   const hadAlcohol = () => climbC() >= HAD_ALCOHOL_C
   const doubt = () => (kettle.rateCPerS(sensor()) ? 1 : TYPICAL_WITHIN)
@@ -90,14 +99,17 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   function addMark() {
     const rawC = probes.trend(sensor()).mean(60) - settings().offsets[sensor()]
     const tempC = rawC - (boilingPoint.pressureShiftC(sensor()) ?? 0)
-    if (tempC < marks.at(-1)?.tempC - REFILLED_C && !probes.columnIsHot()) marks = []
+    const changeC = tempC - marks.at(-1)?.tempC
+    if (changeC > JUMP_C || (changeC < -REFILLED_C && !probes.columnIsHot())) marks = []
     if (marks.length >= MAX_MARKS) marks = marks.filter((mark, index) => index % 2 === 0)
     marks.push({ drawn, tempC: Math.max(tempC, marks.at(-1)?.tempC ?? tempC) })
 
-    const lastCooler = marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= FLAT_C)
+    const stretch = clampTo(CALM.stretch, probes.wanderC(sensor()) / CALM.wanderC)
+    const lastCooler = marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= stretch * FLAT_C)
     const window = WINDOW_SHARE * doubt()
-    const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: LONGEST_WINDOW * drawn }, window)
-    flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : window)
+    const longest = Math.max(LONGEST_WINDOW * drawn, WINDOW_SHARE / TYPICAL_WITHIN)
+    const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: longest }, window)
+    flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : window) / stretch
   }
 
   const mayBeRich = () => probes.smoothC(sensor()) < RICH_BOILER_C && climbC() < 2 * HAD_ALCOHOL_C
@@ -108,6 +120,9 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     const windows = mayBeRich() ? STUCK_WINDOWS.rich : STUCK_WINDOWS.weak
     return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol())
   }
+
+  /** While such a boiler still climbs, it is a better guide than the sum of the heat, which errs high on purpose. */
+  const hasAlcoholLeft = () => hadAlcohol() && marks[0].tempC >= MODERATE_CHARGE_C && flatWindows < 0.5
 
   reset()
 
@@ -138,7 +153,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     ending() {
       const figures = { boilerC: probes.smoothC(sensor()) }
       const nearlyDry = { code: 'nearly_dry', missedAim: true }
-      if (boiledShare >= NEARLY_DRY_SHARE * doubt()) return nearlyDry
+      if (boiledShare >= NEARLY_DRY_SHARE * doubt() && !hasAlcoholLeft()) return nearlyDry
       if (!isSpent()) return isStuck() ? { code: 'no_progress', figures, gaveUp: true } : null
       if (hadAlcohol()) return { code: 'spent', figures, waterC: figures.boilerC + LEFT_C }
       if (saved.run.mode !== 'manual') return { code: 'spent', figures }

@@ -47,13 +47,15 @@ export function createGuard({ probes, kettle, settings }) {
   const hazards = () => [leak(), ...limits.map(overLimit)].filter(Boolean)
   const lost = probe => ({ kind: 'sensor', probe, code: 'probe_lost', figures: { probe } })
 
-  /** By hand, with no probe named, one probe that follows the heat is enough: the other may lie on the bench. */
+  /** By hand, with no probe named, one probe that follows the heat is enough: the other may have lain on the bench all along. */
   function warmingFaults(run) {
     const found = runChecks.warming.map(check => check(CHECK_EVERY_S, run))
     if (!found.some(Boolean)) return []
     const steersBy = sensor =>
       run.needs.includes(sensor) || (sensor === 'boiler' && !['manual', 'mashing'].includes(run.mode))
     if (liquidProbes.some(steersBy)) return found.filter((fault, index) => fault && steersBy(liquidProbes[index]))
+    const ofBoiler = found[liquidProbes.indexOf('boiler')]
+    if (ofBoiler && ofBoiler.code !== 'probe_cold') return [ofBoiler]
     return found.every(Boolean) ? [found.find(({ code }) => code !== 'probe_cold') ?? found[0]] : []
   }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
+import seedrandom from 'seedrandom'
 import { openStandIn } from '../testing/standIn.js'
 
 const QUICKEST = { litres: 8, elementW: 5500, probeLagS: 60 }
@@ -89,11 +90,38 @@ for (const [name, still] of Object.entries(KETTLES)) {
   })
 }
 
-test('a probe that falls out of the mash is named before the mash is scalded', t => {
-  const standIn = inHold(t)
-  standIn.cause('room', 'mash')
-  expectAlarm(standIn, 'probe_out', 'mash')
-  assert.ok(standIn.trueC('mash') < 78)
+for (const [name, hottestC] of Object.entries({ usual: 70, quickest: 85 })) {
+  test(`a probe that falls out of the ${name} mash is named before it is at ${hottestC} °C`, t => {
+    const standIn = inHold(t, { ...KETTLES[name], probeLagS: 0 })
+    standIn.cause('room', 'mash')
+    expectAlarm(standIn, 'probe_out', 'mash')
+    assert.ok(standIn.trueC('mash') < hottestC)
+  })
+}
+
+test("by hand, a boiler probe that falls out is named, though the mash's still follows the heat", t => {
+  const standIn = openStandIn(t)
+  standIn.do('set_power', { pct: 100 })
+  standIn.until(({ boilerC }) => boilerC > 45)
+  standIn.cause('room', 'boiler')
+  assert.ok(expectAlarm(standIn, 'probe_out', 'boiler') < 10)
+})
+
+test("by hand, a kettle with only the mash's probe in it ends before it is dry", t => {
+  const standIn = openStandIn(t, { still: { litres: 10, abv: 0, fitted: ['boiler', 'mash', 'heater'] } })
+  standIn.cause('room', 'boiler')
+  standIn.do('set_power', { pct: 100 })
+  standIn.until('finished')
+  assert.ok(standIn.still.kettle().ml > 4000)
+})
+
+test('a boiler that swirls for minutes at a time is neither spent nor unheated', t => {
+  const standIn = openStandIn(t, { still: { litres: 15, fitted: ['boiler', 'heater'] } })
+  const { probeErrorC } = standIn.still.options
+  const random = seedrandom('swirls')
+  standIn.start('distillation', { powerPct: 50 })
+  standIn.until('finished', () => (probeErrorC.boiler = 0.98 * (probeErrorC.boiler ?? 0) + 0.14 * (random() - 0.5)))
+  assert.equal(standIn.status().run.endCause.code, 'boiler_reached')
 })
 
 for (const stuckC of [64.8, 65.2]) {

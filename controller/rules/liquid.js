@@ -53,7 +53,8 @@ export function createLiquid({ sensor, probes, heat, known }) {
   const lostHeat = ({ rate, loss }) => (loss * overRoomC(tempC)) / rate
   const isCooled = () => -trend.rise(20) > (20 * overRoomC(tempC)) / QUICKEST_COOLING_S + 2 * toleranceC()
   const mayBoil = () => tempC >= LOWEST_BOIL_C[probes.columnIsHot() ? 'boiler' : sensor]
-  const isAtBoil = () => boil !== null && tempC >= boil.levelC - Math.max(OFF_THE_BOIL_C, 2 * toleranceC())
+  const offTheBoilC = () => Math.max(OFF_THE_BOIL_C, 2 * toleranceC(), 6 * probes.wanderC(sensor))
+  const isAtBoil = () => boil !== null && tempC >= boil.levelC - offTheBoilC()
   const isBoiling = () => isAtBoil() && heat.mean(1) > 0
 
   function spareHeat(share) {

@@ -22,6 +22,9 @@ const NOISE_FADES_S = 300
 /** What turns the mean size of a reading's reversals into its standard deviation. */
 const DEVIATIONS_PER_REVERSAL = 1.6
 
+/** Swirls in a boiling kettle last longer than noise. They show as a zigzag in the means of spans this long. */
+const WANDER = { spanS: 60, fadesS: 600, growsByC: 0.05 }
+
 /** One probe's raw readings: which to believe, and how coarse, noisy and frequent they are. */
 export function createProbe(offsetC) {
   const recentC = []
@@ -35,6 +38,7 @@ export function createProbe(offsetC) {
   let smallestChangeC = null
   let quickChanges = 0
   let noiseC = 0
+  let wanderC = 0
 
   const stepC = () => Math.min(STEP_C.coarsest, Math.max(STEP_C.finest, smallestChangeC ?? STEP_C.usual))
   const isLost = () => missingS >= LOST_AFTER_S
@@ -52,6 +56,11 @@ export function createProbe(offsetC) {
     const countedC = Math.min(Math.max(0, reversalC), 2 * noiseC + stepC())
     noiseC *= Math.exp(-unchangedS / NOISE_FADES_S)
     noiseC += (DEVIATIONS_PER_REVERSAL * countedC - noiseC) / NOISE_OVER_CHANGES
+  }
+
+  /** A steady climb adds nothing, and one real bend very little. */
+  function measureWander() {
+    wanderC += (Math.min(trend.bend(WANDER.spanS), 2 * wanderC + WANDER.growsByC) - wanderC) / WANDER.fadesS
   }
 
   function noteChange(changeC) {
@@ -78,6 +87,7 @@ export function createProbe(offsetC) {
     filteredC: () => (isLost() ? null : (medianC ?? lastGoodC)),
     isFiltered: () => recentC.length === MEDIAN_OF,
     noiseC: () => noiseC,
+    wanderC: () => wanderC,
     unchangedS: () => unchangedS,
     busPeriodS: () => (quickChanges >= QUICK_BUS.changes ? QUICK_BUS.withinS : SLOWEST_BUS_S),
 
@@ -93,7 +103,9 @@ export function createProbe(offsetC) {
 
       unchangedS += dtS
       if (rawC !== null) accept(rawC)
-      if (medianC !== null) trend.add(medianC)
+      if (medianC === null) return
+      trend.add(medianC)
+      measureWander()
     },
   }
 }

@@ -108,6 +108,9 @@ export function createProbes({ fitted, settings }) {
     /** The smallest change that this probe can really show. */
     toleranceC: sensor => Math.max(probes[sensor].stepC(), probes[sensor].noiseC()),
 
+    /** About how far it strays for a minute at a time. */
+    wanderC: sensor => probes[sensor].wanderC(),
+
     /** Whether, when it last changed, it was jittering by more than its last digit. */
     wasNoisy: sensor => probes[sensor].noiseC() > probes[sensor].stepC(),
 

@@ -25,6 +25,12 @@ export function createTrend(offset = () => 0) {
       totals[count % totals.length] = total
     },
 
+    /** How far the means of the last three spans are from a straight line; 0 until they have been seen. */
+    bend(spanS) {
+      const first = mean(spanS, 2 * spanS)
+      return first === null ? 0 : Math.abs(first - 2 * mean(spanS, spanS) + mean(spanS))
+    },
+
     /** The change over a span. It compares the means of its halves, so that noise and a probe's steps average out. */
     rise(spanS, agoS = 0) {
       const halfS = Math.floor(spanS / 2)

@@ -17,6 +17,9 @@ const COLUMN_LOSS = 0.12
 /** Seconds of boiling at full power that warm any column, and that one which was hot may then stay cold. */
 const COLD_FOR_S = { atFirst: 660, onceHot: 180 }
 
+/** A boiler that swirls may seem to leave the boil. It has done so only once it has moved this far. */
+const LEFT_THE_BOIL_C = 1
+
 /** Finds a probe that the others show to be wrong, by where the vapour must be. */
 export function createVapourCheck({ probes, kettle }) {
   const pairs = BELOW_AND_ABOVE.filter(pair => pair.every(probes.has)).map(([below, above]) => ({
@@ -26,6 +29,7 @@ export function createVapourCheck({ probes, kettle }) {
   }))
   let coldForS = 0
   let wasHot = false
+  let boilingC = null
 
   const fault = (probe, code, figures) => ({
     kind: 'sensor',
@@ -55,7 +59,10 @@ export function createVapourCheck({ probes, kettle }) {
 
   function followColumn(dtS) {
     const isHot = probes.isHot('column')
-    const isBoiling = kettle.isBoiling()
+    if (kettle.isBoiling()) boilingC = probes.smoothC('boiler')
+    else if (kettle.heat.mean(1) === 0 || Math.abs(probes.smoothC('boiler') - boilingC) > LEFT_THE_BOIL_C)
+      boilingC = null
+    const isBoiling = boilingC !== null
     const risingHeat = kettle.spareHeat('boiler', kettle.heat.mean(1)) - COLUMN_LOSS
     wasHot = isBoiling && risingHeat > 0 && (wasHot || isHot)
     if (isHot || !isBoiling || probes.trend('column').rise(120) > 2) coldForS = 0

@@ -13,6 +13,9 @@ const ANSWERS_PER_DEGREE = { seconds: 400, degrees: 3 }
 /** No kettle cools faster than this by itself. Something cold has gone in, or the probe has come out. */
 const isPlunging = (fallCPerS, lossCPerS) => fallCPerS > Math.max(0.002, 2 * lossCPerS)
 
+/** Nothing that is poured in, and no chiller, brings a kettle this far down to the room's temperature so soon. */
+const FALLS_OUT = { fallC: 25, withinS: 90 }
+
 /** With less than this share of full power, a lifted lid or a draught can take all of it. */
 const AMPLE_HEAT = 0.4
 
@@ -38,6 +41,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   let unansweredS = 0
   let unansweredC = 0
   let stalledS = 0
+  let runS = 0
   let lowC = Infinity
   let peakC = -Infinity
   let tempC = null
@@ -87,6 +91,13 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     stalledS = unansweredS + unansweredC > 0 ? stalledS + dtS : 0
   }
 
+  /** Told at once, since the PID answers it with full power. A fresh filling just before the run falls like that too. */
+  function hasFallenOut() {
+    const fromC = trend.mean(10, FALLS_OUT.withinS)
+    const isOut = fromC - tempC >= FALLS_OUT.fallC && heat.mean(10) > 0
+    return isOut && runS > 2 * FALLS_OUT.withinS ? ofProbe('probe_out', { fromC }) : null
+  }
+
   function notWarming({ mode }) {
     const { seconds, degrees, soonestS } = MAX_UNANSWERED
     if (unansweredS < seconds && unansweredC < Math.max(degrees, soonestS * rate())) return null
@@ -119,7 +130,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     // An open tun can lose most of its heat with the lid off, but only with no heat does it cool as fast as this.
     const leastCPerS = sensor === 'mash' ? 0.7 * lossCPerS() : 0
     return COOLING_SPANS.some(({ spanS, fallC }) => {
-      const leastC = Math.max(fallC, toleranceC(), leastCPerS * spanS)
+      const leastC = Math.max(fallC, toleranceC(), 3 * probes.wanderC(sensor), leastCPerS * spanS)
       if (-trend.rise(2 * spanS) < 2 * leastC) return false
       // A top-up is one sharp fall, where a kettle with no heat cools evenly.
       const fallsC = [0, spanS / 2, spanS].map(agoS => -trend.rise(spanS, agoS))
@@ -152,6 +163,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
 
   /** Called every `dtS` of a run. Gives an alarm's cause, or null. */
   return function check(dtS, run) {
+    runS += dtS
     if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return null
     tempC = probes.smoothC(sensor)
     const mayBoil = kettle.mayBoil(sensor)
@@ -159,7 +171,8 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     else countHeat(dtS)
 
     if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
-    if (!mayBoil) return notWarming(run) ?? (tempC > ROOM_MAX_C && ignoresTheHeat(run) ? stuck() : null)
+    if (!mayBoil && tempC <= ROOM_MAX_C) return hasFallenOut() ?? notWarming(run)
+    if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) ? stuck() : null)
     if (richBoilStands(run, dtS)) return stuck()
     noteBoilingHeat()
     return coolsFromTheBoil() ? deadHeater() : null

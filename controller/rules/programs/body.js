@@ -22,6 +22,10 @@ const CLEARLY_RICH_C = 6.5
 const SETTLES_WITHIN_C = 0.5
 const SETTLES_WITHIN_RICH_C = 2
 
+/** The heads have gone once the boiler has climbed this far. After that, a column that climbs by more than any weather is weak. */
+const HEADS_LAST_C = 1
+const MOST_WEATHER_C = 0.9
+
 /** Once the boiler is no longer clearly rich, a column that needs the rate cut to this share has little left to give. */
 const EXHAUSTED_SHARE = 1 / 3
 
@@ -47,8 +51,17 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
     return progressOf('stabilising').isDone && aboveC <= AS_SETTLED_C && column.isSteady()
   }
 
-  function hasSettledHigher({ pausedS }) {
+  const mayLoseHeads = ({ fromBoilerC }) => isClearlyRich() && probes.smoothC('boiler') < fromBoilerC + HEADS_LAST_C
+
+  function moveReference(progress) {
+    if (!mayLoseHeads(progress)) progress.weatherC = Math.max(0, (progress.weatherC ?? 0) + column.driftC())
+    takeReference('reference_moved')
+  }
+
+  function hasSettledHigher(progress) {
+    const { pausedS, weatherC = 0 } = progress
     if (pausedS < SETTLES_AFTER_S || vapour.presentForS() < SETTLES_AFTER_S) return false
+    if (!mayLoseHeads(progress) && weatherC + column.driftC() > MOST_WEATHER_C) return false
     const isUnmoved = trend().rise(UNMOVED_FOR_S) > -UNMOVED_C && column.isSteady()
     return isUnmoved && column.driftC() <= (isClearlyRich() ? SETTLES_WITHIN_RICH_C : SETTLES_WITHIN_C)
   }
@@ -65,10 +78,11 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
   }
 
   function watchFlowing(progress) {
+    progress.fromBoilerC ??= probes.smoothC('boiler')
     if (column.hasDrifted(bodyDeltaC)) {
       progress.pausedS = 0
       takeoff.set('takeoff', false, { code: 'drift_pause', figures: { driftC: column.driftC() } })
-    } else if (hasSettledLower()) takeReference('reference_moved')
+    } else if (hasSettledLower()) moveReference(progress)
   }
 
   function watchPaused(progress) {
@@ -77,7 +91,7 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
       // A reference that the user took during the pause says that the rate was not at fault.
       if (column.referenceAgeS() > progress.pausedS) slowDown(progress)
       takeoff.set('takeoff', true, { code: 'drift_over' })
-    } else if (hasSettledHigher(progress)) takeReference('reference_moved')
+    } else if (hasSettledHigher(progress)) moveReference(progress)
     else return
     delete progress.pausedS
   }

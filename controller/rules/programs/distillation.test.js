@@ -79,6 +79,13 @@ test("field case: an end below the wash's boiling point says that the wash never
   assert.match(rules.run().endCause.detail, /never boiled.*80\.0 °C is below its boiling point/)
 })
 
+test('a run of low wines, which boils off well over half the kettle, comes to its end temperature', () => {
+  const rules = openRules({ litres: 10, abv: 48, fitted: ['boiler', 'heater'] })
+  rules.start('distillation', { endBoilerC: 99 })
+  rules.until('finished')
+  assert.equal(rules.run().endCause.code, 'boiler_reached')
+})
+
 test('a power that cannot bring the wash to the boil ends the run, and says so', () => {
   const { endReason, endCause, missedAim } = distilled({ litres: 8, lossWPerK: 15 }, { powerPct: 20 }).run()
   assert.deepEqual([endReason, endCause.code, missedAim], ['user_stop', 'no_vapour_came', true])

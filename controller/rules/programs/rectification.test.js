@@ -164,6 +164,19 @@ test('a column that stays far up for 20 minutes brings the tails', () => {
   assert.equal(rules.run().cause.code, 'column_stayed_up')
 })
 
+test('a column that settles higher again and again, by more than any weather, ends the body', () => {
+  const rules = rectifying(({ boilerC, state }) => state === 'body' && boilerC > 91, {}, QUICK)
+  const { referenceC } = rules.run()
+  const { probeErrorC } = rules.still.options
+  let highestC = referenceC
+  rules.until('tails', ({ run }) => {
+    if (!run.takeoffPaused) probeErrorC.column = (probeErrorC.column ?? 0) + 0.001
+    highestC = Math.max(highestC, run.referenceC)
+  })
+  assert.equal(rules.run().cause.code, 'column_stayed_up')
+  assert.ok(highestC > referenceC + 0.5 && highestC < referenceC + 1, `${highestC - referenceC}`)
+})
+
 test('a new offset is not taken for drift', () => {
   const rules = rectifying(({ run }) => run.referenceC, {}, QUICK)
   for (const column of [1, -1]) {
