@@ -119,6 +119,7 @@ for (const isSet of [true, false]) {
 for (const [isAway, isSet] of [
   [false, true],
   [false, false],
+  [true, true],
   [true, false],
 ]) {
   const how = `${isAway ? 'unseen' : 'watched'}, with the controller's clock ${isSet ? 'set' : 'unset'}`
