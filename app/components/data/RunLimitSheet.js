@@ -36,7 +36,7 @@ export default function RunLimitSheet({ controllerId, runs, onPutOff, onClose })
   return (
     <Sheet title={runs.length === 1 ? 'Delete the oldest run?' : 'Delete the oldest runs?'} onClose={onClose}>
       <AppText>
-        Deleting is for good, so export what you want to keep. Until you do, new runs are recorded, up to {MOST_RUNS} in
+        Deleting is for good, so export what you want to keep. Meanwhile new runs are recorded, up to {MOST_RUNS} in
         all.
       </AppText>
       <ScrollView nestedScrollEnabled style={styles.list}>
