@@ -163,3 +163,15 @@ test.describe(() => {
     await expect(app.shown('connection')).toHaveText('Online')
   })
 })
+
+test('an ID that the server does not know is not called revoked', async ({ app, page, processes }) => {
+  const server = await processes.server()
+  await app.pair(await processes.standIn(server), undefined, server.url)
+  await app.press('Back')
+  await server.kill()
+  await processes.server({ PORT: server.port })
+  await expect(page.getByRole('button', { name: /^Shed still/ })).toContainText('does not know this controller')
+  await app.press('Menu for Shed still')
+  await expect(page.getByRole('dialog')).toContainText(/The app keeps trying.*Pair again/)
+  await expect(app.text(/revoked/i)).toHaveCount(0)
+})

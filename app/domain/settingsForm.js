@@ -44,6 +44,12 @@ export function settingsForm({ hasBoilingPoint, getStatus }) {
     })
 }
 
+/** The one valve that is fitted, if the settings send a fraction by the other. */
+export function spareOutlet(fitted, { headsValve, bodyValve }) {
+  const [outlet, another] = OUTLETS.filter(each => fitted.includes(`valve${each}`))
+  return outlet && !another && (headsValve !== outlet || bodyValve !== outlet) ? outlet : null
+}
+
 function describeBoilingPoint({ boilingPoint, fitted }) {
   const { waterC, source } = boilingPoint ?? {}
   if (source === 'setting') {
@@ -60,10 +66,12 @@ export function settingsLayoutOf({ status, settings, reportsSettings }) {
   const isBlind = reportsSettings === false
   const has = part => isBlind || isFitted(status, part)
   const hasBoilingPoint = status?.features.includes(FEATURES.boilingPoint) === true
+  const outlets = OUTLETS.filter(outlet => has(`valve${outlet}`))
   return {
     isBlind,
     sensors: SENSORS.filter(has),
-    outlets: OUTLETS.filter(outlet => has(`valve${outlet}`)),
+    outlets,
+    hasDirections: outlets.length > 1 || spareOutlet(status.fitted, settings) !== null,
     hasRate: ['boiler', 'column', 'valveA', 'valveB'].some(has),
     // The limit also bounds a mash's pauses, so a tun shows it while it is in their way.
     hasBoilerLimit: has('boiler') || settings.boilerMaxC <= RANGES.pauseTempC.max,

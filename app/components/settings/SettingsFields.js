@@ -25,28 +25,27 @@ function Section({ title, hint, children }) {
   )
 }
 
-function TakeoffFields({ outlets }) {
+function TakeoffFields({ outlets, hasDirections }) {
   const options = OUTLETS.map(value => ({
     value,
     label: outlets.includes(value) ? `Valve ${value}` : `Valve ${value} (not fitted)`,
   }))
-  const hasValves = outlets.length > 0
   return (
-    <Section title='Take-off' hint={hasValves && 'If both go the same way, you change the jar between them.'}>
+    <Section title='Take-off' hint={hasDirections && 'If both go the same way, you change the jar between them.'}>
       <FormRadioGroup name='rateUnit' label='Rate unit' options={UNIT_OPTIONS} />
-      {hasValves && <FormRadioGroup name='headsValve' label='Heads direction' options={options} />}
-      {hasValves && <FormRadioGroup name='bodyValve' label='Body direction' options={options} />}
+      {hasDirections && <FormRadioGroup name='headsValve' label='Heads direction' options={options} />}
+      {hasDirections && <FormRadioGroup name='bodyValve' label='Body direction' options={options} />}
     </Section>
   )
 }
 
 /** `layout` comes from `settingsLayoutOf`. */
 export default function SettingsFields({ layout }) {
-  const { sensors, outlets, hasRate, hasBoilerLimit, hasBoilingPoint, boilingPointHint } = layout
+  const { sensors, outlets, hasDirections, hasRate, hasBoilerLimit, hasBoilingPoint, boilingPointHint } = layout
   const hasVent = sensors.includes('vent')
   return (
     <>
-      {hasRate && <TakeoffFields outlets={outlets} />}
+      {hasRate && <TakeoffFields outlets={outlets} hasDirections={hasDirections} />}
       <Section title='Electricity'>
         <FormField name='heaterPowerW' label='Heating element power' range={RANGES.heaterPowerW} />
       </Section>
