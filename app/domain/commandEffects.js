@@ -40,7 +40,7 @@ const EFFECTS = {
   test_valve: (args, { valveTest }, { id }) => valveTest?.id === id,
   set_settings: (args, { settings }) => settings && includesAll(settings, args),
   hold_takeoff: ({ on }, { run }) => run?.held === on,
-  set_program: ({ program }, { run }) => includesAll(run?.program ?? {}, program),
+  set_program: ({ program }, { run }) => isEqual(run?.program, program),
   take_over: (args, { mode, run }, { situation }) => mode === 'manual' && run?.id === situation.runId,
   resume_run: (args, status, { situation }) => hasGoneOn(status) && status.run?.id === situation.runId,
   continue_run: (args, status, { situation }) => hasGoneOn(status) && situationOf(status).waitId !== situation.waitId,
