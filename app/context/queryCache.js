@@ -1,5 +1,6 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query'
 import debounce from 'lodash.debounce'
+import { isInFront, onFrontChange } from '../device/foreground'
 
 // A sped-up controller sends 50 statuses a second, which is more than anyone can read.
 const REDRAW_MS = 200
@@ -13,6 +14,18 @@ export const createQueryClient = () =>
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
   })
 
+/** `add(key, work)` does work for the screen now or, while the app is hidden, only the last of each key on its return. */
+export function createFrontQueue() {
+  const waiting = new Map()
+  const close = onFrontChange(() => {
+    if (!isInFront()) return
+    const due = [...waiting.values()]
+    waiting.clear()
+    due.forEach(work => work())
+  })
+  return { add: (key, work) => void (isInFront() ? work() : waiting.set(key, work)), close }
+}
+
 /** The queries of live and stored state: each one's key, and how it is read from the services. */
 export const storeQueries = {
   controllers: () => ({
@@ -25,6 +38,7 @@ export const storeQueries = {
   lastUsed: id => ({ key: ['lastUsed', id], read: ({ stores }) => stores.lastUsed.get(id) ?? {} }),
   prefs: () => ({ key: ['prefs'], read: ({ prefs }) => prefs.get() }),
   attention: () => ({ key: ['attention'], read: ({ attention }) => attention.list() }),
+  watch: () => ({ key: ['watch'], read: ({ watch }) => watch.get() }),
   notices: () => ({ key: ['notices'], read: ({ notices }) => notices.get() }),
 }
 
@@ -32,15 +46,15 @@ export const storeQueries = {
 const urgentPartOf = ({ status, connection, alarm, pending, unconfirmed, stopWaiting }) =>
   JSON.stringify([status?.state, connection, alarm, pending, unconfirmed, stopWaiting])
 
-/** Copies the stores' changes into the query cache. Only changes of readings wait for the next redraw. */
+/** Copies the stores' changes into the query cache of an app in front. Only changes of readings wait for a redraw. */
 export function syncQueryCache(services) {
-  const { queryClient, stores, sessions, prefs, notices, attention } = services
+  const { queryClient, stores, sessions, prefs, notices, attention, watch, whenInFront } = services
   const throttledRefreshes = new Map()
   const urgentParts = new Map()
 
   // A query that no screen has asked for yet will read the stores when one does.
   function refresh({ key, read }) {
-    if (queryClient.getQueryState(key)) queryClient.setQueryData(key, read(services))
+    whenInFront(key.join('/'), () => queryClient.getQueryState(key) && queryClient.setQueryData(key, read(services)))
   }
 
   function refreshSnapshotSoon(id) {
@@ -50,13 +64,15 @@ export function syncQueryCache(services) {
     throttledRefreshes.get(id)(storeQueries.snapshot(id))
   }
 
-  sessions.subscribe(id => {
+  function refreshSession(id) {
     const urgentPart = urgentPartOf(sessions.snapshot(id))
     if (urgentPart === urgentParts.get(id)) return refreshSnapshotSoon(id)
     urgentParts.set(id, urgentPart)
     refresh(storeQueries.snapshot(id))
     return refresh(storeQueries.urgent())
-  })
+  }
+
+  sessions.subscribe(id => whenInFront(`session/${id}`, () => refreshSession(id)))
   stores.controllers.subscribe(() => {
     refresh(storeQueries.controllers())
     refresh(storeQueries.urgent())
@@ -66,5 +82,6 @@ export function syncQueryCache(services) {
   stores.settings.subscribe(id => refresh(storeQueries.snapshot(id)))
   prefs.subscribe(() => refresh(storeQueries.prefs()))
   attention.subscribe(() => refresh(storeQueries.attention()))
+  watch.subscribe(() => refresh(storeQueries.watch()))
   notices.subscribe(() => refresh(storeQueries.notices()))
 }

@@ -3,11 +3,15 @@ import { createAttention } from '../api/attention/attention'
 import { startSounds } from '../api/attention/sounds'
 import { createClock } from '../api/clock'
 import { createSessionManager } from '../api/sessionManager'
+import { createWatch } from '../api/watch/watch'
 import { OPENING_AT_ONCE } from '../config/platform'
-import { onOtherTabWrite, showInTabTitle } from '../device/browser'
+import * as background from '../device/background'
+import { onOtherTabWrite } from '../device/browser'
 import bulk from '../device/bulk'
+import { isInFront, onFrontChange } from '../device/foreground'
 import { newId } from '../device/ids'
 import { watchNetwork } from '../device/network'
+import * as notifications from '../device/notifications'
 import secrets from '../device/secrets'
 import * as sound from '../device/sound'
 import storage from '../device/storage'
@@ -16,16 +20,8 @@ import { socketClass } from '../device/webSocket'
 import { createNotices } from '../store/notices'
 import { createArchive } from '../store/runs/archive'
 import { createPrefs, createStores } from '../store/stores'
-import { createQueryClient, syncQueryCache } from './queryCache'
-
-function nameAlarmInTab({ attention, stores }) {
-  let undo = () => {}
-  return attention.subscribe(() => {
-    undo()
-    const alarm = attention.list().find(({ kind }) => kind === 'alarm')
-    if (alarm) undo = showInTabTitle(`⚠ Alarm: ${stores.controllers.get(alarm.controllerId).name}`)
-  })
-}
+import { createFrontQueue, createQueryClient, syncQueryCache } from './queryCache'
+import { followInTab } from './tab'
 
 /** Joins the stores and the sockets to this device. `close` lets go of it again. */
 export default async function startServices() {
@@ -44,8 +40,14 @@ export default async function startServices() {
     openingAtOnce: OPENING_AT_ONCE,
   })
   const attention = createAttention({ stores, sessions, notices })
+  const clock = createClock()
+  const device = { background, notifications, isInFront, onFrontChange }
+  const watch = createWatch({ stores, sessions, attention, clock, device })
+  const frontQueue = createFrontQueue()
   const services = {
     attention,
+    watch,
+    whenInFront: frontQueue.add,
     notices,
     stores,
     archive,
@@ -67,8 +69,10 @@ export default async function startServices() {
       notices.setNetwork(connected)
       sessions.setNetwork(connected)
     }),
-    startSounds({ attention, sessions, clock: createClock(), sound }),
-    nameAlarmInTab(services),
+    startSounds({ attention, sessions, clock, sound }),
+    followInTab(services),
+    frontQueue.close,
+    watch.close,
     attention.close,
     startWebApp(services),
     sessions.close,

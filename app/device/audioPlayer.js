@@ -4,8 +4,8 @@ import { setAudioModeAsync, Sound } from 'expo-av/build/Audio'
 const AUDIO_MODE = { playsInSilentModeIOS: true, staysActiveInBackground: true }
 
 /**
- * One sound file, loaded on first need and again after a failure. Calls act in the order made and never reject:
- * a browser may refuse to play, and a phone call may hold the speaker.
+ * One sound file, loaded on first need and again after a failure. Calls act in the order made, and resolve to
+ * whether they worked: a browser may refuse to play, and a phone call may hold the speaker.
  */
 export function createAudioPlayer(source, options) {
   let loading = null
@@ -17,27 +17,28 @@ export function createAudioPlayer(source, options) {
     return sound
   }
 
-  /** Resolves to false if there was no player to act on. */
+  /** Resolves to `done`, `refused`, or `gone` if there was no player to act on. */
   async function attempt(action) {
     const used = (loading ??= load())
     let sound = null
     try {
       sound = await used
       await action(sound)
-      return true
+      return 'done'
     } catch {
       // When Android recreates the activity it releases every player, and only a failing call tells.
       const status = await sound?.getStatusAsync().catch(() => null)
-      if (status?.isLoaded) return true
+      if (status?.isLoaded) return 'refused'
       if (loading === used) loading = null
       sound?.unloadAsync().catch(() => {})
-      return false
+      return 'gone'
     }
   }
 
   async function withSound(action) {
     latest = action
-    if (!(await attempt(action)) && latest === action) await attempt(action)
+    const first = await attempt(action)
+    return (first === 'gone' && latest === action ? await attempt(action) : first) === 'done'
   }
 
   return {

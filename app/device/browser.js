@@ -7,4 +7,3 @@ export const onOtherTabWrite = nothingToUndo
 export const onNetworkHint = nothingToUndo
 export const maySound = () => true
 export const onSoundPermitted = nothingToUndo
-export const showInTabTitle = nothingToUndo

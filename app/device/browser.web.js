@@ -30,21 +30,3 @@ function allowSound(event) {
 // A click comes once the finger has lifted, so whatever moves because of it cannot spoil the tap.
 for (const type of ['click', 'keydown'])
   window.addEventListener(type, allowSound, { capture: true, signal: firstTap.signal })
-
-const usualTitle = document.title
-const titlePrefixes = new Set()
-
-function updateTitle() {
-  document.title = [...Array.from(titlePrefixes, prefix => prefix.text), usualTitle].join(' · ')
-}
-
-/** Puts `text` at the front of the tab's title, until the returned function is called. */
-export function showInTabTitle(text) {
-  const prefix = { text }
-  titlePrefixes.add(prefix)
-  updateTitle()
-  return () => {
-    titlePrefixes.delete(prefix)
-    updateTitle()
-  }
-}

@@ -4,17 +4,17 @@ import { useServices } from '../context/ServicesContext'
 
 /** `data` is `{runs, presentId}`: the stored runs, newest first, and which of them the controller's status shows. */
 export function useRunList(controllerId) {
-  const { archive, queryClient } = useServices()
+  const { archive, queryClient, whenInFront } = useServices()
 
   useEffect(() => {
     const queryKey = ['runs', controllerId]
-    return archive.onListChanged(async changedId => {
-      if (changedId !== controllerId) return
+    async function reread() {
       // A first read that is under way would otherwise be taken for the new one.
       await queryClient.cancelQueries({ queryKey })
       await queryClient.invalidateQueries({ queryKey })
-    })
-  }, [archive, queryClient, controllerId])
+    }
+    return archive.onListChanged(changedId => changedId === controllerId && whenInFront(`runs/${controllerId}`, reread))
+  }, [archive, queryClient, whenInFront, controllerId])
 
   async function readList() {
     const runs = await archive.listRuns(controllerId)
@@ -31,14 +31,14 @@ export function useRunList(controllerId) {
  * component redraws only when that part changes.
  */
 export function useRun(controllerId, runId, select) {
-  const { archive, queryClient } = useServices()
+  const { archive, queryClient, whenInFront } = useServices()
 
   useEffect(() => {
     return archive.onRunChanged(run => {
       const isThisRun = run.controllerId === controllerId && run.id === runId
-      if (isThisRun) queryClient.setQueryData(['run', controllerId, runId], run)
+      if (isThisRun) whenInFront(`run/${runId}`, () => queryClient.setQueryData(['run', controllerId, runId], run))
     })
-  }, [archive, queryClient, controllerId, runId])
+  }, [archive, queryClient, whenInFront, controllerId, runId])
 
   const { data } = useQuery({
     queryKey: ['run', controllerId, runId],

@@ -29,6 +29,9 @@ export const usePrefs = () => useStoreQuery(storeQueries.prefs())
 /** Everything that needs a person, gravest first: see `api/attention/attention.js`. */
 export const useAttention = select => useStoreQuery(storeQueries.attention(), select)
 
+/** What this device does while the app is out of sight: see `api/watch/watch.js`. */
+export const useWatch = select => useStoreQuery(storeQueries.watch(), select)
+
 export const useNotices = select => useStoreQuery(storeQueries.notices(), select)
 
 export const useSettings = controllerId => useSnapshot(controllerId, snapshot => snapshot.settings)

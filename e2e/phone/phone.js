@@ -3,6 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { WebSocket } from 'ws'
 import App from '../../App'
 import startServices from '../../app/context/startServices'
+import { resetSystem } from '../../app/device/testing/backgroundModules'
 import { keychain, screenLock, setAppState, setNetwork } from '../../app/device/testing/nativeModules'
 import { CODE, ID, startRig } from './rig'
 
@@ -50,6 +51,7 @@ export function withPhone() {
     globalThis.fetch = jest.fn(() => new Promise(() => {}))
     await AsyncStorage.clear()
     keychain.clear()
+    resetSystem()
     screenLock.refusing = false
     setAppState('active')
     setNetwork(true)

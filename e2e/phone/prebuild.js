@@ -1,7 +1,7 @@
 import plugins from 'expo/config-plugins.js'
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { cpSync, existsSync, mkdtempSync, readFileSync, symlinkSync } from 'node:fs'
+import { cpSync, existsSync, mkdtempSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { after, before, test } from 'node:test'
@@ -34,15 +34,19 @@ function linkedPackages(platform) {
 const linked = Object.fromEntries(PLATFORMS.map(platform => [platform, linkedPackages(platform)]))
 let manifest, plist
 
+async function prebuild() {
+  await expo(['prebuild', '--no-install'], { cwd: project })
+  const manifestFile = path.join(project, 'android/app/src/main/AndroidManifest.xml')
+  manifest = (await plugins.AndroidConfig.Manifest.readAndroidManifestAsync(manifestFile)).manifest
+  plist = read('ios/DistillationController/Info.plist')
+}
+
 before(async () => {
   for (const entry of [...COMMITTED_FILES, 'assets', 'plugins']) {
     cpSync(path.join(ROOT, entry), path.join(project, entry), { recursive: true })
   }
   symlinkSync(installed(), path.join(project, 'node_modules'), 'junction')
-  await expo(['prebuild', '--no-install'], { cwd: project })
-  const manifestFile = path.join(project, 'android/app/src/main/AndroidManifest.xml')
-  manifest = (await plugins.AndroidConfig.Manifest.readAndroidManifestAsync(manifestFile)).manifest
-  plist = read('ios/DistillationController/Info.plist')
+  await prebuild()
 })
 after(() => remove(project))
 
@@ -67,7 +71,16 @@ for (const platform of PLATFORMS) {
   })
 }
 
-test('Android asks only for the network, the speaker and the motor, its libraries included', () => {
+const PERMISSIONS = [
+  ...['ACCESS_NETWORK_STATE', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'],
+  // The service.
+  ...['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_CONNECTED_DEVICE', 'CHANGE_NETWORK_STATE', 'WAKE_LOCK'],
+  // Notifications, and the scheduled one, which a restart of the phone must not lose.
+  ...['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'],
+].sort()
+
+/** The app's and its libraries', as Gradle merges them. */
+function askedPermissions() {
   const own = manifest['uses-permission'].map(permission => permission.$)
   const removed = own.filter(permission => permission['tools:node'] === 'remove').map(p => p['android:name'])
   const ofLibraries = [...linked.android.values()]
@@ -75,15 +88,33 @@ test('Android asks only for the network, the speaker and the motor, its librarie
     .filter(existsSync)
     .flatMap(file => read(file).match(/android\.permission\.\w+/g) ?? [])
   const asked = new Set([...own.map(permission => permission['android:name']), ...ofLibraries])
-  assert.deepEqual(
-    [...asked].filter(name => !removed.includes(name)).sort(),
-    ['ACCESS_NETWORK_STATE', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'].map(name => `android.permission.${name}`),
-  )
+  return [...asked]
+    .filter(name => !removed.includes(name))
+    .map(name => name.replace('android.permission.', ''))
+    .sort()
+}
+
+test('Android asks only for the network, the speaker, the motor and what the watch needs', () => {
+  assert.deepEqual(askedPermissions(), PERMISSIONS)
 })
 
-test('iOS asks only for the local network', () => {
+test("Android declares the library's service, with the type and the icon that the app starts it with", () => {
+  const [{ $: service }, ...others] = manifest.application[0].service
+  assert.deepEqual(others, [])
+  const source = `android/src/main/java/${service['android:name'].replaceAll('.', '/')}.java`
+  assert.ok(existsSync(installed('react-native-background-actions', source)), source)
+  assert.equal(service['android:exported'], 'false')
+
+  const [, type] = /foregroundServiceType: \['(\w+)'\]/.exec(read(ROOT, 'app/device/background.android.js'))
+  assert.equal(service['android:foregroundServiceType'], type)
+  const [, icon] = /NOTIFICATION_ICON = '(\w+)'/.exec(read(ROOT, 'app/device/nativeBuild.js'))
+  assert.ok(existsSync(path.join(project, `android/app/src/main/res/drawable-xhdpi/${icon}.png`)))
+})
+
+test('iOS asks only for the local network and background audio, and not for push', () => {
   assert.deepEqual(plist.match(/NS\w+UsageDescription/g), ['NSLocalNetworkUsageDescription'])
-  assert.doesNotMatch(plist, /UIBackgroundModes/)
+  assert.match(plist, /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/)
+  assert.doesNotMatch(read('ios/DistillationController/DistillationController.entitlements'), /<key>/)
 })
 
 test('both can reach a home server without TLS', () => {
@@ -115,4 +146,18 @@ test("Android's storage limit holds 50 runs of 12 hours for each of 20 controlle
   const megabytes = Number(/^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(read('android/gradle.properties'))[1])
   const [controllers, runs, readings, bytes] = [20, 50, (12 * 3600) / 5, 20]
   assert.ok(megabytes * 2 ** 20 >= 2 * controllers * runs * readings * bytes)
+})
+
+// Last, since it changes the project.
+test('a store build leaves out background audio, and exact alarms that are not asked for', async () => {
+  const app = JSON.parse(read('app.json'))
+  app.expo.extra.storeBuild = true
+  writeFileSync(path.join(project, 'app.json'), JSON.stringify(app))
+  await Promise.all(PLATFORMS.map(platform => remove(path.join(project, platform))))
+  await prebuild()
+  assert.doesNotMatch(plist, /UIBackgroundModes/)
+  assert.deepEqual(
+    askedPermissions(),
+    PERMISSIONS.filter(name => name !== 'USE_EXACT_ALARM'),
+  )
 })

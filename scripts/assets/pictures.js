@@ -26,6 +26,8 @@ export const PICTURES = {
   // Android masks an adaptive icon, and a splash picture, to a circle in the middle.
   'assets/adaptive-icon.png': picture(1024, 0.52),
   'assets/splash.png': picture(800, 0.8),
+  // Android draws only its outline, in one colour.
+  'assets/notification-icon.png': picture(96, 1),
   'assets/favicon.png': picture(96, 0.9, square(18)),
   'public/icons/192.png': picture(192, 0.8, square(18)),
   'public/icons/512.png': picture(512, 0.8, square(18)),

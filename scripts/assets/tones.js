@@ -39,5 +39,7 @@ const bell = (hertz, t) =>
 
 export const TONES = {
   'siren.wav': wavOf(4 * BLAST_S, siren),
+  // What an iPhone plays to stay awake.
+  'silence.wav': wavOf(4, () => 0),
   'chime.wav': wavOf(1.1, t => bell(1319, t) + bell(1047, t - 0.22) + bell(1319, t - 0.44)),
 }

@@ -10,6 +10,8 @@ jest.mock('expo-sharing/build/ExpoSharing', () => mockNative('ExpoSharing'))
 jest.mock('expo-av/build/ExponentAV', () => mockNative('ExponentAV'))
 jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () => mockNative('RNCNetInfo'))
 jest.mock('react-native/Libraries/AppState/AppState', () => mockNative('AppState'))
+jest.mock('../../../assets/silence.wav', () => ({ uri: 'silence.wav' }))
+Object.assign(require('react-native').NativeModules, require('./backgroundModules').NATIVE_MODULES)
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

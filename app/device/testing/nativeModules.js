@@ -27,11 +27,14 @@ export const ExpoHaptics = { notificationAsync: async type => haptics.push(type)
 const players = new Map()
 let lastKey = 0
 
+const playing = () => [...players.values()].filter(player => player.isLooping && player.shouldPlay)
+
 export const speaker = {
   mode: null,
   busy: false,
   chimes: 0,
-  looping: () => [...players.values()].filter(player => player.isLooping && player.shouldPlay).length,
+  looping: () => playing().filter(player => !player.isSilent).length,
+  playsSilence: () => playing().some(player => player.isSilent),
   crash() {
     for (const key of players.keys()) DeviceEventEmitter.emit('ExponentAV.onError', { key, error: 'Player died' })
     players.clear()
@@ -51,7 +54,7 @@ export const ExponentAV = {
   removeListeners() {},
   setAudioMode: async mode => (speaker.mode = mode),
   async loadForSound(source, status) {
-    players.set(++lastKey, { ...status, isLoaded: true })
+    players.set(++lastKey, { ...status, isLoaded: true, isSilent: source.uri === 'silence.wav' })
     return [lastKey, players.get(lastKey)]
   },
   getStatusForSound: key => setStatusForSound(key, {}),

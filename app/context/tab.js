@@ -1,0 +1,2 @@
+/** A phone app has no tab: see the web twin. */
+export const followInTab = () => () => {}
