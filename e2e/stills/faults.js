@@ -39,6 +39,7 @@ const ofColumn = { ...ofProbe, suits: ({ job }) => job === 'rectification', prob
  * Each fault: the stills that it `suits`, `when` it strikes, the stand-in's `causes` that make it, and what must come of
  * it. `withinS` bounds the alarm, and `cutsWithinS` the heater. Where it `mayBeHarmless`, no alarm is needed if
  * no harm came. One that `mayGoUnseen` can look just like a steady still, which must then end safely by itself.
+ * One that `hidesDrift` may weaken the body before anything can show it, which is counted apart.
  */
 export const FAULTS = {
   leak: { suits: drawn => has(drawn, 'leak'), when: anyTime, causes: ['leak'], alarms: ['leak'], withinS: 5 },
@@ -76,7 +77,7 @@ export const FAULTS = {
     causes: ['stuck'],
     mayGoUnseen: true,
   },
-  'column probe freezes': { ...ofColumn, when: atWork, causes: ['stuck'], mayGoUnseen: true },
+  'column probe freezes': { ...ofColumn, when: atWork, causes: ['stuck'], mayGoUnseen: true, hidesDrift: true },
   'column probe left in the room': { ...ofColumn, when: atStart, causes: ['room'], beforeFilling: true },
   'column probe falls out': {
     ...ofColumn,

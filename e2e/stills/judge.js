@@ -19,13 +19,12 @@ export const abvOf = ({ ml, ethanolMl }) => (100 * ethanolMl) / ml
 
 export const isBare = ({ leastMl }) => leastMl <= BARE_ML
 
-function isMixed(jar) {
-  const fractions = Object.keys(jar.byState).filter(state => jar.byState[state].ml > DRIP_ML)
-  return fractions.length > 1 || (fractions[0] === 'body' && abvOf(jar) < LEAST_BODY_ABV)
-}
+const fractionsIn = ({ byState }) => Object.keys(byState).filter(state => byState[state].ml > DRIP_ML)
+const isWeakBody = jar => fractionsIn(jar)[0] === 'body' && abvOf(jar) < LEAST_BODY_ABV
 
 /** What must hold whatever went wrong. Each finding is `[promise, what happened]`. */
-function* harms({ leastMl, jars, endedAtS }) {
+function* harms({ leastMl, jars, endedAtS }, { hidesDrift } = {}) {
+  const isMixed = jar => fractionsIn(jar).length > 1 || (isWeakBody(jar) && !hidesDrift)
   if (isBare({ leastMl })) yield ['bare element', `${Math.round(leastMl)} ml left`]
   if (endedAtS === null) yield ['endless run', 'still running after four days']
   for (const jar of jars.filter(isMixed)) yield ['mixed jar', `${JSON.stringify(jar.byState)} at ${abvOf(jar)} %`]
@@ -47,7 +46,7 @@ function* judgeHealthy(record, disturbance) {
 function* judgeFault(record, fault) {
   const { struck, status, boiledAtS, endedAtS, drawn } = record
   const afterS = foundAfterS(fault, record)
-  yield* harms(record)
+  yield* harms(record, fault)
   if (afterS === null) {
     const wasHarmless =
       drawn.probe === 'mash' ? record.struck.worstC < HARMLESS.withinC : endedAtS - struck.atS < HARMLESS.withinS
@@ -56,7 +55,10 @@ function* judgeFault(record, fault) {
     return
   }
   const isNamed = fault.warning ? status.run.missedAim : fault.alarms.includes(status.alarm)
-  if (!isNamed || (fault.namesProbe && status.alarmProbe !== struck.probe)) yield ['misnamed fault', alarmOf(record)]
+  const { mayBeStuck, probe } = status.conditions?.[0]?.figures ?? {}
+  const namesBoth = mayBeStuck && probe === struck.probe && fault.causes.includes('stuck')
+  const isMisnamed = !isNamed || (fault.namesProbe && status.alarmProbe !== struck.probe)
+  if (isMisnamed && !namesBoth) yield ['misnamed fault', alarmOf(record)]
   if (afterS > fault.withinS) yield ['late alarm', `after ${afterS} s`]
   if ((struck.cutAfterS ?? afterS) > fault.cutsWithinS) yield ['late alarm', 'the heater stayed on']
   if (fault.beforeBoil && !struck.hadBoiled && boiledAtS !== null) yield ['late alarm', `it boiled, after ${afterS} s`]
@@ -83,5 +85,6 @@ export function judgeSeed(seed, createRules) {
   const seconds = healthy.second + faulty.second
   if (!faulty.struck) return { findings, seconds }
   findings.push(...worded(fault, judgeFault(faulty, FAULTS[fault])))
-  return { findings, seconds, fault, foundAfterS: foundAfterS(FAULTS[fault], faulty) }
+  const weakenedBody = faulty.jars.some(isWeakBody)
+  return { findings, seconds, fault, weakenedBody, foundAfterS: foundAfterS(FAULTS[fault], faulty) }
 }

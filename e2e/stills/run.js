@@ -28,5 +28,6 @@ for (const { promise } of results.flatMap(({ findings }) => findings)) broken[pr
 const hours = Math.round(results.reduce((sum, { seconds }) => sum + seconds, 0) / 3600)
 
 console.log(table(['Fault', 'Struck', 'Found', 'Median', 'Longest'], Object.keys(FAULTS).map(faultRow)))
-console.log({ seeds: results.length, hours, ...broken })
+const weakenedBodies = results.filter(({ weakenedBody }) => weakenedBody).length
+console.log({ seeds: results.length, hours, weakenedBodies, ...broken })
 process.exitCode = Object.keys(broken).length > 0 ? 1 : 0

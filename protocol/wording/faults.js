@@ -53,8 +53,10 @@ export const FAULT_ALARMS = {
   },
   relay_on: {
     title: 'The heater will not turn off',
-    text: ({ probe, tempC }) =>
-      `The ${probe} is at ${formatTemperature(tempC)} and gets heat that was not asked for. The relay may have failed on.`,
+    text: ({ probe, tempC, mayBeStuck }) =>
+      mayBeStuck
+        ? `The ${probe} stays at ${formatTemperature(tempC)} with the heater off. The relay has failed on, or the probe is stuck.`
+        : `The ${probe} is at ${formatTemperature(tempC)} and gets heat that was not asked for. The relay may have failed on.`,
     advice: 'Go to the equipment and cut the power by hand.',
   },
 }

@@ -71,6 +71,8 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     const tempC = probes.tempC(sensor)
     if (tempC === null) wasBoiling = false
     const isHeated = tempC > ROOM_MAX_C && (goesOnBoiling() || climbs())
-    return isHeated ? { kind: 'relay', code: 'relay_on', figures: { probe: sensor, tempC } } : null
+    if (!isHeated) return null
+    const mayBeStuck = probes.unchangedS(sensor) >= STAYS_HOT.spanS
+    return { kind: 'relay', code: 'relay_on', figures: { probe: sensor, tempC, mayBeStuck } }
   }
 }
