@@ -117,6 +117,7 @@ test('a rectification is edited, held, interrupted, resumed and finished by hand
     fillTo(300)
     await app.stopRun()
     await expect(app.shown('state')).toHaveText('stopped')
+    await expect(app.shown('state')).toBeInViewport()
   })
 
   await test.step('the six jars can be renamed, and are in the export with the note', async () => {

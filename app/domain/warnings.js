@@ -36,12 +36,12 @@ export function listWarnings(snapshot) {
   return isOffered('dismiss', status) || reported.length > 0 ? reported : warningsFromReadings(snapshot)
 }
 
-/** What the run needs from a person, as `{id, title, body, left}`, or null. */
+/** What the run needs from a person, as `{id, title, body, deadline}`, or null. */
 export function describeWait({ status, settings }) {
   if (!status?.run?.waitingFor) return null
   const { waitLeftS } = status.run
   const wait = waitOf(status) ?? { detail: 'The run is waiting for you' }
-  return { ...inWords(wait, settings), left: waitLeftS === null ? null : formatSpan(waitLeftS) }
+  return { ...inWords(wait, settings), deadline: waitLeftS === null ? null : `Answer within ${formatSpan(waitLeftS)}` }
 }
 
 const UNTROUBLED_LOCKS = ['off', 'asking', 'held']

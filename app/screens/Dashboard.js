@@ -31,7 +31,8 @@ export default function Dashboard({ route }) {
   const { isWide, isSideways, columns } = useScreenSize()
   const isStillBeside = isSideways && columns > 1
   const areControlsBeside = isWide && columns > 2
-  useGuardedChange(`${mode}/${running}`)
+  const scene = `${mode}/${running}`
+  useGuardedChange(scene)
 
   const still = (
     <StillCard controllerId={controllerId}>{distilling && <TakeoffMeters controllerId={controllerId} />}</StillCard>
@@ -52,6 +53,7 @@ export default function Dashboard({ route }) {
   return (
     <Page
       wide
+      scene={scene}
       toolbar={<DashboardToolbar controllerId={controllerId} running={running} />}
       footer={
         <Conditions controllerId={controllerId}>

@@ -45,7 +45,7 @@ export default memo(function ListRow({ icon, label, detail, value, quiet, busy, 
 
 const styles = StyleSheet.create({
   row: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: space.s },
-  button: { minHeight: TOUCH_SIZE },
+  button: { minHeight: TOUCH_SIZE, paddingVertical: space.xs },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
   value: { flexShrink: 1, textAlign: 'right' },
 })

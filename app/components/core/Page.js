@@ -1,12 +1,18 @@
+import { useEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import useScreenSize from '../../hooks/useScreenSize'
 import { colors, space, widths } from '../../style/tokens'
 
 /**
- * A screen's scrolling body; `wide` uses a computer's width. Three things stay in view: a `toolbar` under the header
- * (or down the edge of a phone on its side), a `footer` of notes from edge to edge, and a form's buttons at the `bottom`.
+ * A screen's scrolling body; `wide` uses a computer's width. It goes back to its top when `scene` changes.
+ * Three things stay in view: a `toolbar` under the header, a `footer` of notes from edge to edge, and a form's buttons
+ * at the `bottom`. A phone on its side has the toolbar and the buttons down its edges.
  */
-export default function Page({ wide, toolbar, footer, bottom, children }) {
+export default function Page({ wide, toolbar, footer, bottom, scene, children }) {
+  const body = useRef(null)
+  useEffect(() => {
+    if (scene) body.current.scrollTo({ y: 0, animated: false })
+  }, [scene])
   const { isSideways } = useScreenSize()
   const column = [styles.column, wide && styles.wide]
   return (
@@ -20,6 +26,7 @@ export default function Page({ wide, toolbar, footer, bottom, children }) {
         <View style={styles.page}>
           <View style={styles.page}>
             <ScrollView
+              ref={body}
               tabIndex={0}
               keyboardShouldPersistTaps='handled'
               style={styles.body}
@@ -30,8 +37,9 @@ export default function Page({ wide, toolbar, footer, bottom, children }) {
           </View>
           {footer}
         </View>
+        {bottom && isSideways && <View style={styles.edge}>{bottom}</View>}
       </View>
-      {bottom && (
+      {bottom && !isSideways && (
         <View style={styles.bottom}>
           <View style={[column, styles.pinned]}>{bottom}</View>
         </View>
@@ -51,5 +59,6 @@ const styles = StyleSheet.create({
   toolsAcross: { flexDirection: 'row', paddingTop: 0, paddingBottom: space.xs, gap: space.xs },
   toolsDown: { flex: 1, minWidth: 76, paddingHorizontal: space.xs, paddingBottom: space.xs },
   pinned: { paddingVertical: space.s, gap: space.s },
+  edge: { width: 220, padding: space.s, gap: space.s, borderLeftWidth: 1, borderColor: colors.rule },
   bottom: { borderTopWidth: 1, borderColor: colors.rule },
 })

@@ -13,7 +13,7 @@ import AppText from '../core/AppText'
 import Note from '../core/Note'
 import Row from '../core/Row'
 
-function Wait({ controllerId, wait: { id, title, body, left } }) {
+function Wait({ controllerId, wait: { id, title, body, deadline } }) {
   const { send, pending, offered, disabled } = useCommand(controllerId, 'continue_run', { waitId: id })
   const { isSideways, isWide } = useScreenSize()
   const isOneRow = isSideways || isWide
@@ -23,7 +23,11 @@ function Wait({ controllerId, wait: { id, title, body, left } }) {
       <View style={isOneRow && styles.fill}>
         <Row wrap spread={!isOneRow}>
           <AppText kind='figure'>{title}</AppText>
-          {left && <AppText kind='strong' color={colors.caution} aria-live='off'>{`${left} left`}</AppText>}
+          {deadline && (
+            <AppText kind='label' color={colors.caution} aria-live='off'>
+              {deadline}
+            </AppText>
+          )}
         </Row>
         <AppText kind='note'>{body}</AppText>
       </View>

@@ -24,8 +24,7 @@ export default function JarNote({ controllerId, number }) {
   return (
     <TextField
       label='Note'
-      placeholder='Smell, taste, hydrometer'
-      hint='Kept on this device only.'
+      hint='Such as its smell. It stays on this device.'
       maxLength={MAX_JAR_NOTE_LENGTH}
       returnKeyType='done'
       value={typed ?? run?.jarNotes[number] ?? ''}

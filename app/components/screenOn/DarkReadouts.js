@@ -32,7 +32,7 @@ function viewOf(snapshot) {
     status.rateMlH > 0 && !rate.warning && rate.value,
     volume && `${volume.label} ${volume.value}`,
     volume?.isMeasured && volume.note.replace('\n', ' '),
-    wait?.left ? `${wait.left} left` : describeTimeLeft(status),
+    wait?.deadline ?? describeTimeLeft(status),
   ]
   const warnings = [wait?.title, ...listWarnings(snapshot).map(({ title }) => title), rate.warning]
   return {
