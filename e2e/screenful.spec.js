@@ -46,6 +46,9 @@ test('a rectification, stage by stage', async ({ app, standIn, look }) => {
     expect.soft(await app.button('Next stage').boundingBox(), state).toEqual(skipPlace)
   }
   await expect(app.shown('column-drift-meter')).toContainText('Delta 0.30 °C')
+  await app.press('Dark view')
+  await look('dark', { all: [app.text(/^Drift .* of /)] })
+  await app.shown('dark-view').click()
   await expect(app.shown('cause')).toHaveText('300 ml of heads were taken.')
 
   runUntil(standIn, ({ run }) => run.waitingFor)
@@ -138,4 +141,22 @@ test('a tun with one probe shows nothing that it lacks', async ({ app, page, sta
   await look('tun manual', { all: [page.getByRole('slider'), app.toggle('PID')] })
   await expect(page.getByRole('radio')).toHaveAccessibleName('Mash')
   await expect(page.getByText(/take-off|jar|drift/i)).toHaveCount(0)
+})
+
+test('a core-only controller has the core’s controls, and its old values say so', async ({
+  app,
+  standIns,
+  wire,
+  look,
+}) => {
+  const standIn = await standIns({ coreOnly: true })
+  await app.pair(standIn, undefined, wire.url)
+  await app.startRun('Rectification')
+  await runTo('body', { app, standIn })
+  await look('core', inRun(app, ['stages', 'temp-column', 'rate'], ['Change rate', 'Change power', 'Next stage']))
+  await expect(app.page.getByRole('group', { name: 'Run controls' }).getByRole('button')).toHaveCount(3)
+  await expect(app.text(/Jar size|Tell me when|Collected/)).toHaveCount(0)
+  wire.cut()
+  await expect(app.shown('next-step')).toContainText('It may still be running.')
+  await look('old', { all: [app.shown('state'), app.shown('offline')] })
 })

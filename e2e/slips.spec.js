@@ -1,5 +1,5 @@
 import { commandsSentBy } from './support/observe.js'
-import { runTo } from './support/stages.js'
+import { runTo, runUntil } from './support/stages.js'
 import { expect } from './support/test.js'
 import { placeOf, test } from './support/touch.js'
 
@@ -155,8 +155,13 @@ test('a sheet names its stage and ends with it, and so does a power set there', 
   await app.tap('Emergency stop')
   await app.tap('Reset alarm')
   await app.startRun('Rectification')
-  await runTo('body', { app, standIn })
+  await runTo('heads', { app, standIn })
   await expect(dialog).toBeHidden()
+
+  await app.tap('Manual')
+  await app.fill({ 'Take-off rate': 90 })
+  runUntil(standIn, ({ state }) => state === 'body')
+  await expect(app.field('Take-off rate')).toHaveValue('900')
 })
 
 test('Manual and Calibration reopen on what is in force, or was last used', async ({ app, standIn }) => {

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import useScreenSize from '../../hooks/useScreenSize'
 import { colors, space, widths } from '../../style/tokens'
+import FixedBox from './FixedBox'
 
 /**
  * A screen's scrolling body; `wide` uses a computer's width. It goes back to its top when `scene` changes.
@@ -24,17 +25,11 @@ export default function Page({ wide, toolbar, footer, bottom, scene, children })
           </View>
         )}
         <View style={styles.page}>
-          <View style={styles.page}>
-            <ScrollView
-              ref={body}
-              tabIndex={0}
-              keyboardShouldPersistTaps='handled'
-              style={styles.body}
-              contentContainerStyle={column}
-            >
+          <FixedBox style={styles.page}>
+            <ScrollView ref={body} tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={column}>
               {children}
             </ScrollView>
-          </View>
+          </FixedBox>
           {footer}
         </View>
         {bottom && isSideways && <View style={styles.edge}>{bottom}</View>}
@@ -50,8 +45,6 @@ export default function Page({ wide, toolbar, footer, bottom, scene, children })
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  // Contained, so that a browser lays out only this again when a figure changes.
-  body: { ...StyleSheet.absoluteFillObject, contain: 'strict' },
   sideways: { flexDirection: 'row' },
   column: { width: '100%', maxWidth: widths.column, alignSelf: 'center', padding: space.m, gap: space.m },
   wide: { maxWidth: widths.wide, paddingTop: space.s },

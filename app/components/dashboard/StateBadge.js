@@ -21,6 +21,7 @@ import { useSnapshot } from '../../hooks/storeQueries'
 import useScreenSize from '../../hooks/useScreenSize'
 import { colors, radii, space } from '../../style/tokens'
 import AppText from '../core/AppText'
+import FixedBox from '../core/FixedBox'
 import Icon from '../core/Icon'
 import Row from '../core/Row'
 
@@ -53,13 +54,13 @@ function lookOf({ state, run }) {
 const badgeOf = ({ status, live }) => ({
   ...(live ? lookOf(status) : STALE),
   live,
+  hasClock: Number.isFinite(status?.run?.elapsedS),
   state: status?.state ?? NO_VALUE,
   mode: status ? modeName(status.mode) : 'No status yet',
 })
 
 function Elapsed({ controllerId, color }) {
   const elapsedS = useSnapshot(controllerId, ({ status }) => status?.run?.elapsedS ?? null)
-  if (elapsedS === null) return null
   return (
     <AppText kind='figure' color={color} testID='elapsed' maxFontSizeMultiplier={1.1}>
       {formatDuration(elapsedS)}
@@ -69,7 +70,7 @@ function Elapsed({ controllerId, color }) {
 
 /** The state, to be read from across the room, with the mode and the run's clock. */
 export default function StateBadge({ controllerId }) {
-  const { icon, background, ink, state, mode, live } = useSnapshot(controllerId, badgeOf)
+  const { icon, background, ink, state, mode, live, hasClock } = useSnapshot(controllerId, badgeOf)
   const { isNarrow, isSideways } = useScreenSize()
   const isTight = isNarrow || isSideways || state.length > LONGEST_IN_LARGE_TYPE
   return (
@@ -88,7 +89,11 @@ export default function StateBadge({ controllerId }) {
         <AppText kind='note' color={ink} testID='mode' maxFontSizeMultiplier={1.2}>
           {mode}
         </AppText>
-        <Elapsed controllerId={controllerId} color={ink} />
+        {hasClock && (
+          <FixedBox style={styles.clock} contentStyle={styles.digits}>
+            <Elapsed controllerId={controllerId} color={ink} />
+          </FixedBox>
+        )}
       </View>
     </Row>
   )
@@ -106,4 +111,7 @@ const styles = StyleSheet.create({
   stale: { borderStyle: 'dashed', borderColor: colors.quiet },
   state: { flex: 1 },
   run: { alignItems: 'flex-end', maxWidth: '45%' },
+  clock: { width: 84, height: 28 },
+  // From ten hours on, the digits reach into the gap on their left.
+  digits: { left: -40, alignItems: 'flex-end', justifyContent: 'center' },
 })

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { isInFront } from '../../device/foreground'
 import useDialog from '../../hooks/useDialog'
 import { colors, space } from '../../style/tokens'
 import DarkReadouts from './DarkReadouts'
@@ -14,7 +15,7 @@ const GOLDEN_ANGLE = 2.39996
 function useBurnInShift() {
   const [step, setStep] = useState(0)
   useEffect(() => {
-    const timer = setInterval(() => setStep(last => last + 1), STEP_MS)
+    const timer = setInterval(() => isInFront() && setStep(last => last + 1), STEP_MS)
     return () => clearInterval(timer)
   }, [])
 

@@ -10,8 +10,9 @@ import useScreenSize from '../../hooks/useScreenSize'
 import { colors, space } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Card from '../core/Card'
+import FixedBox from '../core/FixedBox'
 import Quantity from '../core/Quantity'
-import StillDrawing, { DRAWING_ROWS, DRAWING_WIDTH } from './StillDrawing'
+import StillDrawing, { DRAWING_ROWS, DRAWING_WIDTH, heightOf } from './StillDrawing'
 
 const LABELS = { heater: 'Heater', target: 'Target' }
 const TEST_IDS = { heater: 'power', target: 'target' }
@@ -80,7 +81,9 @@ export default function StillCard({ controllerId, children }) {
         <View style={[styles.drawing, !live && styles.stale]}>
           <StillDrawing {...drawing} />
         </View>
-        <Values controllerId={controllerId} live={live} />
+        <FixedBox style={{ height: heightOf(DRAWING_ROWS[drawing.equipment]) }}>
+          <Values controllerId={controllerId} live={live} />
+        </FixedBox>
       </View>
       {children && <View style={styles.below}>{children}</View>}
     </Card>
@@ -89,7 +92,7 @@ export default function StillCard({ controllerId, children }) {
 
 const styles = StyleSheet.create({
   values: { paddingLeft: DRAWING_WIDTH + space.xs },
-  drawing: { position: 'absolute', top: 0, bottom: 0, left: 0, width: DRAWING_WIDTH },
+  drawing: { position: 'absolute', top: 0, bottom: 0, left: 0, width: DRAWING_WIDTH, heightOf },
   stale: { opacity: 0.4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   label: { flex: 1 },

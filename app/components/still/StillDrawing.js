@@ -26,6 +26,8 @@ export const DRAWING_ROWS = {
   ],
 }
 
+export const heightOf = rows => rows.reduce((sum, { height }) => sum + height, 0)
+
 const JAR_X = { A: 12, B: 38 }
 
 const line = { fill: 'none', stroke: colors.ink, strokeWidth: 1.75, strokeLinejoin: 'round', strokeLinecap: 'round' }
@@ -136,13 +138,12 @@ const BOTH_SHUT = { A: false, B: false }
 function StillDrawing({ equipment = 'column', probes = [], outlets = BOTH_SHUT, ...state }) {
   const Shape = SHAPES[equipment]
   const rows = DRAWING_ROWS[equipment]
-  const topOf = index => rows.slice(0, index).reduce((sum, { height }) => sum + height, 0)
 
   return (
-    <Svg aria-hidden width='100%' height='100%' viewBox={`0 0 ${DRAWING_WIDTH} ${topOf(rows.length)}`}>
+    <Svg aria-hidden width='100%' height='100%' viewBox={`0 0 ${DRAWING_WIDTH} ${heightOf(rows)}`}>
       <Shape outlets={outlets} {...state} />
       {rows.map(({ name, height, x }, index) => {
-        const y = topOf(index) + height / 2
+        const y = heightOf(rows.slice(0, index)) + height / 2
         return (
           probes.includes(name) && (
             <G key={name}>
