@@ -14,6 +14,8 @@ import LimitsCard from '../components/runActions/LimitsCard'
 import KeepScreenOnSwitch from '../components/screenOn/KeepScreenOnSwitch'
 import StillCard from '../components/still/StillCard'
 import TakeoffMeters from '../components/still/TakeoffMeters'
+import CannotRingNote from '../components/watch/CannotRingNote'
+import WatchRow from '../components/watch/WatchRow'
 import { useGuardedChange } from '../context/TapGuardContext'
 import { equipmentOf } from '../domain/still'
 import { useSnapshot } from '../hooks/storeQueries'
@@ -46,6 +48,7 @@ export default function Dashboard({ route }) {
   const screen = (
     <Card dense>
       <KeepScreenOnSwitch />
+      <WatchRow />
     </Card>
   )
   const graph = isWide && <LazyLiveGraph controllerId={controllerId} />
@@ -57,6 +60,7 @@ export default function Dashboard({ route }) {
       toolbar={<DashboardToolbar controllerId={controllerId} running={running} />}
       footer={
         <Conditions controllerId={controllerId}>
+          <CannotRingNote controllerId={controllerId} />
           <LazyRunLimitNotice controllerId={controllerId} />
         </Conditions>
       }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useScreenOn } from '../../context/ScreenOnContext'
 import { useServices } from '../../context/ServicesContext'
 import { IDLE_MINUTES } from '../../hooks/screenOn/useDarkView'
-import { usePrefs } from '../../hooks/storeQueries'
+import { usePrefs, useWatch } from '../../hooks/storeQueries'
 import { colors, space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import AppText from '../core/AppText'
@@ -13,6 +13,7 @@ import SwitchRow from '../core/SwitchRow'
 const HELD = `The screen stays on, and turns to the dark view after ${IDLE_MINUTES} idle minutes.`
 const ASKING = 'Asking to keep the screen on…'
 const NOT_HELD = 'The screen may sleep, and then no alarm can reach you.'
+const NOT_NEEDED = 'The screen may sleep. An alarm still rings.'
 
 const REFUSALS = {
   tap: 'The browser needs a tap on the page first.',
@@ -28,7 +29,8 @@ export default function KeepScreenOnSwitch() {
   const { keepScreenOn } = usePrefs()
   const { lock, darken } = useScreenOn()
   const refusal = REFUSALS[lock]
-  const withoutLock = keepScreenOn && !refusal ? ASKING : NOT_HELD
+  const asleep = useWatch(({ ringsLocked }) => ringsLocked) ? NOT_NEEDED : NOT_HELD
+  const withoutLock = keepScreenOn && !refusal ? ASKING : asleep
   const detail = lock === 'held' ? HELD : withoutLock
 
   return (
