@@ -1,10 +1,12 @@
 import { isOffered } from '../../protocol/commands.js'
 import { isRunning } from '../../protocol/states.js'
 import { formatVolume } from '../../protocol/wording/format.js'
+import { describe, describeCondition } from '../../protocol/wording/index.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
 import { describeAlarm, modeName } from '../domain/labels.js'
 import { bannersAbout } from '../store/notices.js'
 import { UNASKED_STOP } from './commandNotices.js'
+import { storedSettings } from './persistence.js'
 
 const NEXT_FRACTION = { heads: 'body', body: 'tails' }
 
@@ -33,7 +35,7 @@ export function showSessionNotices({ id, session, stores, notices }) {
     const { headsValve, bodyValve } = session.settings()
     const sharesOutlet = status.state === 'tails' || headsValve === bodyValve
     if (NEXT_FRACTION[state] !== status.state || !sharesOutlet) return dismiss('jar')
-    const body = `Outlet ${bodyValve} has gone from the ${state} to the ${status.state}.`
+    const body = `Valve ${bodyValve} has gone from the ${state} to the ${status.state}.`
     return show('jar', 'change the jar', { tone: 'caution', body })
   }
 
@@ -62,6 +64,7 @@ export function showSessionNotices({ id, session, stores, notices }) {
       showTakeoffDone(status)
       if (status.state !== state) showJarChange(status)
       if (state === 'finished' && status.state !== state) dismiss('ending/completed')
+      if (isRunning(status.state)) dismiss(`ending/connection_lost/${status.run?.id}`)
       state = status.state
     },
     command(command) {
@@ -94,17 +97,19 @@ export function showRunEndNotice({ controllerId, run, missed }, { stores, notice
       ...rest,
     })
   const isToldAlready = notices.get().banners.some(({ key }) => key === `${controllerId}/${UNASKED_STOP}`)
-  const body = missed ? 'This happened while the app was away.' : undefined
+  const body = missed ? 'The app was away.' : undefined
+  const settings = storedSettings(stores, controllerId)
 
   if (run.endReason === 'connection_lost') {
-    const cause =
-      'The controller restarted or lost power, or gave no word of how it ended. This device did not ask for it. Check the equipment.'
+    const cause = 'The controller may have lost power. This device did not ask for it. Check the equipment.'
     show('was cut short', { tone: 'caution', body: cause })
   } else if (run.endReason === 'emergency' && missed) {
-    const { title } = describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
-    show('ended in an emergency', { tone: 'caution', body: `${title}. ${body}` })
+    const { title, text } = run.endCause
+      ? describeCondition(run.endCause, settings)
+      : describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
+    show('ended in an emergency', { tone: 'caution', body: [`${title}.`, text].filter(Boolean).join(' ') })
   } else if (run.endReason === 'completed' && run.missedAim) {
-    show('has ended, and missed its aim', { tone: 'caution', body: 'Its events, in Data, say why.' })
+    show('has ended, and missed its aim', { tone: 'caution', body: run.endCause && describe(run.endCause, settings) })
   } else if (run.endReason === 'completed') show('is complete', { tone: 'good', body })
   else if (missed && !isToldAlready) show('was stopped', { tone: 'info', body, silent: true })
 }

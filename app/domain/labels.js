@@ -71,11 +71,12 @@ export const CONNECTIONS = {
   },
 }
 
+const codeOfKind = lookup({ heater: 'heater_dead', relay: 'relay_on' }, asItComes)
 const titleOfKind = lookup({ unknown: 'Emergency', sensor: 'Probe failed' }, kind => `Alarm: ${kind}`)
 
 /** From its kind alone, which is all that some controllers tell. */
 export function describeAlarm({ kind, probe }) {
-  const code = kind === 'sensor' && probe ? 'probe_lost' : kind
+  const code = kind === 'sensor' && probe ? 'probe_lost' : codeOfKind(kind)
   const { title, advice } = describeCondition({ code, figures: { probe }, detail: titleOfKind(kind) }, DEFAULT_SETTINGS)
   return { title, advice: advice || 'Go and check the equipment.' }
 }

@@ -209,3 +209,13 @@ test('the test alarm rings until it is silenced, and does not end a real one', a
   attention.acknowledge('test')
   assert.deepEqual([heard(), titles()], [['ring'], ['Shed: Water leak']])
 })
+
+test('an emergency that was missed gives the value that tripped it, and a missed aim is no good news', async t => {
+  const { end, attention } = await open(t, fakeTimers(t))
+  end({ id: 'a', endReason: 'emergency', endedAt: 2, endCause: { code: 'vent', figures: { tempC: 77, limitC: 65 } } })
+  const endCause = { code: 'chill_missed', figures: { tempC: 18, mashC: 24 } }
+  end({ id: 'b', endReason: 'completed', endedAt: 1, missedAim: true, endCause })
+  const [emergency, missed] = attention.list()
+  assert.match(emergency.body, /^Vent condenser too hot\. It reached 77/)
+  assert.match(`${missed.tone} ${missed.title} ${missed.body}`, /^caution .* missed its aim The target of 18/)
+})

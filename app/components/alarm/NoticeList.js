@@ -97,6 +97,8 @@ export default function NoticeList({ items: [gravest, ...rest], onShow, onInView
 
 const styles = StyleSheet.create({
   list: {
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: widths.column,
     alignSelf: 'center',

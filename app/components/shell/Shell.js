@@ -110,7 +110,7 @@ export default function Shell() {
           </>
           <Toast />
         </View>
-        <View role='region' aria-label='Notices' style={[foot, noticesRoom]} {...tapProps}>
+        <View role='region' aria-label='Notices' style={[styles.notices, foot, noticesRoom]} {...tapProps}>
           <Banners alarmId={shown?.controllerId} inViewId={inViewId} inView={inView} onShow={show} />
         </View>
         <SceneGuard scene={`${route?.key}/${shown?.controllerId}/${dark}`} />
@@ -126,6 +126,8 @@ export default function Shell() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // With large text or an open keyboard, they must not push Emergency stop away.
+  notices: { maxHeight: '60%', overflow: 'hidden' },
   aboveStop: { paddingBottom: 0 },
   corner: { position: 'absolute', right: 0, bottom: 0, paddingLeft: 0 },
 })
