@@ -111,6 +111,7 @@ test('field case: after a power cut the user is told that the run was cut short'
   await expect(app.shown('announcement')).toContainText('the distillation run was cut short')
   await expect(app.shown('power')).toHaveText('0%')
   await app.press('Resume run')
+  await app.press('Resume')
   await expect(app.shown('state')).toHaveText('heating')
   await expect(app.shown('announcement')).toHaveCount(0)
 })

@@ -9,7 +9,19 @@ import { createAlarmState } from './alarmState.js'
 // Dangers, stops, silences and gaps in any order, against a controller that tells everything, only kinds, or only the core.
 
 const DANGERS = ['leak', 'boiler', 'vent']
-const MOVES = [...DANGERS, 'mend', 'reset', 'stop', 'theirStop', 'silence', 'drop', 'return', 'restart', 'status']
+const MOVES = [
+  ...DANGERS,
+  'mend',
+  'reset',
+  'stop',
+  'theirStop',
+  'silence',
+  'drop',
+  'return',
+  'greet',
+  'restart',
+  'status',
+]
 
 function play(dialect, moves) {
   const records = new Map()
@@ -78,8 +90,11 @@ function play(dialect, moves) {
       isOnline = false
       state.onContactBroken()
     },
-    return() {
+    // The server's greeting can bring a status before the waiting stop is answered.
+    greet: () => act.return(sendStatus),
+    return(beforeStop) {
       isOnline = true
+      beforeStop?.()
       // With no identity, a stop that another beat this one to is as good as this one.
       if (isStopWaiting && dialect === 'kinds') latched.forEach(alarm => alarm.code === 'manual' && answered.add(alarm))
       deliverStop()
