@@ -49,7 +49,7 @@ export async function playScenario(seed) {
     await pass(1000)
     world.pair().then(world.watchSession)
     await pass(7000)
-    if (random() < 0.3) startMash()
+    if (random() < 0.45) startMash()
 
     for (let step = 0; step < STEPS; step++) {
       await pass(pick(PAUSES_MS))
