@@ -9,7 +9,7 @@ const BACKGROUND = {
   refused: {
     tone: 'caution',
     title: 'Cannot ring when locked',
-    body: `The phone refused to let the app run in the background. The app keeps asking. ${KEEP_OPEN}`,
+    body: `The phone refused to let the app run in the background. The app asks again during a run or a test. ${KEEP_OPEN}`,
   },
   left_out: {
     tone: 'caution',

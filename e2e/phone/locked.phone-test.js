@@ -68,6 +68,7 @@ test('locked, it follows the run, rings for a leak until that is silenced, and l
   phone.rig.type('leak')
   await until(() => expect([speaker.looping(), shownTitles()]).toEqual([1, ['Shed still: Water leak']]))
   await until(() => expect(vibrate).toHaveBeenCalledWith(expect.any(Array), true))
+  await until(() => expect(snapshot().status.state).toBe('emergency'))
   pressAction(`${ID}/alarm`, 'silence')
   await until(() => expect([speaker.looping(), shownTitles()]).toEqual([0, []]))
   expect(isHeld()).toBe(true)

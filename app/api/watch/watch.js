@@ -51,7 +51,8 @@ export function createWatch({ stores, sessions, attention, clock, device }) {
 
   // The system's prompt waits for the hold, which Android starts only for an app in front, and never covers an alarm.
   function onHoldResult(isHeld) {
-    if (background.support === 'ready') change({ background: isHeld ? 'ready' : 'refused' })
+    // A refusal in the background says nothing about the next run.
+    if (background.support === 'ready' && (isHeld || isInFront())) change({ background: isHeld ? 'ready' : 'refused' })
     const isCalm = !attention.list().some(({ tone }) => tone === 'alarm')
     if (hasAsked || !state.isNeeded || !isCalm || !isInFront() || state.settings?.permission !== 'unasked') return
     hasAsked = true
