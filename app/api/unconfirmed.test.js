@@ -93,3 +93,13 @@ test('a core-only run that stops unasked is announced, also to an app that was c
   app.say(STOPPED)
   assert.deepEqual(banners(app), ['Shed: the run stopped, and this device did not ask'])
 })
+
+test('Next jar on an empty jar leaves no trace, so it is never said to have failed', t => {
+  const jar = { number: 1, fraction: 'body', outlet: 'B', ml: 0 }
+  const status = { ...STATUS, features: ['jars'], run: { id: 'run', elapsedS: 60, jar: 1, jars: [jar] } }
+  const app = rig(t, status)
+  assert.equal(app.session.snapshot().status.run.jars.length, 1)
+  app.session.send('next_jar', { jar: 1 })
+  hear(app, status, 4)
+  assert.match(toast(app), /not confirmed/)
+})

@@ -14,6 +14,7 @@ export const situationOf = status => ({
   runId: status.run?.id ?? null,
   stageId: status.run?.stageId ?? null,
   jar: status.run?.jar ?? null,
+  isJarEmpty: status.run?.jars.find(({ number }) => number === status.run.jar)?.ml === 0,
   waitId: waitOf(status)?.id ?? null,
 })
 
@@ -44,7 +45,8 @@ const EFFECTS = {
   take_over: (args, { mode, run }, { situation }) => mode === 'manual' && run?.id === situation.runId,
   resume_run: (args, status, { situation }) => hasGoneOn(status) && status.run?.id === situation.runId,
   continue_run: (args, status, { situation }) => hasGoneOn(status) && situationOf(status).waitId !== situation.waitId,
-  next_jar: (args, { run }, { situation }) => run?.jar > situation.jar,
+  // An empty jar keeps its number.
+  next_jar: (args, { run }, { situation }) => run?.jar > situation.jar || (situation.isJarEmpty ? null : false),
   set_fraction: ({ jar, fraction }, { run }) => run?.jars.find(({ number }) => number === jar)?.fraction === fraction,
   set_jar_size: ({ ml }, { run }) => (run?.jarMl ?? null) === ml,
   set_reference: ({ on = true }, { run }) => (on ? null : run?.referenceC === null),
