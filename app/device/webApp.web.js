@@ -45,18 +45,33 @@ function registerWorker() {
   document.addEventListener('visibilitychange', lookForUpdate)
 }
 
-/** Stores the app for use with no network, and asks the browser not to erase the pairings and runs. */
-export function startWebApp({ stores }) {
-  // Browsers offer a worker on https and localhost only. In development it would hide each saved change.
-  if (navigator.serviceWorker && !__DEV__) registerWorker()
-
-  // Firefox puts the question to the user, so it waits until there is something to keep.
+/** Firefox puts the question to the user, so it waits until there is something to keep. */
+function askToKeepStorage({ controllers }) {
   let hasAsked = false
-  function askToKeepStorage() {
-    if (hasAsked || stores.controllers.all().length === 0) return
+  function ask() {
+    if (hasAsked || controllers.all().length === 0) return
     hasAsked = true
     navigator.storage?.persist?.()
   }
-  askToKeepStorage()
-  return stores.controllers.subscribe(askToKeepStorage)
+  ask()
+  return controllers.subscribe(ask)
+}
+
+/** Says so once, on whatever screen is open, but never over a run. */
+function announceUpdate({ notices, watch }) {
+  let hasAnnounced = false
+  function announce() {
+    if (hasAnnounced || !isUpdateReady || watch.get().isNeeded) return
+    hasAnnounced = true
+    notices.toast('A new version is ready. Load it from the list of controllers.')
+  }
+  return [update.subscribe(announce), watch.subscribe(announce)]
+}
+
+/** Stores the app for use with no network, and asks the browser not to erase the pairings and runs. */
+export function startWebApp(services) {
+  // Browsers offer a worker on https and localhost only. In development it would hide each saved change.
+  if (navigator.serviceWorker && !__DEV__) registerWorker()
+  const subscriptions = [askToKeepStorage(services.stores), ...announceUpdate(services)]
+  return () => subscriptions.forEach(unsubscribe => unsubscribe())
 }

@@ -1,4 +1,5 @@
 import Note from '../core/Note'
+import UpdateNote from './UpdateNote'
 
 // Only Apple's browsers have this, and it is true in an app on the home screen or in the Dock.
 const isSafariTab = navigator.standalone === false
@@ -7,6 +8,7 @@ const isSafariTab = navigator.standalone === false
 export default function InstallNotes() {
   return (
     <>
+      <UpdateNote />
       {isSafariTab && (
         <Note title='Safari may erase your pairings and runs'>
           It does so after 7 days without a visit. To keep them, choose Share, then Add to Home Screen (on a Mac, Add to
