@@ -1,4 +1,3 @@
-import './app/device/webSocket'
 import './app/config/zod'
 import { registerRootComponent } from 'expo'
 import App from './App'

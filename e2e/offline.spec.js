@@ -1,6 +1,8 @@
+import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { filesUnder } from '../scripts/files.js'
-import { expect, test, WEB_DIR } from './support/test.js'
+import { writeServiceWorker } from '../scripts/webExport.js'
+import { expect, socketUrl, test, WEB_DIR } from './support/test.js'
 
 const untilStored = page => page.waitForFunction(() => navigator.serviceWorker.controller)
 
@@ -27,6 +29,22 @@ test('the browser finds the app installable, and is asked to keep its storage on
   await app.submitPairing(standIn)
   await page.waitForFunction(() => window.askedToKeep)
   expect(await (await page.goto('/healthz')).json()).toEqual({ status: 'ok' })
+})
+
+test('a return visit asks the server for nothing but one socket, which opens before the app has loaded', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  await app.pair(standIn)
+  await untilStored(page)
+  const asked = []
+  page.on('websocket', () => asked.push('socket'))
+  page.on('response', response => response.fromServiceWorker() || asked.push(response.url()))
+  await page.reload()
+  await expect(app.shown('connection')).toHaveText('Online')
+  expect(asked).toEqual(['socket'])
+  expect(await page.evaluate(() => window.earlySocket.readyState)).toBe(1)
 })
 
 test('with the server down, every address opens with its banner, the stored runs and a queued stop', async ({
@@ -76,6 +94,67 @@ test('with the server down, every address opens with its banner, the stored runs
   expect(standIn.status().state).toBe('heating')
   wire.restore()
   await expect(app.shown('alarm')).toContainText('Stopped by hand')
+})
+
+/** Makes the export in this folder another version: every script has a new name, and the old ones are gone. */
+async function release(folder) {
+  const renamed = text => text.replaceAll(/(index|Chunk|common|runtime)-[0-9a-f]{32}(?=\.js)/g, '$&0')
+  for (const file of filesUnder(folder)) {
+    if (/(\.br|\.gz|\/sw\.js)$/.test(file)) rmSync(file)
+    else if (/\.(js|html)$/.test(file)) {
+      writeFileSync(file, renamed(readFileSync(file, 'utf8')))
+      renameSync(file, renamed(file))
+    }
+  }
+  await writeServiceWorker(folder)
+}
+
+test('an update waits for the run, the other tabs and a tap, and leaves an open tab its files', async ({
+  app,
+  apps,
+  page,
+  dataDir,
+  processes,
+  standIns,
+}) => {
+  const folder = path.join(dataDir, 'web')
+  cpSync(WEB_DIR, folder, { recursive: true })
+  const server = await processes.server({ WEB_DIR: folder })
+  await app.pair(await standIns({ server: socketUrl(server.url) }), undefined, server.url)
+  await app.startRun('Distillation')
+  await untilStored(page)
+  const version = tab => tab.evaluate(() => [...document.scripts].at(-1).src)
+  const oldVersion = await version(page)
+  let loads = 0
+  page.on('load', () => loads++)
+
+  await release(folder)
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  await app.press('Back')
+  await expect(app.shown('update')).toContainText('once no run')
+  await expect(app.button('Update')).toHaveCount(0)
+
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache')
+  const other = await apps(await page.context().newPage())
+  await other.page.goto(server.url)
+  await other.text(/^Shed still$/).click()
+  await other.press('Data')
+  await expect(other.shown('line-boiler')).toBeAttached()
+  expect(await version(other.page)).toBe(oldVersion)
+  await other.press('Back')
+  await expect(app.shown('toast')).toHaveCount(0)
+  await Promise.all([expect(app.shown('toast')).toContainText('A new version'), other.stopRun()])
+
+  await app.press('Update')
+  await expect(app.shown('update')).toContainText('Close this app’s other tabs')
+  expect(loads).toBe(0)
+  await other.page.close()
+  await expect(async () => {
+    await Promise.all([page.waitForEvent('load', { timeout: 5000 }), app.press('Update')])
+  }).toPass()
+  await expect(app.text(/^Online$/)).toBeVisible()
+  expect(await version(page)).toBe(oldVersion.replace('.js', '0.js'))
+  await expect(app.shown('update')).toHaveCount(0)
 })
 
 test('Safari is told of the home screen, and plain http of what it lacks', async ({ app, page, server }) => {

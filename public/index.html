@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="only light" />
     <title>%WEB_TITLE%</title>
+    <script src="/earlySocket.js" defer></script>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/apple.png" />
     <style>

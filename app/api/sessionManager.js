@@ -87,6 +87,17 @@ export function createSessionManager({ stores, secrets, archive, notices, newId,
     /** Starts the idle controllers of a long list, which would have held up the first screen. */
     connectAll,
 
+    /** Calls back once, as soon as each controller is known to be online or not. That takes 15 s at most. */
+    afterConnecting(action) {
+      function check() {
+        if (ids().some(id => snapshot(id).connection === 'connecting')) return
+        changes.off('change', check)
+        action()
+      }
+      changes.on('change', check)
+      check()
+    },
+
     /** The controllers that have an alarm or an undelivered stop, which every screen must show. */
     urgent: () =>
       stores.controllers.all().flatMap(({ id, name }) => {

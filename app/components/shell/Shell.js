@@ -23,7 +23,7 @@ import KeyboardAvoider from './KeyboardAvoider'
 import Toast from './Toast'
 
 const OWN_TITLE = { enabled: false }
-// A head start for the first screen's sockets and fonts.
+// A head start for the first live values to be drawn.
 const FETCH_AFTER_MS = 500
 
 // These show their controller's waits and warnings themselves.
@@ -53,7 +53,7 @@ export default function Shell() {
   const onReady = () => {
     followRoute()
     setTimeout(sessions.connectAll)
-    setTimeout(() => preloadLazyComponents(queryClient), FETCH_AFTER_MS)
+    sessions.afterConnecting(() => setTimeout(() => preloadLazyComponents(queryClient), FETCH_AFTER_MS))
   }
 
   function show({ kind, controllerId }) {
