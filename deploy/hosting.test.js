@@ -1,30 +1,16 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import fs from 'node:fs'
-import path from 'node:path'
 import { test } from 'node:test'
 import { DEFAULT_PROGRAMS } from '../protocol/programs.js'
-import { connect, eventually, join, pairedPhone, socketUrl } from '../server/testing/client.js'
-import { cli, freePort, launch, needing, newFolder, relayProcess, startRedis } from '../server/testing/processes.js'
+import { connect, join, pairedPhone, socketUrl } from '../server/testing/client.js'
+import { cli, needing, newFolder, relayProcess, startRedis } from '../server/testing/processes.js'
 import { CODE, hello, ID, numberedId, pair, SECRET, times } from '../server/testing/samples.js'
+import { shipped, startCaddy } from './testing/caddy.js'
 
-const shipped = name => fs.readFileSync(new URL(name, import.meta.url), 'utf8')
-
-/** The shipped Caddyfile on loopback, with a certificate from Caddy's own authority, before a relay set as the unit sets it. */
+/** Caddy before a relay that is set as the unit sets it. */
 async function behindCaddy(t, env) {
   const [, TRUST_PROXY] = /TRUST_PROXY=(\S+)/.exec(shipped('distillation-controller.service'))
-  const [relay, port, home] = [await relayProcess(t, { TRUST_PROXY, ...env }), await freePort(), newFolder()]
-  const onlyLoopback = '{\nadmin off\nskip_install_trust\nauto_https disable_redirects\ndefault_bind 127.0.0.1\n}\n'
-  const site = shipped('Caddyfile').replace('still.example.com', `localhost:${port}`).replace(':8080', `:${relay.port}`)
-  const config = path.join(home, 'Caddyfile')
-  fs.writeFileSync(config, onlyLoopback + site)
-  launch(t, 'caddy', ['run', '--config', config], { HOME: home, XDG_DATA_HOME: home, XDG_CONFIG_HOME: home })
-
-  const url = `https://localhost:${port}`
-  const caFile = path.join(home, 'caddy/pki/authorities/local/root.crt')
-  const tls = () => ({ ca: fs.readFileSync(caFile), family: 4 })
-  await eventually(() => connect(t, url, tls()))
-  return { url, caFile, tls: tls() }
+  return startCaddy(t, (await relayProcess(t, { TRUST_PROXY, ...env })).port)
 }
 
 const standIn = (t, url, env) =>
