@@ -118,7 +118,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */
   function isStuck() {
     const windows = mayBeRich() ? STUCK_WINDOWS.rich : STUCK_WINDOWS.weak
-    return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol())
+    return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol() || meteredShare >= doubt())
   }
 
   /** While such a boiler still climbs, it is a better guide than the sum of the heat, which errs high on purpose. */

@@ -150,6 +150,15 @@ test('a delta with no reference takes one from the steady column, and goes with 
   assert.deepEqual([rules.run().referenceC, rules.status().cutoff], [null, null])
 })
 
+test('a manual run whose valve has counted the whole kettle, with the boiler unmoved, ends', () => {
+  const rules = openRules({ litres: 8, valveFlowMlH: 0 })
+  rules.boil()
+  rules.do('set_rate', { mlH: 3000 })
+  rules.do(...open('takeoff'))
+  rules.until('stopped')
+  assert.equal(rules.run().endCause.code, 'no_progress')
+})
+
 test('"tell me when" tells once, going up or down, until it is dismissed', () => {
   const rules = openRules({ litres: 8, lossWPerK: 15 })
   rules.do('set_alert', { probe: 'boiler', tempC: 50 })

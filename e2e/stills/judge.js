@@ -66,11 +66,17 @@ function* judgeFault(record, fault) {
 
 const suited = (table, drawn) => Object.keys(table).filter(name => table[name].suits?.(drawn) ?? true)
 
-/** Plays one seed's still twice: sound, with an everyday disturbance, and then with a fault. */
-export function judgeSeed(seed, createRules) {
+/** A seed's still, what befalls it, and the dice for the details. */
+export function planSeed(seed) {
   const drawn = drawStill(seed)
   const dice = createDice(`meddling ${seed}`)
   const [disturbance, fault] = [DISTURBANCES, FAULTS].map(table => dice.pick(suited(table, drawn)))
+  return { drawn, dice, disturbance, fault }
+}
+
+/** Plays one seed's still twice: sound, with an everyday disturbance, and then with a fault. */
+export function judgeSeed(seed, createRules) {
+  const { drawn, dice, disturbance, fault } = planSeed(seed)
   const worded = (circumstance, findings) =>
     [...findings].map(([promise, what]) => ({
       promise,

@@ -1,15 +1,24 @@
+import { once } from 'node:events'
+import { availableParallelism } from 'node:os'
+import { Worker } from 'node:worker_threads'
 import { median, table } from '../../bench/figures.js'
 import { formatSpan } from '../../protocol/wording/format.js'
 import { FAULTS } from './faults.js'
-import { judgeSeed } from './judge.js'
 
 const [first = 1, last = first + 1999] = process.argv.slice(2).map(Number)
 const results = []
 
-for (let seed = first; seed <= last; seed++) {
-  results.push(judgeSeed(seed))
-  for (const { text } of results.at(-1).findings) console.log(text)
+function take(result) {
+  results.push(result)
+  for (const { text } of result.findings) console.log(text)
 }
+
+const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index)
+const shares = Array.from({ length: availableParallelism() }, (_, index) =>
+  seeds.filter(seed => seed % availableParallelism() === index),
+)
+const workers = shares.map(workerData => new Worker(new URL('./worker.js', import.meta.url), { workerData }))
+await Promise.all(workers.map(worker => once(worker.on('message', take), 'exit')))
 
 function faultRow(name) {
   const struck = results.filter(({ fault }) => fault === name)

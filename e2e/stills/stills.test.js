@@ -2,9 +2,11 @@ import assert from 'node:assert/strict'
 import test from 'node:test'
 import { createMachine } from '../../controller/rules/machine.js'
 import { FAULTS } from './faults.js'
-import { judgeSeed } from './judge.js'
+import { judgeSeed, planSeed } from './judge.js'
 
-const SEEDS = [...Array(100).keys()]
+const faultOfSeed = Array.from({ length: 1000 }, (_, seed) => planSeed(seed).fault)
+const seedsWith = name => [...faultOfSeed.keys()].filter(seed => faultOfSeed[seed] === name)
+const SEEDS = Object.keys(FAULTS).flatMap(name => seedsWith(name).slice(0, 3))
 
 test('no element runs bare, no jar is mixed, no fault is missed, and no sound still raises an alarm', () => {
   const results = SEEDS.map(seed => judgeSeed(seed))

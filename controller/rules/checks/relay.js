@@ -46,10 +46,14 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     return climbsUnasked(Math.round(Math.min(SPAN.maxS, Math.max(SPAN.minS, SPAN.degrees / rate))), rate)
   }
 
-  /** A level reading alone is no fault. The column must still have vapour, or the kettle be known to cool. */
+  /**
+   * A level reading alone is no fault. The column must still have vapour; or with no probe there, shut valves must be
+   * able to hide a boil, or the kettle be known to cool.
+   */
   function levelMeansHeat() {
     if (probes.has('contactor')) return false
-    return hadVapour ? probes.columnIsHot() : (kettle.lossPct(sensor) ?? Infinity) > NO_LOSS_PCT
+    if (hadVapour) return probes.columnIsHot()
+    return probes.has('valveA') || probes.has('valveB') || (kettle.lossPct(sensor) ?? Infinity) > NO_LOSS_PCT
   }
 
   function goesOnBoiling() {
