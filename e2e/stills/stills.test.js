@@ -18,20 +18,24 @@ test('no element runs bare, no jar is mixed, no fault is missed, and no sound st
   assert.deepEqual(neverStruck, [])
 })
 
-/** The real rules, with what they read or write tampered with. */
+/** The real rules, with what they read, write or report tampered with. */
 const tampered =
-  ({ reading = sample => sample, writing = outputs => outputs }) =>
+  ({ reading = sample => sample, writing = outputs => outputs, reporting = status => status }) =>
   equipment => {
     const machine = createMachine(equipment)
     return {
       ...machine,
       step: (dtS, sample) => machine.step(dtS, reading(sample)),
       outputs: () => writing(machine.outputs()),
+      report: () => reporting(machine.report()),
     }
   }
 
 const BREAKAGES = {
-  'bare element': { writing: outputs => ({ ...outputs, heater: 1, contactor: 1 }) },
+  'bare element': {
+    writing: outputs => ({ ...outputs, heater: 1, contactor: 1, cooling: 0 }),
+    reporting: status => ({ ...status, alarm: null, run: status.run && { ...status.run, endReason: null } }),
+  },
   'mixed jar': {
     writing: outputs => ({ ...outputs, valveA: 0, valveB: Math.max(outputs.valveA ?? 0, outputs.valveB ?? 0) }),
   },
