@@ -22,6 +22,8 @@ function observe() {
   window.sounding = () => false
   addEventListener('error', ({ message }) => window.errors.push(message))
   addEventListener('unhandledrejection', ({ reason }) => window.errors.push(String(reason)))
+  // React reports here what an error boundary has caught.
+  console.error = (...parts) => window.errors.push(parts.map(part => `${part} ${part?.stack ?? ''}`).join(' '))
   window.handshakes = 0
   const onopen = Object.getOwnPropertyDescriptor(WebSocket.prototype, 'onopen')
   Object.defineProperty(WebSocket.prototype, 'onopen', {
@@ -67,6 +69,7 @@ for (const [engine, openBrowser] of Object.entries(BROWSERS)) {
           assert.deepEqual(await browser.evaluate(() => window.errors), [])
           hasFailed = false
         } finally {
+          if (hasFailed) t.diagnostic(`The page's errors: ${await browser.evaluate(() => window.errors)}`)
           mkdirSync(RESULTS_DIR, { recursive: true })
           writeFileSync(path.join(RESULTS_DIR, `${engine} ${name}.png`), await browser.screenshot(), 'base64')
         }
