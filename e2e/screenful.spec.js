@@ -46,6 +46,7 @@ test('a rectification, stage by stage', async ({ app, standIn, look }) => {
     expect.soft(await app.button('Next stage').boundingBox(), state).toEqual(skipPlace)
   }
   await expect(app.shown('column-drift-meter')).toContainText('Delta 0.30 °C')
+  await expect(app.shown('elapsed')).toHaveText(/^4:\d\d h$/)
   await app.press('Dark view')
   await look('dark', { all: [app.text(/^Drift .* of /)] })
   await app.shown('dark-view').click()
@@ -155,7 +156,7 @@ test('a core-only controller has the core’s controls, and its old values say s
   await runTo('body', { app, standIn })
   await look('core', inRun(app, ['stages', 'temp-column', 'rate'], ['Change rate', 'Change power', 'Next stage']))
   await expect(app.page.getByRole('group', { name: 'Run controls' }).getByRole('button')).toHaveCount(3)
-  await expect(app.text(/Jar size|Tell me when|Collected/)).toHaveCount(0)
+  await expect(app.text(/Jar size|Tell me when|Collected|Drift/)).toHaveCount(0)
   wire.cut()
   await expect(app.shown('next-step')).toContainText('It may still be running.')
   await look('old', { all: [app.shown('state'), app.shown('offline')] })

@@ -12,6 +12,8 @@ async function darken(app) {
 test('the dark view shows state, temperatures and connection, and fits any screen', async ({ app, page, standIn }) => {
   await app.pair(standIn, 'The big copper still in the shed')
   await app.startRun('Distillation')
+  // Under heat, a pinned probe counts as stuck within minutes of the controller's time.
+  standIn.setSpeed(1)
   standIn.pin('boiler', 78.4)
   await darken(app)
   await expect(app.shown('dark-view')).toContainText(

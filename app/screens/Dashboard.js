@@ -45,6 +45,7 @@ export default function Dashboard({ route }) {
       <PausesCard controllerId={controllerId} />
     </>
   )
+  const readings = <ReadingsCard controllerId={controllerId} showsRate={!distilling} />
   const screen = (
     <Card dense>
       <KeepScreenOnSwitch />
@@ -70,7 +71,7 @@ export default function Dashboard({ route }) {
           <>
             <RunCard controllerId={controllerId} />
             {!isStillBeside && still}
-            {!areControlsBeside && controls}
+            {areControlsBeside ? readings : controls}
             {isStillBeside && screen}
           </>
         }
@@ -80,7 +81,7 @@ export default function Dashboard({ route }) {
             {areControlsBeside && controls}
             {distilling && <LimitsCard controllerId={controllerId} names={['cutoff', 'jarSize', 'alerts']} />}
             <JarsCard controllerId={controllerId} />
-            <ReadingsCard controllerId={controllerId} showsRate={!distilling} />
+            {!areControlsBeside && readings}
             {!isStillBeside && screen}
             {!distilling && <LimitsCard controllerId={controllerId} names={['alerts']} />}
             {running && <StartRunButton controllerId={controllerId} />}

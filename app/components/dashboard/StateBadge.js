@@ -23,6 +23,7 @@ import { colors, radii, space } from '../../style/tokens'
 import AppText from '../core/AppText'
 import FixedBox from '../core/FixedBox'
 import Icon from '../core/Icon'
+import Quantity from '../core/Quantity'
 import Row from '../core/Row'
 
 const LONGEST_IN_LARGE_TYPE = 'collecting'.length
@@ -59,13 +60,15 @@ const badgeOf = ({ status, live }) => ({
   mode: status ? modeName(status.mode) : 'No status yet',
 })
 
+/** After the first hour the seconds are left off: they would be the one thing that moves all day. */
+function clockOf({ status }) {
+  const elapsedS = status?.run?.elapsedS
+  const exact = formatDuration(elapsedS)
+  return elapsedS >= 3600 ? `${exact.slice(0, -':00'.length)} h` : exact
+}
+
 function Elapsed({ controllerId, color }) {
-  const elapsedS = useSnapshot(controllerId, ({ status }) => status?.run?.elapsedS ?? null)
-  return (
-    <AppText kind='figure' color={color} testID='elapsed' maxFontSizeMultiplier={1.1}>
-      {formatDuration(elapsedS)}
-    </AppText>
-  )
+  return <Quantity value={useSnapshot(controllerId, clockOf)} color={color} testID='elapsed' />
 }
 
 /** The state, to be read from across the room, with the mode and the run's clock. */
@@ -112,6 +115,6 @@ const styles = StyleSheet.create({
   state: { flex: 1 },
   run: { alignItems: 'flex-end', maxWidth: '45%' },
   clock: { width: 84, height: 28 },
-  // From ten hours on, the digits reach into the gap on their left.
+  // Enlarged text reaches into the gap on its left.
   digits: { left: -40, alignItems: 'flex-end', justifyContent: 'center' },
 })

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
-import { controlOf } from '../../../protocol/commands'
+import { controlOf, isOffered } from '../../../protocol/commands'
 import { formatRate } from '../../../protocol/wording/format'
+import { keepsReferenceHere } from '../../domain/runActions'
 import { hasDrift } from '../../domain/still'
 import { describeRate, describeVolume } from '../../domain/takeoff'
 import { useColumn, useSnapshot } from '../../hooks/storeQueries'
@@ -48,9 +49,15 @@ function VolumeMeter({ controllerId }) {
   return <Meter {...meter} quiet={!live} testID={isMeasured ? 'measured' : 'volume'} />
 }
 
+/** A program on a controller that reports no reference would show a dash for the whole run. */
+function canTellDrift({ status }) {
+  if (!status || !hasDrift(status)) return hasDrift(status)
+  return isOffered('set_reference', status) || keepsReferenceHere(status) || Number.isFinite(status.run?.referenceC)
+}
+
 /** Drift, rate and volume. There is room for their longest notes, so that no control below them moves. */
 export default function TakeoffMeters({ controllerId }) {
-  const showsDrift = useSnapshot(controllerId, ({ status }) => hasDrift(status))
+  const showsDrift = useSnapshot(controllerId, canTellDrift)
   const { isNarrow } = useScreenSize()
   return (
     <View style={[styles.meters, isNarrow && styles.narrow]}>
