@@ -1,4 +1,3 @@
-import { outletOf } from '../../protocol/equipment.js'
 import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
 import { describeCondition, describeRefusal } from '../../protocol/wording/index.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
@@ -22,11 +21,6 @@ export const END_REASON_NAMES = {
   user_stop: 'Stopped',
   emergency: 'Emergency',
   connection_lost: 'Cut short',
-}
-
-export function describeValve(valve, open, settings) {
-  if (!open) return open === null ? 'Unknown' : 'Shut'
-  return valve === 'cooling' ? 'Open' : `Open, to outlet ${outletOf(valve, settings)}`
 }
 
 /** `label` fits a badge; `cause` and `advice` explain an offline state, which `offersPairing` if that may mend it. */
