@@ -87,11 +87,18 @@ test('an ID that is paired already is renamed only on the user’s word', async 
 
 test('a double click spends one try, and the lockout comes as it was foretold', async ({ app, page, standIn }) => {
   const sent = pairFramesSentBy(page)
+  await page.clock.install()
   await page.goto('/add')
   await app.fill({ Name: 'Shed still', 'Controller ID': standIn.id, 'Pairing code': '000000' })
-  await app.button('Pair').dblclick({ delay: 60 })
+  const { x, y } = await app.button('Pair').boundingBox()
+  // The page's time stands still, so the second click comes after the answer, and is quick on any machine.
+  await page.clock.pauseAt(Date.now() + 60000)
+  await page.mouse.click(x + 50, y + 20)
   await expect(page.getByRole('alert')).toContainText('After 5 wrong codes, pairing is locked for 5 min')
+  await page.mouse.click(x + 52, y + 21)
+  await page.clock.resume()
   await expect(app.shown('tap-guard')).toHaveCount(0)
+  await expect(page.getByRole('alert')).toContainText('Wrong pairing code')
   expect(sent).toHaveLength(1)
   for (let tries = 2; tries <= 6; tries++) {
     await expect(page.getByRole('alert')).toContainText('Wrong pairing code')
