@@ -56,6 +56,12 @@ export function useCurrentRun(controllerId, select) {
   return useRun(controllerId, list?.presentId, select)
 }
 
+/** Has each reading stored as it comes, and not in batches, for a screen that would show the difference. */
+export function useEveryReading(controllerId, isWanted = true) {
+  const { archive } = useServices()
+  useEffect(() => (isWanted ? archive.watch(controllerId) : undefined), [archive, controllerId, isWanted])
+}
+
 /** Read again whenever `key` changes, with the same run's last result showing meanwhile. */
 function useRunData(run, key, queryFn) {
   const { data } = useQuery({
@@ -71,7 +77,6 @@ function useRunData(run, key, queryFn) {
 /** See `store/runs/reading/graph.js`. */
 export function useRunGraph(run, { window, endS, revision }) {
   const { archive } = useServices()
-  useEffect(() => archive.watch(run.controllerId), [archive, run.controllerId])
   const key = ['graph', window, endS, revision]
   return useRunData(run, key, () => archive.readGraph(run.controllerId, run.id, window, endS))
 }

@@ -12,7 +12,7 @@ import RunLimitNotice from '../components/data/RunLimitNotice'
 import RunPicker from '../components/data/RunPicker'
 import RunSummary from '../components/data/RunSummary'
 import KeepScreenOnSwitch from '../components/screenOn/KeepScreenOnSwitch'
-import { useRunList } from '../hooks/runQueries'
+import { useEveryReading, useRunList } from '../hooks/runQueries'
 import useScreenSize from '../hooks/useScreenSize'
 import { space } from '../style/tokens'
 
@@ -39,6 +39,7 @@ function RunData({ controllerId, run }) {
 export default function Data({ route, navigation }) {
   const { controllerId, run: chosenId } = route.params
   const { data: list, error, isPending, refetch } = useRunList(controllerId)
+  useEveryReading(controllerId)
   const find = runId => list?.runs.find(({ id }) => id === runId)
   const shown = find(chosenId) ?? find(list?.presentId) ?? list?.runs[0]
 

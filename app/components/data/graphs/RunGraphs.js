@@ -4,7 +4,7 @@ import { SENSORS } from '../../../../protocol/equipment'
 import { useServices } from '../../../context/ServicesContext'
 import { isFitted } from '../../../domain/still'
 import { timelineOf } from '../../../domain/timeline'
-import { useRun, useRunEvents, useRunGraph, useRunList } from '../../../hooks/runQueries'
+import { useEveryReading, useRun, useRunEvents, useRunGraph, useRunList } from '../../../hooks/runQueries'
 import { usePrefs, useSettings, useSnapshot } from '../../../hooks/storeQueries'
 import { graphRevision, WINDOW_S } from '../../../store/runs/reading/graph'
 import { colors, space } from '../../../style/tokens'
@@ -50,6 +50,8 @@ function Graphs({ run, revision, window }) {
   const [cursor] = useState(createCursor)
   const { endS, onMove, onChoose, onShow } = useWindow(window, run.minutes, cursor)
   const graph = useRunGraph(run, { window, endS, revision })
+  // In a longer window a batch of readings is a few pixels, and the legend's figures come from the status.
+  useEveryReading(run.controllerId, Math.min(60 * run.minutes, WINDOW_S[window]) <= WINDOW_S['15m'])
   const events = useRunEvents(run)
   const timeline = useMemo(() => timelineOf(events ?? [], run.bodyDeltaC), [events, run.bodyDeltaC])
   const { rateUnit } = useSettings(run.controllerId)

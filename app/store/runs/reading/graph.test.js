@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { runKeys } from '../storing/keys.js'
+import { createTransactions } from '../storing/transactions.js'
 import { createRig, ID } from '../testing/rig.js'
 import { beats, runStatus } from '../testing/statuses.js'
 
@@ -48,4 +50,22 @@ test('a window can end anywhere in a run, keeps its length, and has every readin
   assert.deepEqual(await timesIn('15m', 60), [0, 900])
   assert.deepEqual(await timesIn('1h', 1e6), [HOURS_6 - 3600, HOURS_6])
   assert.deepEqual(await timesIn('1h', null), [HOURS_6 - 3600, HOURS_6])
+})
+
+test('an overview in the form of release 1.0.0 gains the rate and the samples, once', async t => {
+  const { app, bulk } = await recordSixHours(t)
+  const { lines } = await app.archive.readGraph(ID, 'a', 'all')
+  await createTransactions({ bulk, onProblem: assert.fail })(async tx => {
+    const overview = await tx.get(runKeys(ID, 'a').overview)
+    delete overview.samples
+    delete overview.lines.rateMlH
+    tx.put(runKeys(ID, 'a').overview, overview)
+  })
+
+  const graph = await app.archive.readGraph(ID, 'a', 'all')
+  assert.deepEqual(graph.lines, lines)
+  assert.ok(graph.samples.some(({ vent }) => vent === 61.5))
+  bulk.read.length = 0
+  await app.archive.readGraph(ID, 'a', 'all')
+  assert.equal(bulk.read.length, 3)
 })
