@@ -1,9 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright'
 import { POT_STILL, runUntil } from './support/stages.js'
-import { expect, test } from './support/test.js'
-import { fingerOn, placeOf } from './support/touch.js'
-
-test.use({ hasTouch: true })
+import { expect } from './support/test.js'
+import { placeOf, test } from './support/touch.js'
 
 const STANDSTILL = 1e-6
 
@@ -112,6 +110,7 @@ test('a rectification is reviewed on a phone: its summary, and when and why each
 
 test('a finger, a mouse and keys move the cursor, and a window goes to any part of the run', async ({
   app,
+  finger,
   page,
   standIns,
 }) => {
@@ -127,7 +126,6 @@ test('a finger, a mouse and keys move the cursor, and a window goes to any part 
   await expect(readout.getByRole('checkbox')).toHaveText([/Boiler/, /Column/, /Heater40%/, /Rate/])
 
   await test.step('an upward swipe scrolls, and a tap or a sideways drag points', async () => {
-    const finger = await fingerOn(page)
     const place = await placeOf(plot)
     const { y } = await plot.boundingBox()
     await finger.swipe(place, { x: 8, y: -90 })
@@ -140,7 +138,9 @@ test('a finger, a mouse and keys move the cursor, and a window goes to any part 
     expect(Math.abs(tappedS - 5220)).toBeLessThan(60)
     await finger.swipe(await placeOf(plot), { x: 74, y: 6 })
     await expect.poll(async () => Math.abs((await cursorS(app)) - tappedS - 900)).toBeLessThan(30)
-    await app.tap('Clear the cursor')
+    // Chromium takes a tap that comes just after a flick as the end of that flick, and sends no click.
+    await page.evaluate(() => addEventListener('click', () => (window.hasClicked = true), true))
+    await expect.poll(() => app.tap('Clear the cursor').then(() => page.evaluate(() => window.hasClicked))).toBe(true)
     await expect(readout).toContainText('Now')
   })
 

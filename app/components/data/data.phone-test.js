@@ -40,6 +40,7 @@ test('a run is stored in AsyncStorage, drawn with its gap, read by finger, share
   around.props.onStartShouldSetResponderCapture(at(100, 300))
   expect(around.props.onMoveShouldSetResponderCapture(at(58, 302))).toBe(true)
   act(() => void around.props.onResponderMove(at(58, 302)))
+  act(() => around.props.onResponderRelease())
   expect(power).toHaveAccessibilityValue({ text: '0:00:00: Heater 50%' })
   fireEvent(power, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
   expect(cursor.atS()).toBe(graph.samples[6].atS)

@@ -1,5 +1,5 @@
 import CloseIcon from '@mdi/svg/svg/close.svg'
-import { memo, useSyncExternalStore } from 'react'
+import { createContext, memo, use, useCallback, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatDuration } from '../../../../protocol/wording/format'
 import { capitalised } from '../../../../protocol/wording/names'
@@ -18,7 +18,27 @@ import Swatch from './Swatch'
 
 const ONE_ROW_FROM = 600
 
-const Entry = memo(function Entry({ seriesKey, figure, unit, isHidden, isOld, share, onToggle }) {
+// A move of the cursor reaches the figures through this, past the buttons that hold them.
+const FiguresContext = createContext(null)
+
+const Figure = memo(function Figure({ figure, unit, isQuiet }) {
+  return (
+    <AppText kind='strong' color={isQuiet ? colors.quiet : colors.ink}>
+      {figure}
+      <AppText kind='caption' style={styles.unit}>
+        {unit}
+      </AppText>
+    </AppText>
+  )
+})
+
+function SeriesFigure({ seriesKey, isHidden }) {
+  const { values, isOld, rateUnit } = use(FiguresContext)
+  const [figure, unit] = wordValue(seriesKey, values[seriesKey], rateUnit)
+  return <Figure figure={figure} unit={unit} isQuiet={isHidden || isOld} />
+}
+
+const Entry = memo(function Entry({ seriesKey, isHidden, share, onToggle }) {
   const { name, look } = SERIES[seriesKey]
   return (
     <Toggleable
@@ -35,21 +55,28 @@ const Entry = memo(function Entry({ seriesKey, figure, unit, isHidden, isOld, sh
         </AppText>
         {!isHidden && <Swatch look={look} width={21} />}
       </Row>
-      <AppText kind='strong' color={isHidden || isOld ? colors.quiet : colors.ink}>
-        {figure}
-        <AppText kind='caption' color={colors.quiet}>
-          {unit}
-        </AppText>
-      </AppText>
+      <SeriesFigure seriesKey={seriesKey} isHidden={isHidden} />
     </Toggleable>
   )
 })
 
-const ClearButton = memo(function ClearButton({ cursor }) {
+function Moment() {
+  const { heading, note } = use(FiguresContext)
+  return (
+    <>
+      <AppText kind='strong'>{heading}</AppText>
+      <AppText kind='caption'>{note || ' '}</AppText>
+    </>
+  )
+}
+
+function ClearButton({ cursor, graph, timeline }) {
+  const isPinned = useSyncExternalStore(cursor.subscribe, () => valuesAt(graph, timeline, cursor.pinnedS()) !== null)
+  if (!isPinned) return null
   return (
     <ActionButton kind='bare' iconOnly icon={CloseIcon} label='Clear the cursor' onPress={() => cursor.pin(null)} />
   )
-})
+}
 
 /** A long window is not read again for each status, so a run that is going on takes its figures from the status. */
 function presentValues({ status, temperatures, live }, runId) {
@@ -67,7 +94,7 @@ function describeMoment(run, timeline, atS) {
 
 function figuresShown({ run, graph, timeline, cursorS, present }) {
   const pointedAt = valuesAt(graph, timeline, cursorS)
-  if (pointedAt) return { values: pointedAt, hasCursor: true, ...describeMoment(run, timeline, pointedAt.atS) }
+  if (pointedAt) return { values: pointedAt, ...describeMoment(run, timeline, pointedAt.atS) }
   const note = 'Tap a graph for values, a name to hide it'
   if (present) {
     const values = withDrift(present, Number.MAX_VALUE, timeline)
@@ -78,40 +105,36 @@ function figuresShown({ run, graph, timeline, cursorS, present }) {
   return { values: withDrift(last, last.atS, timeline), heading, note }
 }
 
-/** The legend, which hides and shows the lines. Its figures are those at the cursor, or else the latest. */
-export default function GraphReadout({ run, graph, timeline, keys, hidden, onToggle, cursor, rateUnit, width }) {
+function FiguresProvider({ run, graph, timeline, cursor, rateUnit, children }) {
   const cursorS = useSyncExternalStore(cursor.subscribe, cursor.atS)
-  const present = useSnapshot(run.controllerId, snapshot => (run.endReason ? null : presentValues(snapshot, run.id)))
-  const { values, heading, note, hasCursor, isOld } = figuresShown({ run, graph, timeline, cursorS, present })
+  const select = useCallback(
+    snapshot => (run.endReason ? null : presentValues(snapshot, run.id)),
+    [run.endReason, run.id],
+  )
+  const present = useSnapshot(run.controllerId, select)
+  const figures = { ...figuresShown({ run, graph, timeline, cursorS, present }), rateUnit }
+  return <FiguresContext value={figures}>{children}</FiguresContext>
+}
+
+/** The legend, which hides and shows the lines. Its figures are those at the cursor, or else the latest. */
+export default function GraphReadout({ keys, hidden, onToggle, width, ...source }) {
+  const share = width >= ONE_ROW_FROM ? 'eighth' : 'quarter'
   return (
-    <View testID='graph-readout' role='group' aria-label='Values'>
-      <Row style={styles.head}>
-        <View style={styles.moment}>
-          <AppText kind='strong'>{heading}</AppText>
-          <AppText kind='caption' color={hasCursor ? colors.ink : colors.quiet}>
-            {note || ' '}
-          </AppText>
+    <FiguresProvider {...source}>
+      <View testID='graph-readout' role='group' aria-label='Values'>
+        <Row style={styles.head}>
+          <View style={styles.moment}>
+            <Moment />
+          </View>
+          <ClearButton {...source} />
+        </Row>
+        <View style={styles.entries}>
+          {keys.map(key => (
+            <Entry key={key} seriesKey={key} isHidden={hidden.includes(key)} share={share} onToggle={onToggle} />
+          ))}
         </View>
-        {hasCursor && cursor.pinnedS() !== null && <ClearButton cursor={cursor} />}
-      </Row>
-      <View style={styles.entries}>
-        {keys.map(key => {
-          const [figure, unit] = wordValue(key, values[key], rateUnit)
-          return (
-            <Entry
-              key={key}
-              seriesKey={key}
-              figure={figure}
-              unit={unit}
-              isHidden={hidden.includes(key)}
-              isOld={isOld}
-              share={width >= ONE_ROW_FROM ? 'eighth' : 'quarter'}
-              onToggle={onToggle}
-            />
-          )
-        })}
       </View>
-    </View>
+    </FiguresProvider>
   )
 }
 
@@ -123,5 +146,6 @@ const styles = StyleSheet.create({
   quarter: { minWidth: '25%' },
   eighth: { minWidth: '12.5%' },
   name: { gap: 2 },
+  unit: { color: colors.quiet },
   struck: { textDecorationLine: 'line-through', paddingRight: space.xs },
 })

@@ -1,4 +1,4 @@
-import { memo, useSyncExternalStore } from 'react'
+import { useSyncExternalStore } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { formatDelta, formatDuration } from '../../../../protocol/wording/format'
 import useSidewaysDrag from '../../../hooks/useSidewaysDrag'
@@ -14,57 +14,45 @@ const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1, PageUp: -12, PageDown: 12, Hom
 const SPOKEN_STEPS = { decrement: -6, increment: 6 }
 const SPOKEN_ACTIONS = Object.keys(SPOKEN_STEPS).map(name => ({ name }))
 
-const DOT = 8
+// These two follow each move of the cursor, and the plot under them is not drawn again.
 
-/** The cursor's line, with a dot on each curve. The plot under it is not drawn again as it moves. */
-function CursorLine({ keys, values, x, y, area }) {
-  const heights = keys
-    .map(key => values[SERIES[key].line])
-    .filter(value => value >= y.from && value <= y.to && value !== null)
-  const toPixels = scaleOf(y, { ...area, y: 0 }, true)
-  return (
-    <View
-      testID='cursor'
-      style={[
-        styles.line,
-        { top: area.y, height: area.height, transform: [{ translateX: scaleOf(x, area)(values.atS) }] },
-      ]}
-    >
-      {heights.map((value, index) => (
-        <View key={index} style={[styles.dot, { transform: [{ translateY: toPixels(value) }] }]} />
-      ))}
-    </View>
-  )
+function CursorLine({ cursor, graph, timeline, x, area }) {
+  const values = valuesAt(graph, timeline, useSyncExternalStore(cursor.subscribe, cursor.atS))
+  if (!values) return null
+  return <View testID='cursor' style={[styles.line, { transform: [{ translateX: scaleOf(x, area)(values.atS) }] }]} />
 }
 
-const Title = memo(function Title({ title, aside, value }) {
+function CursorValue({ cursor, graph, timeline, seriesKey, rateUnit }) {
+  const text = useSyncExternalStore(cursor.subscribe, () => {
+    const values = valuesAt(graph, timeline, cursor.atS())
+    if (!values) return ''
+    return seriesKey === 'drift'
+      ? formatDelta(values.column)
+      : wordValue(seriesKey, values[seriesKey], rateUnit).join('')
+  })
   return (
-    <Row spread style={styles.head}>
-      <AppText kind='label'>{title}</AppText>
-      {aside}
-      <AppText kind='label' style={styles.value}>
-        {value}
-      </AppText>
-    </Row>
+    <AppText kind='label' style={styles.value}>
+      {text}
+    </AppText>
   )
-})
+}
 
 /**
  * One plot, on which a tap, a sideways drag, a mouse or a key puts the `cursor`. A plot of one line shows its value
  * there too, since on a small screen the readout may have scrolled away.
  */
 export default function Plot({ title, aside, name, description, cursor, rateUnit, ...drawing }) {
-  const { keys, graph, timeline, x, y, width, height } = drawing
-  const cursorS = useSyncExternalStore(cursor.subscribe, cursor.atS)
-  const values = valuesAt(graph, timeline, cursorS)
+  const { keys, graph, timeline, x, width, height } = drawing
+  // A screen reader is told where the cursor has come to rest.
+  const values = valuesAt(graph, timeline, useSyncExternalStore(cursor.subscribe, cursor.pinnedS))
   const area = areaOf(width, height)
   const timeUnder = pixels => snapTo(graph, timeAt(x, area, pixels))
-  const pin = pixels => cursor.pin(timeUnder(pixels))
+  const pointAt = pixels => cursor.hover(timeUnder(pixels))
   const step = count => cursor.pin(stepFrom(graph, values?.atS ?? null, count))
-  const { handlers, tap } = useSidewaysDrag({ onTap: pin, onDrag: pin })
+  const { handlers, tap } = useSidewaysDrag({ onTap: pointAt, onDrag: pointAt, onEnd: () => cursor.pin(cursor.atS()) })
 
   function hover({ nativeEvent: { pointerType, buttons, offsetX } }) {
-    if (pointerType === 'mouse' && !buttons) cursor.hover(timeUnder(offsetX))
+    if (pointerType === 'mouse' && !buttons) pointAt(offsetX)
   }
 
   function onKeyDown(event) {
@@ -74,16 +62,17 @@ export default function Plot({ title, aside, name, description, cursor, rateUnit
     step(KEY_STEPS[event.key])
   }
 
-  const worded = key => wordValue(key, values[key], rateUnit).join('')
-  const spoken = values && keys.map(key => `${SERIES[key].name} ${worded(key)}`).join(', ')
+  const spoken =
+    values && keys.map(key => `${SERIES[key].name} ${wordValue(key, values[key], rateUnit).join('')}`).join(', ')
+  const following = { cursor, graph, timeline }
   return (
     <View>
       {title && (
-        <Title
-          title={title}
-          aside={aside}
-          value={values && (keys[0] === 'drift' ? formatDelta(values.column) : worded(keys[0]))}
-        />
+        <Row spread style={styles.head}>
+          <AppText kind='label'>{title}</AppText>
+          {aside}
+          <CursorValue {...following} seriesKey={keys[0]} rateUnit={rateUnit} />
+        </Row>
       )}
       <View {...handlers}>
         <Pressable
@@ -99,12 +88,12 @@ export default function Plot({ title, aside, name, description, cursor, rateUnit
           onPress={tap}
           onKeyDown={onKeyDown}
           onPointerMove={hover}
-          onPointerLeave={() => cursor.hover(null)}
+          onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && cursor.hover(null)}
           style={styles.plot}
         >
           <View role='img' aria-label={description} style={styles.drawing}>
             <PlotDrawing {...drawing} />
-            {values && <CursorLine keys={keys} values={values} x={x} y={y} area={area} />}
+            <CursorLine {...following} x={x} area={area} />
           </View>
         </Pressable>
       </View>
@@ -123,16 +112,13 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   drawing: { pointerEvents: 'none' },
-  line: { position: 'absolute', left: -0.5, width: 1, backgroundColor: colors.ink, willChange: 'transform' },
-  dot: {
+  line: {
     position: 'absolute',
-    top: -DOT / 2,
-    left: 0.5 - DOT / 2,
-    width: DOT,
-    height: DOT,
-    borderRadius: DOT / 2,
-    borderWidth: 2,
-    borderColor: colors.ink,
-    backgroundColor: colors.page,
+    top: 0,
+    bottom: 0,
+    left: -0.75,
+    width: 1.5,
+    backgroundColor: colors.ink,
+    willChange: 'transform',
   },
 })

@@ -2,7 +2,7 @@ import { STATUS_EVERY_S } from '../../../../protocol/timing.js'
 import { spanAt } from '../../../domain/timeline.js'
 
 /**
- * The run time that the plots point at. A tap, a click or a key pins it, and a mouse that passes over only borrows it.
+ * The run time that the plots point at. A tap, a key or the end of a drag pins it, and whatever is still moving only hovers.
  * It is kept outside React, so that a move redraws only what shows the cursor, and within the same frame.
  */
 export function createCursor() {
