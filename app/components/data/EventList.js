@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { formatDuration } from '../../../protocol/wording/format'
 import { eventTypeName } from '../../../protocol/wording/index'
 import { clockTime, eventText } from '../../domain/runLabels'
@@ -18,6 +18,9 @@ const MOST_OF_SCREEN = 0.5
 
 // Left on, it would hold the old rows still and add each new one out of sight above them.
 const NEWEST_IN_VIEW = { disabled: true }
+
+// A browser's scrollbar that came and went would change the rows' width, and the list would lay them out for ever.
+const STEADY_WIDTH = Platform.select({ web: { style: { overflowY: 'scroll' } } })
 
 function EventRow({ event, run, settings }) {
   const { atS, type } = event
@@ -71,6 +74,7 @@ function Events({ run }) {
             keyExtractor={event => String(event.id)}
             renderItem={({ item }) => <EventRow run={run} event={item} settings={settings} />}
             maintainVisibleContentPosition={NEWEST_IN_VIEW}
+            overrideProps={STEADY_WIDTH}
             nestedScrollEnabled
             tabIndex={0}
             role='group'
