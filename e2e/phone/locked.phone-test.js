@@ -116,6 +116,7 @@ test('a phone that refuses says that it cannot ring, and how to mend what else i
   Object.assign(system, { refusesService: true, userAllows: false, exactAlarms: false, batteryLimited: true })
   speaker.busy = true
   await startRun()
+  await soon(() => screen.getByText('No alarm rings while locked'))
   await press('Alarms on this device')
   for (const title of ['Cannot ring when locked', 'Notifications are blocked'])
     await soon(() => screen.getByText(title))
@@ -129,6 +130,7 @@ test('a phone that refuses says that it cannot ring, and how to mend what else i
   setAppState('background')
   setAppState('active')
   for (const title of ['Rings when locked', 'Notifications are on']) await soon(() => screen.getByText(title))
+  expect(screen.queryByText('No alarm rings while locked', { includeHiddenElements: true })).toBeNull()
 
   await press('Test the alarm in 30 s')
   await soon(() => screen.getByText(/^The alarm rings in \d+ s$/))

@@ -16,6 +16,7 @@ test('without the native modules for a locked phone, as in Expo Go, it works whi
   for (const name of ['Start run', 'Distillation', 'Start']) await press(name)
   await shows('state', /heating/)
   await soon(() => screen.getByText('Cannot ring when locked. Notifications are unavailable.'))
+  expect(screen.getByText('No alarm rings while locked')).toBeTruthy()
   expect(speaker.playsSilence()).toBe(false)
 
   phone.rig.type('leak')

@@ -1,5 +1,6 @@
 import { TEST_AFTER_MS } from '../../api/watch/watch'
 import { useServices } from '../../context/ServicesContext'
+import { useGuardedChange } from '../../context/TapGuardContext'
 import { openSettings } from '../../device/notifications'
 import { describeTime } from '../../domain/labels'
 import { listChecks } from '../../domain/watchChecks'
@@ -26,6 +27,7 @@ export default function WatchSheet({ onClose }) {
   const state = useWatch()
   const { dueAt, missedAt } = state.test ?? {}
   const mend = ({ page }) => (page ? openSettings[page]() : watch.askPermission())
+  useGuardedChange(dueAt)
 
   return (
     <Sheet title={WATCH_TITLE} onClose={onClose}>
