@@ -5,9 +5,11 @@ import ControllerMenu from '../components/controllers/ControllerMenu'
 import ControllerRow from '../components/controllers/ControllerRow'
 import ActionButton from '../components/core/ActionButton'
 import AppText from '../components/core/AppText'
+import Card from '../components/core/Card'
 import Page from '../components/core/Page'
 import InstallNotes from '../components/install/InstallNotes'
 import StillDrawing from '../components/still/StillDrawing'
+import WatchRow from '../components/watch/WatchRow'
 import { usePairedControllers } from '../hooks/storeQueries'
 import { colors, space } from '../style/tokens'
 
@@ -34,6 +36,11 @@ export default function Controllers({ navigation }) {
       {controllers.map(controller => (
         <ControllerRow key={controller.id} controller={controller} onOpen={open} onMenu={setMenuId} />
       ))}
+      {controllers.length > 0 && (
+        <Card dense>
+          <WatchRow />
+        </Card>
+      )}
       <InstallNotes />
       {inMenu && <ControllerMenu controller={inMenu} onClose={() => setMenuId(null)} />}
     </Page>
