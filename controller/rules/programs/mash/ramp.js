@@ -14,9 +14,9 @@ const UNKNOWN_PROBE_LAG_S = 60
 /** Heating this slowly is told; staying so for an hour ends the run. */
 const STALL = { riseCPerS: 0.6 / 3600, warnAfterS: 1200, endAfterS: 3600 }
 
-/** A ramp takes a while to show its pace, and the PID slows down for its last degrees, the more so for a lag. */
+/** A ramp takes a while to show its pace, and the PID slows down for its last degrees, the longer for a probe that lags. */
 const PACE_SHOWS_AFTER_S = 270
-const EASING = { seconds: 30, lags: 3 }
+const EASING_S = 50
 
 export const isBoil = ({ tempC }) => tempC > BOIL_ABOVE_C
 export const rampKey = pause => `ramp ${pause}`
@@ -57,7 +57,7 @@ export function rampStage(program, pause, { probes, kettle, heater, cooling, boi
   function guessLeftS({ chills, seconds }) {
     const toC = Math.min(tempC, boilingPoint.waterC())
     const leftS = chills || seconds < PACE_SHOWS_AFTER_S ? null : kettle.secondsTo('mash', toC, heater.powerPct() / 100)
-    return leftS === null ? null : leftS + EASING.seconds + EASING.lags * lagS()
+    return leftS === null ? null : leftS + EASING_S + lagS()
   }
 
   return {
