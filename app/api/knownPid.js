@@ -42,7 +42,11 @@ export function createKnownPid() {
       if (status === 'acked') hasJustAsked = true
       if (controlOf(name, args) !== 'heater' || !ownIds.includes(id)) return
       if (status === 'acked') pid = name === 'set_pid' ? { ...PID_OFF, ...args } : PID_OFF
-      else if (status === 'cancelled' || reason === 'no_answer') forget()
+      else if (status === 'cancelled' || reason === 'no_answer') {
+        // It may yet act, behind a later one. Its ack is then as much news as someone else's.
+        ownIds = ownIds.filter(ownId => ownId !== id)
+        forget()
+      }
     },
   }
 }

@@ -4,7 +4,8 @@ import { test } from 'node:test'
 import { BREAKAGES } from './breakages.js'
 import { playSeeds, range } from './play.js'
 
-const SEEDS = range(1, 100)
+// The last few have each shown a rare fault.
+const SEEDS = [...range(1, 100), 287, 1078, 1674]
 
 test('every promise is kept', async () => {
   const { faults, counts } = await playSeeds(SEEDS, { workers: 2 })

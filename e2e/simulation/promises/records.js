@@ -31,6 +31,16 @@ export function judgeRecords({ firmware, world, events, promised, count }) {
     mustKeep(run.endReason === truth.endReason, `a ${truth.endReason} run was stored as ${run.endReason}`)
     mustKeep(run.endReason !== 'emergency' || toldOf.has(run.id), 'an alarm went untold')
 
+    const [kept, told] = [run, truth].map(({ program, endCause, collectedMl, jars }) =>
+      JSON.stringify([
+        program,
+        endCause,
+        collectedMl,
+        jars.filter(({ ml }) => ml > 0).map(({ number, fraction, ml }) => [number, fraction, ml]),
+      ]),
+    )
+    mustKeep(!truth.endReason || kept === told, `its result is ${kept}, not ${told}`)
+
     const times = [0, ...readings.map(({ atS }) => atS), truth.elapsedS]
     const hasGap = times.some((atS, index) => atS - times[index - 1] >= LONGEST_GAP_S)
     mustKeep(!hasGap, `readings have a gap: ${times}`)

@@ -24,7 +24,9 @@ function isLeap(from, to) {
  * stays there. `stored` is the run's `elapsedS` and `eventCount` so far, and the date `at` which it stood there.
  */
 export function createLeapFilter({ elapsedS, eventCount, at }) {
-  let furthest = { elapsedS, eventCount, t: null, now: Math.max(at ?? 0, Date.now() - LONGEST_LEAP_S * 1000) }
+  // A date that is still to come shows only that this device's clock has been set back.
+  const since = at <= Date.now() ? at : 0
+  let furthest = { elapsedS, eventCount, t: null, now: Math.max(since, Date.now() - LONGEST_LEAP_S * 1000) }
   let held = []
 
   /** The `[status, now]` pairs that are to be recorded now. */
