@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { speaker } from '../../app/device/testing/nativeModules'
-import { press, shows, soon, withPhone } from './phone'
+import { find, press, shows, soon, withPhone } from './phone'
 
 jest.mock('../../app/device/nativeBuild', () => {
   const { NativeModules } = require('react-native')
@@ -18,6 +18,9 @@ test('without the native modules for a locked phone, as in Expo Go, it works whi
   await soon(() => screen.getByText('Cannot ring when locked. Notifications are unavailable.'))
   expect(screen.getByText('No alarm rings while locked')).toBeTruthy()
   expect(speaker.playsSilence()).toBe(false)
+  await press('Back')
+  await find('heading', 'Controllers')
+  await find('button', 'Alarms on this device')
 
   phone.rig.type('leak')
   await shows('alarm', /Water leak/)
