@@ -26,7 +26,7 @@ function JarSheet({ jar, saveNote, onClose }) {
         label='Note'
         hint={`Up to ${MAX_JAR_NOTE_LENGTH} characters, kept on this device`}
         problem={saving.error && `The note was not saved. ${saving.error.message}`}
-        placeholder='Smell, taste, measured strength'
+        placeholder='Smell, taste, strength'
         value={note}
         onChangeText={setNote}
         onSubmitEditing={save}
