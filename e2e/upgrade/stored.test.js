@@ -14,14 +14,18 @@ import { createStores } from '../../app/store/stores.js'
 import { memoryStorage } from '../../app/store/testing/memoryStorage.js'
 import { newFolder } from '../../server/testing/processes.js'
 import { ID, OTHER_ID } from '../../server/testing/samples.js'
-import { unpackFirstRelease } from '../support/firstRelease.js'
+import { lacksFirstRelease as skip, unpackFirstRelease } from '../support/firstRelease.js'
 
 // Today's code beside that of release 1.0.0, on what that release stored. docs/storage.md says how the files were made.
 
-const release = newFolder()
-unpackFirstRelease(release)
-const load = name => import(pathToFileURL(path.join(release, 'app/store/runs', name)))
-const first = { ...(await load('archive.js')), ...(await load('csv.js')) }
+async function loadFirstRelease() {
+  const release = newFolder()
+  unpackFirstRelease(release)
+  const load = name => import(pathToFileURL(path.join(release, 'app/store/runs', name)))
+  return { ...(await load('archive.js')), ...(await load('csv.js')) }
+}
+
+const first = skip ? null : await loadFirstRelease()
 
 /** Without the padding that iOS adds, which the phone's own test covers. */
 function recordsOf(device) {
@@ -60,7 +64,7 @@ for (const [device, runCount] of Object.entries({ browser: 4, ios: 1, android: 1
     for (const kind of KINDS) assert.ok(byKind[kind].all().length > 0, kind)
   })
 
-  test(`${device}: every run reads, draws and exports as it did, and gains its stages`, async () => {
+  test(`${device}: every run reads, draws and exports as it did, and gains its stages`, { skip }, async () => {
     const [then, now] = [first.createArchive, createArchive].map(create => open(create, recordsOf(device)))
     let count = 0
     for (const controllerId of [ID, OTHER_ID]) {
