@@ -95,7 +95,12 @@ export function createDelivery({ link, clock, freshness, nextEnvelope, whyBlocke
 
     answer({ op, id, ...refusal }) {
       const command = all().find(({ frame }) => frame.id === id)
-      if (command) settle(command, op === 'ack' ? { status: 'acked' } : { status: 'failed', ...refusal })
+      if (!command) return
+      // A controller that has restarted since the first try cannot know whether that acted.
+      const hasRestarted = command.frame.bootId !== undefined && command.frame.bootId !== freshness.bootId()
+      if (op === 'ack') settle(command, { status: 'acked' })
+      else if (refusal.reason === 'expired' && hasRestarted) fail(command, 'no_answer')
+      else settle(command, { status: 'failed', ...refusal })
     },
 
     /** Sends the tries that are due, and gives up on what is overdue. */

@@ -100,6 +100,7 @@ export function createFreshness({ clock, send, newId, offeredPing }) {
     onServerAnswer: serverPings.onAnswer,
     pingIfDue: serverPings.pingIfDue,
     isMeasured,
+    bootId: () => last?.bootId,
     ageMs: () => clock.now() - madeAt,
     sinceArrivalMs: () => (last ? clock.now() - last.arrivedAt : Infinity),
 
