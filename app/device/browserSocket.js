@@ -23,12 +23,17 @@ export function createBrowserSocket({ WebSocket, fetch, early }) {
   }
 
   async function isAway(url) {
+    // Safari 15 has no AbortSignal.timeout.
+    const check = new AbortController()
+    const timer = setTimeout(() => check.abort(), CHECK_WAIT_MS)
     try {
-      const { status } = await fetch(healthCheckOf(url), { signal: AbortSignal.timeout(CHECK_WAIT_MS) })
+      const { status } = await fetch(healthCheckOf(url), { signal: check.signal })
       // A proxy answers so for a server that is down.
       return status >= 500
-    } catch (error) {
-      return !['TimeoutError', 'AbortError'].includes(error.name)
+    } catch {
+      return !check.signal.aborted
+    } finally {
+      clearTimeout(timer)
     }
   }
 

@@ -75,6 +75,14 @@ for (const health of [404, 'hang']) {
   })
 }
 
+test('the socket opens again in Safari 15, which has no AbortSignal.timeout', async t => {
+  const { server, Socket } = await afterOneFailure(t)
+  t.mock.method(AbortSignal, 'timeout', () => {
+    throw new TypeError('AbortSignal.timeout is not a function')
+  })
+  assert.equal(await tryOnce(Socket, server.url), 'hello!')
+})
+
 test('a health check that is always blocked holds the socket back for 90 s at most', async t => {
   const { server, Socket } = await afterOneFailure(t)
   server.health = 'refuse'
