@@ -3,6 +3,8 @@ const REMEMBERED = 40
 // The code and date guard against a firmware whose ids start again from 1.
 const keyOf = ({ id, code, at }) => `${id}/${code}/${at}`
 
+export const isSameCondition = (a, b) => keyOf(a) === keyOf(b)
+
 /** Which of a controller's conditions have been silenced or seen on this device. A restart and other tabs share it. */
 export function createAcknowledged(lastSeen, controllerId) {
   const keys = () => lastSeen.get(controllerId)?.acknowledged ?? []

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import mitt from 'mitt'
-import { createAcknowledged } from '../acknowledged.js'
+import { createAcknowledged, isSameCondition } from '../acknowledged.js'
 import { conditionItems, urgentItems } from './liveItems.js'
 
 const TONES = ['alarm', 'caution', 'good', 'info']
@@ -49,7 +49,9 @@ export function createAttention({ stores, sessions, notices }) {
     const snapshot = sessions.snapshot(controllerId)
     const complete = ({ topic, title, ...item }) => {
       const id = `${controllerId}/${topic}`
-      const earlier = before.find(other => other.id === id)
+      const earlier = before.find(
+        other => other.id === id && isSameCondition(other.condition ?? {}, item.condition ?? {}),
+      )
       const isSeen = earlier?.seen || (item.condition && acknowledgedOn(controllerId).has(item.condition))
       const at = item.at ?? earlier?.at ?? Date.now()
       return { id, controllerId, title: `${name}: ${title}`, seen: Boolean(isSeen), ...item, at }

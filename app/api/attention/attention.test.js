@@ -144,6 +144,16 @@ test('a wait chimes until it is seen, stays seen over a restart, and the next on
   assert.deepEqual([heard(), titles()], [['chime'], []])
 })
 
+test('a new warning chimes though a restarted firmware gives it the id of one that was seen', async t => {
+  const { say, pass, heard, attention } = await open(t, fakeTimers(t))
+  say('Tun', during('body', [condition('1', 'warning', 'alert', { probe: 'boiler', tempC: 70 })]))
+  attention.acknowledge(attention.list()[0].id)
+  await pass(REMIND_EVERY_MS)
+  assert.deepEqual(heard(), ['chime'])
+  say('Tun', during('body', [condition('1', 'warning', 'water_shut')]))
+  assert.deepEqual([heard(), attention.list()[0].seen], [['chime'], false])
+})
+
 test('a temperature alert chimes, and again once the siren is silenced', async t => {
   const { say, pass, heard, titles, attention } = await open(t, fakeTimers(t))
   say('Tun', during('body', [condition('a', 'warning', 'alert', { probe: 'boiler', tempC: 70 })]))
@@ -181,6 +191,17 @@ test('a stop that is not delivered is quiet at first, then reminds, and keeps it
   assert.deepEqual(heard(), ['chime'])
   close()
   assert.equal((await open(t, timers, storage)).attention.list()[0].at, pressedAt)
+})
+
+test('a stop that is not delivered stays listed all through a new pairing', async t => {
+  const { sessions, attention, pair, pass } = await open(t, fakeTimers(t))
+  sessions.get(IDS.Shed).emergencyStop()
+  const isListed = () => attention.list().some(({ kind }) => kind === 'stop')
+  const listings = new Set([isListed()])
+  attention.subscribe(() => listings.add(isListed()))
+  pair('Shed', 2)
+  await pass(5000)
+  assert.deepEqual([...listings], [true])
 })
 
 test('"contact lost" comes back after a restart, and goes with contact, a new pairing or the controller', async t => {

@@ -25,9 +25,9 @@ function alarmItem(snapshot) {
   }
 }
 
-/** A controller's undelivered `stops` and its alarm. */
+/** A controller's alarm, and its undelivered `stops` as stored: a session that is still starting knows of none. */
 export const urgentItems = (snapshot, stops) => [
-  ...(snapshot.stopWaiting ? [stopItem(snapshot, stops)] : []),
+  ...(stops.length > 0 ? [stopItem(snapshot, stops)] : []),
   ...(snapshot.alarm ? [alarmItem(snapshot)] : []),
 ]
 
