@@ -34,10 +34,17 @@ export function useRun(controllerId, runId, select) {
   const { archive, queryClient, whenInFront } = useServices()
 
   useEffect(() => {
-    return archive.onRunChanged(run => {
-      const isThisRun = run.controllerId === controllerId && run.id === runId
-      if (isThisRun) whenInFront(`run/${runId}`, () => queryClient.setQueryData(['run', controllerId, runId], run))
-    })
+    // Android may unmount a hidden screen. The change that waited for it is old by the app's return.
+    let isMounted = true
+    function onChange(run) {
+      if (run.controllerId !== controllerId || run.id !== runId) return
+      whenInFront(onChange, () => isMounted && queryClient.setQueryData(['run', controllerId, runId], run))
+    }
+    const unsubscribe = archive.onRunChanged(onChange)
+    return () => {
+      isMounted = false
+      unsubscribe()
+    }
   }, [archive, queryClient, whenInFront, controllerId, runId])
 
   const { data } = useQuery({
