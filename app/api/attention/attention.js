@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal'
 import mitt from 'mitt'
 import { createAcknowledged, isSameCondition } from '../acknowledged.js'
-import { conditionItems, urgentItems } from './liveItems.js'
+import { conditionItems, isWaitOrWarning, urgentItems } from './liveItems.js'
 
 const TONES = ['alarm', 'caution', 'good', 'info']
 const KINDS = ['stop', 'alarm', 'command', 'test', 'contact', 'wait', 'warning', 'ended', 'news']
@@ -57,9 +57,7 @@ export function createAttention({ stores, sessions, notices }) {
       return { id, controllerId, title: `${name}: ${title}`, seen: Boolean(isSeen), ...item, at }
     }
     // Old values bring no news, and end none.
-    const conditions = snapshot.live
-      ? conditionItems(snapshot).map(complete)
-      : before.filter(({ kind }) => kind === 'wait' || kind === 'warning')
+    const conditions = snapshot.live ? conditionItems(snapshot).map(complete) : before.filter(isWaitOrWarning)
     const stops = stores.stops.all().filter(stop => stop.controllerId === controllerId)
     return [...urgentItems(snapshot, stops).map(complete), ...conditions]
   }

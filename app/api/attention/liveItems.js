@@ -31,6 +31,8 @@ export const urgentItems = (snapshot, stops) => [
   ...(snapshot.alarm ? [alarmItem(snapshot)] : []),
 ]
 
+export const isWaitOrWarning = ({ kind }) => kind === 'wait' || kind === 'warning'
+
 /** A controller's wait and warnings. One that it reports itself comes with its `condition`. */
 export function conditionItems(snapshot) {
   const itemOf = (kind, { id, title, body }) => {

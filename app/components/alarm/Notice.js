@@ -1,6 +1,7 @@
 import CloseIcon from '@mdi/svg/svg/close.svg'
 import { StyleSheet } from 'react-native'
 import { capitalised } from '../../../protocol/wording/names'
+import { isWaitOrWarning } from '../../api/attention/liveItems'
 import { useServices } from '../../context/ServicesContext'
 import { describeTime } from '../../domain/labels'
 import { space } from '../../style/tokens'
@@ -27,7 +28,7 @@ function Answer({ item, onShow }) {
 /** One item of `attention`, with its time. When `isBrief`, one that has a screen of its own leaves the rest to that. */
 export default function Notice({ item, isBrief, onShow, style, ...rest }) {
   const { kind, tone, title, body, at, dismissible } = item
-  const hasBody = kind !== 'alarm' && !(isBrief && ['wait', 'warning'].includes(kind))
+  const hasBody = kind !== 'alarm' && !(isBrief && isWaitOrWarning(item))
   const text = [hasBody && body, `${capitalised(describeTime(at))}.`].filter(Boolean).join(' ')
   return (
     <Note

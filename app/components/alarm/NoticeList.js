@@ -2,6 +2,7 @@ import ChevronDownIcon from '@mdi/svg/svg/chevron-down.svg'
 import ChevronUpIcon from '@mdi/svg/svg/chevron-up.svg'
 import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { isWaitOrWarning } from '../../api/attention/liveItems'
 import { useServices } from '../../context/ServicesContext'
 import { useGuardedChange } from '../../context/TapGuardContext'
 import useScreenSize from '../../hooks/useScreenSize'
@@ -14,7 +15,7 @@ import Notice from './Notice'
 // Of the window's height.
 const OPEN_SHARE = 0.35
 
-const needsPerson = ({ tone, kind }) => tone === 'alarm' || ['contact', 'wait', 'warning'].includes(kind)
+const needsPerson = item => item.tone === 'alarm' || item.kind === 'contact' || isWaitOrWarning(item)
 
 /** Unless it is compact it names the next gravest, so that two things which need a person are both in view. */
 function FoldButton({ rest, isOpen, isCompact, onPress }) {

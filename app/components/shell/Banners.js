@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { isWaitOrWarning } from '../../api/attention/liveItems'
 import { useAttention, useNotices, usePairedControllers } from '../../hooks/storeQueries'
 import { colors, space } from '../../style/tokens'
 import NoticeList from '../alarm/NoticeList'
@@ -24,8 +25,8 @@ export default function Banners({ alarmId, inViewId, inView, onShow }) {
   const network = useNotices(notices => notices.network)
   const anyPaired = usePairedControllers(paired => paired.length > 0)
 
-  const isOnScreen = ({ kind, controllerId }) =>
-    kind === 'alarm' ? controllerId === alarmId : ['wait', 'warning'].includes(kind) && controllerId === inViewId
+  const isOnScreen = item =>
+    item.kind === 'alarm' ? item.controllerId === alarmId : isWaitOrWarning(item) && item.controllerId === inViewId
   const items = all.filter(item => !isOnScreen(item))
   useEffect(() => inView('screen', all.filter(isOnScreen)))
 
