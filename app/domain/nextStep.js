@@ -51,7 +51,7 @@ export const describeGoal = ({ targetC, sensor }) =>
   `${SENSOR_NAMES[sensor]?.toLowerCase() ?? 'probe'} at ${formatTemperature(targetC)}`
 
 /** Who sets the power in a manual run, unless it is plainly the user. */
-export function describePid({ pid, status, temperatures }) {
+function describePid({ pid, status, temperatures }) {
   if (status.state !== 'manual' || pid?.on === false) return null
   if (!pid) return 'Whether PID is on is unknown.'
   // A tun's drawing has the probe, the target and the power in large figures.

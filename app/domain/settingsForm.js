@@ -63,12 +63,12 @@ function describeBoilingPoint({ boilingPoint, fitted }) {
 
 /** Which fields the form has, from a snapshot. Where settings cannot be read back all are sent, so none is hidden. */
 export function settingsLayoutOf({ status, settings, reportsSettings }) {
-  const isBlind = reportsSettings === false
-  const has = part => isBlind || isFitted(status, part)
+  const isWriteOnly = reportsSettings === false
+  const has = part => isWriteOnly || isFitted(status, part)
   const hasBoilingPoint = status?.features.includes(FEATURES.boilingPoint) === true
   const outlets = OUTLETS.filter(outlet => has(`valve${outlet}`))
   return {
-    isBlind,
+    isWriteOnly,
     sensors: SENSORS.filter(has),
     outlets,
     hasDirections: outlets.length > 1 || spareOutlet(status.fitted, settings) !== null,
@@ -90,6 +90,6 @@ export function describeRedirection(edited, { status, settings }) {
 }
 
 /** The values that must not go unnoticed when a save replaces settings that cannot be read back. */
-export const describeBlindSave = ({ headsValve, bodyValve, boilerMaxC, ventMaxC }) =>
+export const describeWriteOnlySave = ({ headsValve, bodyValve, boilerMaxC, ventMaxC }) =>
   `Save sends every value on this page, including heads by valve ${headsValve}, body by valve ${bodyValve}, ` +
   `a boiler maximum of ${formatTemperature(boilerMaxC)} and a vent maximum of ${formatTemperature(ventMaxC)}.`

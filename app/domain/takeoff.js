@@ -19,7 +19,7 @@ function flowOf({ status, temperatures }) {
 }
 
 /** Why the rate that is set is not what flows, or null. */
-export function takeoffWarning(snapshot) {
+function takeoffWarning(snapshot) {
   const { status, settings } = snapshot
   const { mode, rateMlH, valves, valveTest, run } = status
   if (mode === 'distillation' || !hasProductValve(status) || rateMlH === null || valves.takeoff === null) return null

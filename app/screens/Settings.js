@@ -8,7 +8,7 @@ import LeaveGuard from '../components/forms/LeaveGuard'
 import SettingsFields from '../components/settings/SettingsFields'
 import { useServices } from '../context/ServicesContext'
 import {
-  describeBlindSave,
+  describeWriteOnlySave,
   describeRedirection,
   settingsForm,
   settingsLayoutOf,
@@ -23,7 +23,7 @@ export default function Settings({ route }) {
   const { sessions } = useServices()
   const settings = useSettings(controllerId)
   const layout = useSnapshot(controllerId, settingsLayoutOf)
-  const { isBlind, hasBoilingPoint } = layout
+  const { isWriteOnly, hasBoilingPoint } = layout
   const schema = useMemo(
     () => settingsForm({ hasBoilingPoint, getStatus: () => sessions.snapshot(controllerId).status }),
     [hasBoilingPoint, sessions, controllerId],
@@ -35,7 +35,7 @@ export default function Settings({ route }) {
   const [redirection, setRedirection] = useState(null)
 
   function sendSettings(edited) {
-    const isInForce = !isBlind && isEqual({ ...settings, ...edited }, settings)
+    const isInForce = !isWriteOnly && isEqual({ ...settings, ...edited }, settings)
     return save(() => (isInForce ? { status: 'acked' } : send(edited)))
   }
 
@@ -51,9 +51,9 @@ export default function Settings({ route }) {
       button={{ label: 'Save' }}
       busy={pending !== null}
       reason={reason}
-      notes={<Hint>{isBlind && typedSettings && describeBlindSave(typedSettings)}</Hint>}
+      notes={<Hint>{isWriteOnly && typedSettings && describeWriteOnlySave(typedSettings)}</Hint>}
     >
-      {isBlind && (
+      {isWriteOnly && (
         <Note tone='caution' title='This controller cannot tell its settings'>
           These are what this device last saved, or the defaults. Another device may have changed them, so check each
           one.

@@ -1,5 +1,5 @@
 // Short of two minutes by enough for a system that delivers it a little late.
-export const DEAD_AFTER_MS = 90000
+const DEAD_AFTER_MS = 90000
 
 export const DEAD_WATCH = {
   id: 'dead-watch',

@@ -12,7 +12,7 @@ const RENEW_MS = 4000
 export const LINGER_MS = 15000
 
 /** What changes the line at once. Null for a controller that needs no watch. */
-const gistOf = snapshot =>
+const summaryOf = snapshot =>
   needsWatch(snapshot) ? [snapshot.status?.state, snapshot.connection, snapshot.stopWaiting].join() : null
 
 /**
@@ -26,7 +26,7 @@ const gistOf = snapshot =>
 export function createWatch({ stores, sessions, attention, clock, device }) {
   const { background, notifications, isInFront } = device
   const changes = mitt()
-  const gists = new Map()
+  const summaries = new Map()
   const notifier = createNotifier({ attention, stores, clock, device })
   const hold = createBackgroundHold({ clock, device, onResult: onHoldResult })
   let state = { isNeeded: false, background: background.support, settings: null, test: null }
@@ -60,10 +60,10 @@ export function createWatch({ stores, sessions, attention, clock, device }) {
   }
 
   function note(id) {
-    const gist = stores.controllers.get(id) ? gistOf(sessions.snapshot(id)) : null
-    const isNew = gist !== (gists.get(id) ?? null)
-    if (gist === null) gists.delete(id)
-    else gists.set(id, gist)
+    const summary = stores.controllers.get(id) ? summaryOf(sessions.snapshot(id)) : null
+    const isNew = summary !== (summaries.get(id) ?? null)
+    if (summary === null) summaries.delete(id)
+    else summaries.set(id, summary)
     return isNew
   }
 
@@ -77,8 +77,8 @@ export function createWatch({ stores, sessions, attention, clock, device }) {
   function refresh() {
     if (clock.now() >= testDueAt) endTestWait()
     const now = (refreshedAt = clock.now())
-    for (const id of [...gists.keys()]) note(id)
-    const lines = [...gists.keys()].map(id =>
+    for (const id of [...summaries.keys()]) note(id)
+    const lines = [...summaries.keys()].map(id =>
       describeController(stores.controllers.get(id).name, sessions.snapshot(id)),
     )
     if (testDueAt < Infinity || attention.list().some(({ kind }) => kind === 'test')) lines.push('Testing the alarm')

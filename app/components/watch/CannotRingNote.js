@@ -4,7 +4,7 @@ import Note from '../core/Note'
 
 /** One line during a run, on a phone that hears nothing once it is locked. */
 export default function CannotRingNote({ controllerId }) {
-  const isDeaf = useWatch(({ ringsLocked, background }) => !ringsLocked && background !== 'browser')
+  const cannotRing = useWatch(({ ringsLocked, background }) => !ringsLocked && background !== 'browser')
   const running = useSnapshot(controllerId, ({ status }) => status !== null && isRunning(status.state))
-  return isDeaf && running ? <Note tone='caution' title='No alarm rings while locked' /> : null
+  return cannotRing && running ? <Note tone='caution' title='No alarm rings while locked' /> : null
 }
