@@ -132,6 +132,8 @@ export function createRecorder({
     const open = await openRuns()
     const known = await findRun(status, now)
     for (const run of open) if (run.id !== known?.id) closeLostRun(run)
+    // No status will count the last events of a run that has been cleared.
+    if (tracker?.run.endReason) catchUp.mayHaveMissedRuns()
     hasClosedStaleRuns = true
     tracker = known && createRunTracker(known)
     onPresentRun(presentId())
