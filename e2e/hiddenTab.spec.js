@@ -18,15 +18,17 @@ test.describe('with notifications allowed', () => {
     await app.pair(standIn)
     await app.startRun('Distillation')
     await expect(page).toHaveTitle(USUAL_TITLE)
+    await expect(app.shown('tap-guard')).toHaveCount(0)
 
     await screen.setVisibility('hidden')
     await screen.expectHolds(0)
     standIn.pin('boiler', 44.4)
     await expect(page).toHaveTitle(`Shed still: heating, boiler 44.4 °C · ${USUAL_TITLE}`)
     await page.evaluate(() => {
-      window.changes = 0
+      window.changes = []
       const everything = { subtree: true, childList: true, attributes: true, characterData: true }
-      new MutationObserver(list => (window.changes += list.length)).observe(document.body, everything)
+      const describe = ({ type, attributeName, target }) => [type, attributeName, target.textContent.slice(0, 60)]
+      new MutationObserver(list => window.changes.push(...list.map(describe))).observe(document.body, everything)
     })
     standIn.pin('boiler', 55.5)
     await expect(page).toHaveTitle(/boiler 55\.5 °C/)
@@ -35,7 +37,7 @@ test.describe('with notifications allowed', () => {
     standIn.cause('leak')
     await expect.poll(notifications).toEqual(['Shed still: Water leak'])
     await expect(page).toHaveTitle(/^⚠ Alarm: Shed still · Shed still: emergency/)
-    expect(await page.evaluate(() => window.changes)).toBe(0)
+    expect(await page.evaluate(() => window.changes)).toEqual([])
 
     await screen.setVisibility('visible')
     await expect(app.shown('alarm')).toContainText('Water leak')
