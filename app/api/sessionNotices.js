@@ -108,7 +108,7 @@ export function showRunEndNotice({ controllerId, run, missed }, { stores, notice
       ? describeCondition(run.endCause, settings)
       : describeAlarm({ kind: run.alarm ?? 'unknown', probe: run.alarmProbe })
     show('ended in an emergency', { tone: 'caution', body: [`${title}.`, text].filter(Boolean).join(' ') })
-  } else if (run.endReason === 'completed' && run.missedAim) {
+  } else if (run.missedAim && run.endReason !== 'emergency') {
     show('has ended, and missed its aim', { tone: 'caution', body: run.endCause && describe(run.endCause, settings) })
   } else if (run.endReason === 'completed') show('is complete', { tone: 'good', body })
   else if (missed && !isToldAlready) show('was stopped', { tone: 'info', body, silent: true })

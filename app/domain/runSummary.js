@@ -59,7 +59,7 @@ function causeOf({ endReason, endCause, alarm, alarmProbe }, settings) {
 /** How a stored run ended and why, as `{title, cause}`. */
 export function describeEnd(run, settings) {
   if (!run.endReason) return { title: 'In progress', cause: null }
-  const fellShort = run.endReason === 'completed' && run.missedAim
+  const fellShort = run.missedAim && ['completed', 'user_stop'].includes(run.endReason)
   return {
     title: fellShort ? 'Ended short of its aim' : END_REASON_NAMES[run.endReason],
     cause: causeOf(run, settings),

@@ -240,3 +240,13 @@ test('an emergency that was missed gives the value that tripped it, and a missed
   assert.match(emergency.body, /^Vent condenser too hot\. It reached 77/)
   assert.match(`${missed.tone} ${missed.title} ${missed.body}`, /^caution .* missed its aim The target of 18/)
 })
+
+test('a run that the controller gives up is announced, where a stop by hand is not', async t => {
+  const { end, attention } = await open(t, fakeTimers(t))
+  end({ id: 'a', endReason: 'user_stop', endedAt: 1 })
+  const endCause = { code: 'unanswered', figures: { waitedS: 7200 } }
+  end({ id: 'b', endReason: 'user_stop', endedAt: 2, missedAim: true, endCause })
+  const announced = attention.list().filter(({ tone }) => tone === 'caution')
+  assert.equal(announced.length, 1)
+  assert.match(announced[0].title, /missed its aim/)
+})
