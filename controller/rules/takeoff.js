@@ -138,7 +138,8 @@ export function createTakeoff({ saved, settings, has, emit, vapour, jars, waits 
     /** Counts the second just gone, and returns the ml that left the still in it. */
     countSecond() {
       const isStarved = openValves().length > 0 && !runsFreely() && flowMlH() < drawMlH()
-      starvedS = isStarved && vapour.isPresent() ? starvedS + 1 : 0
+      // A still that is warming up is not short of heat, but one that has gone off the boil still is.
+      starvedS = isStarved && (vapour.isPresent() || starvedS > 0) ? starvedS + 1 : 0
       if (runsFreely() || starvedS >= STARVED_AFTER_S) saved.run.estimated ||= !saved.run.isTun
       if (runsFreely()) return count('takeoff', (flowMlH() * (1 + vapour.unseenS())) / 3600)
 

@@ -100,6 +100,15 @@ for (const pct of [13, 17]) {
   })
 }
 
+test('that warning stays when the still goes off the boil', () => {
+  const rules = boiling({ abv: 20 })
+  rules.do('set_power', { pct: 5 })
+  rules.do('set_rate', { mlH: 1200 })
+  rules.do(...open('takeoff'))
+  rules.pass(1800)
+  assert.deepEqual([rules.conditions(), rules.status().columnC < 60], [['low_heat'], true])
+})
+
 test('nothing is counted for seconds in which the outputs had expired', () => {
   const rules = boiling()
   rules.do('set_rate', { mlH: 3000 })
