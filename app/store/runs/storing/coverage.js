@@ -3,7 +3,8 @@ import { STATUS_EVERY_S } from '../../../../protocol/timing.js'
 // What is known to be complete, as spans of `[from, to]`: run seconds for readings, and `seq` for events. Only the span
 // from the start and the newest one are kept, since catching up reads on from the first until it meets the second.
 
-const READINGS_JOIN_S = 2 * STATUS_EVERY_S - 1
+// Any further apart, and the log may hold a reading between the two that is the double of neither.
+const READINGS_JOIN_S = 1.5 * STATUS_EVERY_S
 
 export const NOTHING_COVERED = { readings: [[-STATUS_EVERY_S, -STATUS_EVERY_S]], events: [[-1, -1]] }
 
