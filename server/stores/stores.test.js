@@ -25,9 +25,15 @@ for (const [name, options, create] of STORES) {
     test('of two writes from the same record, one wins', async t => {
       const store = await create(t)
       assert.equal(await store.read(ID), null)
-      assert.deepEqual(await Promise.all([store.replace(ID, null, 'a'), store.replace(ID, null, 'b')]), [true, false])
-      assert.deepEqual(await Promise.all([store.replace(ID, 'a', 'c'), store.replace(ID, 'a', 'd')]), [true, false])
-      assert.equal(await store.read(ID), 'c')
+      for (const values of [
+        ['a', 'b'],
+        ['c', 'd'],
+      ]) {
+        const before = await store.read(ID)
+        const hasWon = await Promise.all(values.map(value => store.replace(ID, before, value)))
+        assert.deepEqual(hasWon.toSorted(), [false, true])
+        assert.equal(await store.read(ID), values[hasWon.indexOf(true)])
+      }
     })
 
     test('a release is heard', async t => {
