@@ -43,7 +43,8 @@ const EFFECTS = {
   hold_takeoff: ({ on }, { run }) => run?.held === on,
   set_program: ({ program }, { run }) => isEqual(run?.program, program),
   take_over: (args, { mode, run }, { situation }) => mode === 'manual' && run?.id === situation.runId,
-  resume_run: (args, status, { situation }) => hasGoneOn(status) && status.run?.id === situation.runId,
+  // A second power cut leaves the run looking as it did.
+  resume_run: (args, status, { situation }) => (hasGoneOn(status) && status.run?.id === situation.runId) || null,
   continue_run: (args, status, { situation }) => hasGoneOn(status) && situationOf(status).waitId !== situation.waitId,
   // An empty jar keeps its number.
   next_jar: (args, { run }, { situation }) => run?.jar > situation.jar || (situation.isJarEmpty ? null : false),
