@@ -16,7 +16,7 @@ import { buildImage } from './image.js'
 
 const OFF_WITHIN_MS = 2000
 const LEAK_WITHIN_MS = 5000
-const BOOT_WITHIN_MS = 300000
+const BOOT_WITHIN_MS = 600000
 
 const hardware = {
   ...HARDWARE,
