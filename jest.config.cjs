@@ -28,5 +28,5 @@ const as = platform => ({
   moduleNameMapper: { '\\.svg$': 'react-native-svg' },
 })
 
-// An app never exits, so its timers (a toast's, the query cache's) outlive a test.
+// An app never exits, so its timers (the query cache's, for one) outlive a test.
 module.exports = { projects: [as('ios'), as('android')], testTimeout: 240000, forceExit: true }

@@ -17,13 +17,24 @@ export const createQueryClient = () =>
 /** `add(key, work)` does work for the screen now or, while the app is hidden, only the last of each key on its return. */
 export function createFrontQueue() {
   const waiting = new Map()
-  const close = onFrontChange(() => {
+  let isClosed = false
+  const stopListening = onFrontChange(() => {
     if (!isInFront()) return
     const due = [...waiting.values()]
     waiting.clear()
     due.forEach(work => work())
   })
-  return { add: (key, work) => void (isInFront() ? work() : waiting.set(key, work)), close }
+  return {
+    add(key, work) {
+      if (isClosed) return
+      if (isInFront()) work()
+      else waiting.set(key, work)
+    },
+    close() {
+      isClosed = true
+      stopListening()
+    },
+  }
 }
 
 /** The queries of live and stored state: each one's key, and how it is read from the services. */

@@ -76,6 +76,7 @@ export default async function startServices() {
     attention.close,
     startWebApp(services),
     sessions.close,
+    notices.close,
     () => services.queryClient.clear(),
   ]
   return { ...services, close: () => cleanups.forEach(cleanUp => cleanUp()) }

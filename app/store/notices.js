@@ -43,6 +43,7 @@ export function createNotices() {
       if (without(key).length < state.banners.length) change({ banners: without(key) })
     },
     setNetwork: network => change({ network }),
+    close: () => clearTimeout(toastTimer),
     subscribe(listener) {
       changes.on('change', listener)
       return () => changes.off('change', listener)
