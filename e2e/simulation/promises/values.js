@@ -8,7 +8,7 @@ export function judgeValues({ firmware, world, events, promised }) {
   const mustBeFresh = promised('old values never look live')
   const mustBeSo = promised('the screen says what is so')
   const sent = new Map()
-  const runsAskedToStop = new Set()
+  const excusedRuns = new Set()
   let truth
   // The last frame to reach the phone, and the status that it shows: each `{truth, madeAt, relayedAt}`.
   let received
@@ -19,7 +19,7 @@ export function judgeValues({ firmware, world, events, promised }) {
   events.on('phoneReceived', (text, relayedAt) => (received = { ...sent.get(text), relayedAt }))
 
   events.on('command', ({ name, status }) => {
-    if (name === 'stop_run' && status === 'pending') runsAskedToStop.add(shown.truth.run?.id)
+    if (name === 'stop_run' && status === 'pending') excusedRuns.add(shown.truth.run?.id)
   })
 
   function judgeAge({ live }) {
@@ -31,14 +31,17 @@ export function judgeValues({ firmware, world, events, promised }) {
 
   function judgePowerCut(before, { run }) {
     const isCutShort = isRunning(before.state) && before.run.id === run?.id && run.endReason === 'connection_lost'
-    if (!isCutShort || shown.truth.state !== 'stopped' || runsAskedToStop.has(run.id)) return
+    if (!isCutShort || shown.truth.state !== 'stopped' || excusedRuns.has(run.id)) return
     const isTold = world.phone.notices.get().banners.some(({ title }) => title.includes('did not ask'))
     mustBeSo(isTold, 'a power cut passed for a stop that was asked for')
   }
 
+  // With no room to store that a run was on, the app cannot know it on its return.
+  events.on('appKilled', () => shown?.metFullStorage && excusedRuns.add(shown.truth.run?.id))
+
   events.on('status', () => {
     const before = shown
-    shown = received
+    shown = Object.assign(received, { metFullStorage: world.phone.storage.full })
     const snapshot = world.session.snapshot()
     judgeAge(snapshot)
     if (shown.truth.leak) mustBeSo(snapshot.status.leak && snapshot.alarm, 'a leak raised no alarm')
