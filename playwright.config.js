@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test'
-import { availableParallelism } from 'node:os'
 import { findChromium } from './scripts/chromium.js'
 
 export default defineConfig({
@@ -7,7 +6,10 @@ export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: process.env.RESULTS_DIR ?? 'test-results',
   fullyParallel: true,
-  workers: Math.min(3, availableParallelism()),
+  // Much of a test is waiting out the protocol's real times, so even two cores serve three.
+  workers: 3,
+  // One that passes only on its second try is listed as flaky.
+  retries: 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120000,
   expect: { timeout: 20000 },

@@ -36,6 +36,7 @@ export function appOn(page) {
       await page.goto(address)
       await submitPairing(controller, name)
       await expect(page.getByTestId('connection')).toHaveText('Online')
+      await expect(page).not.toHaveURL(/\/add$/)
     },
 
     /** From the Dashboard to a manual run with vapour in the column. */
@@ -56,6 +57,8 @@ export function appOn(page) {
       await fill(values)
       await press('Start')
       await expect(page.getByTestId('mode')).toHaveText(mode)
+      // The address follows the screen a moment later.
+      await expect(page).not.toHaveURL(/\/start$/)
     },
 
     async stopRun() {
