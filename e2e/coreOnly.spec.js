@@ -1,10 +1,11 @@
 import { expect, test } from './support/test.js'
 
 test('a core-only controller runs a program, with an alarm and its reset', async ({ app, standIns }) => {
-  const standIn = await standIns({ coreOnly: true, speed: 300 })
+  // Any faster, and a stall of the test's process is a gap of over a minute, whose energy is not counted.
+  const standIn = await standIns({ coreOnly: true, speed: 60 })
   await app.pair(standIn)
   await app.startRun('Mashing', { 'Pause 1 hold time': 240 })
-  await expect(app.shown('state')).toHaveText('pause 1')
+  await expect(app.shown('state')).toHaveText('pause 1', { timeout: 60000 })
   await expect(app.shown('next-step')).toContainText('Holding 65.0 °C')
   await expect(app.shown('elapsed')).toHaveText(/^(0:[1-5]\d:\d\d|1:\d\d h)$/)
   await expect(app.shown('energy')).toHaveText(/^[12]\.\d\d kWh$/)
