@@ -61,6 +61,8 @@ export async function playScenario(seed) {
     await waitUntilSettled()
     world.session.send('stop_run')
     await waitUntilSettled()
+    // A run time that has leapt, as a skipped pause's does, is recorded only once it has stood for a minute.
+    await pass(SETTLING_MS)
     await referee.conclude()
   } catch (error) {
     events.emit('problem', error.stack)

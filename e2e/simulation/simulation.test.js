@@ -5,7 +5,7 @@ import { BREAKAGES } from './breakages.js'
 import { playSeeds, range } from './play.js'
 
 // The last few have each shown a rare fault.
-const SEEDS = [...range(1, 100), 287, 1078, 1674, 2680, 3375, 5241, 8523]
+const SEEDS = [...range(1, 100), 287, 1078, 1674, 2680, 3375, 5241, 8523, 4113]
 
 test('every promise is kept', async () => {
   const { faults, counts } = await playSeeds(SEEDS, { workers: 2 })

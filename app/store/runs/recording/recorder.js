@@ -142,7 +142,7 @@ export function createRecorder({
   /** Plain readings are written together, unless a graph shows them or no log could replace them after a crash. */
   function canWait({ state, run }) {
     const place = run && [run.id, state, run.eventCount, Math.floor(run.elapsedS / LONGEST_WAIT_S)].join()
-    const isPlain = place === lastPlace
+    const isPlain = place === lastPlace && !run?.endReason
     lastPlace = place
     return isPlain && keepsLog && !isWatched()
   }
