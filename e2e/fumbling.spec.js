@@ -67,7 +67,7 @@ function fumbler({ app, page, finger }) {
     const { name, place } = pick(controls)
     const isScroll = random() < 0.4
     sent.length = 0
-    if (isScroll) await finger.swipe(place, { x: between(-20, 20), y: pick([-1, 1]) * between(60, 200) })
+    if (isScroll) await finger.swipe(place, { x: between(-20, 20), y: pick([-1, 1]) * between(60, 200), flick: true })
     else await finger.doubleTap(place, between(50, 250))
     const after = await controlsAtRest()
 

@@ -16,9 +16,12 @@ test('a scroll that starts on the heater slider scrolls, and a tap or a drag alo
   const sent = commandsSentBy(page)
   const slider = page.getByRole('slider')
   async function scrollFromSlider() {
+    // As low as it goes, so that the page has room to scroll.
+    await slider.evaluate(element => element.scrollIntoView({ block: 'end' }))
     const from = await placeOf(slider, 0.81)
+    const { y } = await slider.boundingBox()
     await finger.swipe(from, { x: 12, y: -120 })
-    await expect.poll(async () => (await placeOf(slider)).y).toBeLessThan(from.y - 50)
+    await expect.poll(async () => (await slider.boundingBox()).y).toBeLessThan(y - 50)
     await expect(app.shown('pending')).toHaveCount(0)
   }
 

@@ -3,6 +3,9 @@ import { test as base } from './test.js'
 
 const SWIPE_STEPS = 8
 
+/** A finger that has rested this long leaves no momentum. */
+const REST_MS = 150
+
 /** The middle of a control, or a place along it, once it is in view and at rest. */
 export async function placeOf(locator, along = 0.5) {
   await locator.tap({ trial: true })
@@ -26,11 +29,13 @@ export async function fingerOn(page) {
       await Promise.all([tap(place), sleep(gapMs).then(() => tap({ x: place.x + 3, y: place.y - 2 }))])
     },
 
-    async swipe(from, { x = 0, y = 0 }) {
+    /** How far a `flick` carries the page depends on the computer's speed, so a plain swipe rests before it lifts. */
+    async swipe(from, { x = 0, y = 0, flick = false }) {
       await touch('touchStart', from)
       for (let step = 1; step <= SWIPE_STEPS; step++) {
         await touch('touchMove', { x: from.x + (x * step) / SWIPE_STEPS, y: from.y + (y * step) / SWIPE_STEPS })
       }
+      if (!flick) await sleep(REST_MS)
       await touch('touchEnd')
     },
   }
