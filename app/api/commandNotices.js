@@ -13,7 +13,7 @@ const uncapitalised = text => text[0].toLowerCase() + text.slice(1)
 /** Tells the user what became of their commands and stops, whichever screen is open. */
 export function showCommandNotices({ id, session, stores, notices }) {
   const { show, dismiss } = bannersAbout(id, { stores, notices })
-  const topicOf = ({ name, args }) => `command/${controlOf(name, args)}/`
+  const topicOf = ({ name, args }) => `command/${controlOf(name, args)}`
   const leftOverIds = new Set()
   let state = stores.lastSeen.get(id)?.state ?? 'idle'
 

@@ -121,7 +121,7 @@ export function createSessionManager({ stores, secrets, archive, notices, newId,
 
     async remove(id) {
       await stores.controllers.remove(id)
-      notices.dismiss(`${id}/`)
+      notices.dismiss(id)
       const stops = stores.stops.all().filter(stop => stop.controllerId === id)
       const commands = stores.commands.all().filter(command => command.controllerId === id)
       await Promise.all([

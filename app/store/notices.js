@@ -19,7 +19,7 @@ export function createNotices() {
     changes.emit('change')
   }
 
-  const without = key => state.banners.filter(banner => !banner.key.startsWith(key))
+  const without = key => state.banners.filter(banner => !`${banner.key}/`.startsWith(`${key}/`))
 
   return {
     get: () => state,
@@ -38,7 +38,7 @@ export function createNotices() {
     markSeen(key) {
       change({ banners: state.banners.map(banner => (banner.key === key ? { ...banner, seen: true } : banner)) })
     },
-    /** Dismisses those whose keys begin with `key`. */
+    /** Keys are paths, and those below `key` go with it. */
     dismiss(key) {
       if (without(key).length < state.banners.length) change({ banners: without(key) })
     },
