@@ -1,3 +1,4 @@
+import moment from 'moment'
 import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
 import { describeCondition, describeRefusal } from '../../protocol/wording/index.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
@@ -79,11 +80,11 @@ const DAY_MS = 86400000
 
 /** A moment in the past: "at 14:05", with its date unless that is today's, and how long ago if that is days. */
 export function describeTime(time) {
-  const date = new Date(time)
-  const clockTime = `at ${date.toLocaleTimeString([], { hour: '2-digit', minute: '2-digit' })}`
-  if (date.toDateString() === new Date().toDateString()) return clockTime
+  const date = moment(time)
+  const clockTime = `at ${date.format('HH:mm')}`
+  if (date.isSame(Date.now(), 'day')) return clockTime
   const days = Math.round((Date.now() - time) / DAY_MS)
-  const dated = `on ${date.toLocaleDateString([], { day: 'numeric', month: 'short' })} ${clockTime}`
+  const dated = `on ${date.format('D MMM')} ${clockTime}`
   return days > 1 ? `${days} days ago, ${dated}` : dated
 }
 

@@ -1,7 +1,8 @@
 import { formatDelta, formatRate, formatSpan, formatTemperature, formatVolume } from './format.js'
 import { capitalised, partName } from './names.js'
 
-const formatDate = ms => new Date(ms).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' })
+const formatDate = ms =>
+  new Date(ms).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short', hourCycle: 'h23' })
 
 export const RUN_ALARMS = {
   manual: {
