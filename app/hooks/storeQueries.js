@@ -30,7 +30,7 @@ export const usePrefs = () => useStoreQuery(storeQueries.prefs())
 export const useAttention = select => useStoreQuery(storeQueries.attention(), select)
 
 /** What this device does while the app is out of sight: see `api/watch/watch.js`. */
-export const useWatch = select => useStoreQuery(storeQueries.watch(), select)
+export const useAlarmWatch = select => useStoreQuery(storeQueries.watch(), select)
 
 export const useNotices = select => useStoreQuery(storeQueries.notices(), select)
 

@@ -7,7 +7,7 @@ import Page from '../components/core/Page'
 import Spinner from '../components/core/Spinner'
 import EventList from '../components/data/EventList'
 import RunGraphs from '../components/data/graphs/RunGraphs'
-import RunActions from '../components/data/RunActions'
+import ExportAndDelete from '../components/data/ExportAndDelete'
 import RunLimitNotice from '../components/data/RunLimitNotice'
 import RunPicker from '../components/data/RunPicker'
 import RunSummary from '../components/data/RunSummary'
@@ -29,7 +29,7 @@ function RunData({ controllerId, run }) {
       <View style={[styles.stack, isWide && styles.wider]}>
         <RunGraphs {...which} />
         {!isWide && <EventList {...which} />}
-        <RunActions controllerId={controllerId} run={run} />
+        <ExportAndDelete controllerId={controllerId} run={run} />
       </View>
     </View>
   )

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { modeName } from '../../domain/labels'
 import { runOutcome, runStartTime, runTitle } from '../../domain/runLabels'
-import useRunActions from '../../hooks/useRunActions'
+import useExportAndDelete from '../../hooks/useExportAndDelete'
 import { MOST_RUNS } from '../../store/runs/storing/runList'
 import { colors, space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
@@ -18,7 +18,7 @@ const counted = ({ length }, kind = '') => `${length} ${kind}${length === 1 ? 'r
 /** Names the `runs` that would go, offers each for export, and takes the answer. */
 export default function RunLimitSheet({ controllerId, runs, onPutOff, onClose }) {
   const { archive } = useServices()
-  const { exporting, deleting } = useRunActions(controllerId)
+  const { exporting, deleting } = useExportAndDelete(controllerId)
   const { data: emptyIds = [], isPending } = useQuery({
     queryKey: ['empty runs', controllerId],
     queryFn: () => archive.listEmptyRuns(controllerId),

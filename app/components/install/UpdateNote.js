@@ -1,13 +1,13 @@
 import { useState, useSyncExternalStore } from 'react'
 import { update } from '../../device/webApp.web'
-import { useWatch } from '../../hooks/storeQueries'
+import { useAlarmWatch } from '../../hooks/storeQueries'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
 
 /** Offers a stored update, but not while a reload would interrupt a watch, and mute its siren until the next tap. */
 export default function UpdateNote() {
   const isReady = useSyncExternalStore(update.subscribe, update.isReady)
-  const isWatching = useWatch(watch => watch.isNeeded)
+  const isWatching = useAlarmWatch(watch => watch.isNeeded)
   const [isBlocked, setBlocked] = useState(false)
   if (!isReady) return null
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useScreenOn } from '../../context/ScreenOnContext'
 import { useServices } from '../../context/ServicesContext'
 import { IDLE_MINUTES } from '../../hooks/screenOn/useDarkView'
-import { usePrefs, useWatch } from '../../hooks/storeQueries'
+import { usePrefs, useAlarmWatch } from '../../hooks/storeQueries'
 import { colors, space } from '../../style/tokens'
 import ActionButton from '../core/ActionButton'
 import AppText from '../core/AppText'
@@ -29,7 +29,7 @@ export default function KeepScreenOnSwitch() {
   const { keepScreenOn } = usePrefs()
   const { lock, darken } = useScreenOn()
   const refusal = REFUSALS[lock]
-  const asleep = useWatch(({ ringsLocked }) => ringsLocked) ? NOT_NEEDED : NOT_HELD
+  const asleep = useAlarmWatch(({ ringsLocked }) => ringsLocked) ? NOT_NEEDED : NOT_HELD
   const withoutLock = keepScreenOn && !refusal ? ASKING : asleep
   const detail = lock === 'held' ? HELD : withoutLock
 

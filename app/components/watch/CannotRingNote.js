@@ -1,10 +1,10 @@
 import { isRunning } from '../../../protocol/states'
-import { useSnapshot, useWatch } from '../../hooks/storeQueries'
+import { useSnapshot, useAlarmWatch } from '../../hooks/storeQueries'
 import Note from '../core/Note'
 
 /** One line during a run, on a phone that hears nothing once it is locked. */
 export default function CannotRingNote({ controllerId }) {
-  const cannotRing = useWatch(({ ringsLocked, background }) => !ringsLocked && background !== 'browser')
+  const cannotRing = useAlarmWatch(({ ringsLocked, background }) => !ringsLocked && background !== 'browser')
   const running = useSnapshot(controllerId, ({ status }) => status !== null && isRunning(status.state))
   return cannotRing && running ? <Note tone='caution' title='No alarm rings while locked' /> : null
 }

@@ -1,13 +1,13 @@
 import BellRingOutlineIcon from '@mdi/svg/svg/bell-ring-outline.svg'
 import { useState } from 'react'
 import { summariseChecks } from '../../domain/watchChecks'
-import { useWatch } from '../../hooks/storeQueries'
+import { useAlarmWatch } from '../../hooks/storeQueries'
 import ListRow from '../core/ListRow'
 import WatchSheet, { WATCH_TITLE } from './WatchSheet'
 
 /** Says whether an alarm reaches this device out of sight, and opens the details. */
 export default function WatchRow() {
-  const summary = useWatch(summariseChecks)
+  const summary = useAlarmWatch(summariseChecks)
   const [isOpen, setOpen] = useState(false)
   return (
     <>

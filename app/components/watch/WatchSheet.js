@@ -4,7 +4,7 @@ import { useGuardedChange } from '../../context/TapGuardContext'
 import { openSettings } from '../../device/notifications'
 import { describeTime } from '../../domain/labels'
 import { listChecks } from '../../domain/watchChecks'
-import { useWatch } from '../../hooks/storeQueries'
+import { useAlarmWatch } from '../../hooks/storeQueries'
 import useNow from '../../hooks/useNow'
 import ActionButton from '../core/ActionButton'
 import Note from '../core/Note'
@@ -24,7 +24,7 @@ function Countdown({ dueAt, isBrowser }) {
 /** What this device does about an alarm while the app is out of sight, how to mend it, and a way to try it. */
 export default function WatchSheet({ onClose }) {
   const { watch } = useServices()
-  const state = useWatch()
+  const state = useAlarmWatch()
   const { dueAt, missedAt } = state.test ?? {}
   const mend = ({ page }) => (page ? openSettings[page]() : watch.askPermission())
   useGuardedChange(dueAt)

@@ -15,7 +15,7 @@ export async function exportRun(archive, controllerId, runId, decimalComma = wri
 }
 
 /** Two mutations that say so when they fail: `exporting` takes `{runId, decimalComma}`, and `deleting` a list of ids. */
-export default function useRunActions(controllerId) {
+export default function useExportAndDelete(controllerId) {
   const { archive, notices } = useServices()
   const action = (done, mutationFn) => ({
     mutationFn,

@@ -3,13 +3,13 @@ import TrayArrowUpIcon from '@mdi/svg/svg/tray-arrow-up.svg'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { runTitle } from '../../domain/runLabels'
-import useRunActions, { writesDecimalComma } from '../../hooks/useRunActions'
+import useExportAndDelete, { writesDecimalComma } from '../../hooks/useExportAndDelete'
 import ActionButton from '../core/ActionButton'
 import ConfirmSheet from '../core/ConfirmSheet'
 import Row from '../core/Row'
 
-export default function RunActions({ controllerId, run }) {
-  const { exporting, deleting } = useRunActions(controllerId)
+export default function ExportAndDelete({ controllerId, run }) {
+  const { exporting, deleting } = useExportAndDelete(controllerId)
   const [runToDelete, setRunToDelete] = useState(null)
 
   return (
