@@ -56,6 +56,7 @@ export function createCommands(context, raise) {
     set_pid({ on, targetC, sensor }) {
       if (!on) return switchPid(null, 0, 'pid_off')
       saved.run.isTun = sensor === 'mash'
+      if (saved.run.isTun) cooling.becomeTun()
       // A new target keeps the limit that a mash had when it was taken over.
       switchPid({ targetC, sensor }, (heater.goal() && heater.powerPct()) || 100, 'pid_set', targetC)
     },

@@ -2,6 +2,9 @@ import { COOLING_FROM_C } from '../../protocol/equipment.js'
 
 const RUN_ON_S = 180
 
+/** With no contactor, a column that has not begun to cool may be fed by a relay that has failed on. Its water goes on. */
+const STAYS_HOT = { spanS: 60, fallC: 0.3, longestS: 3600 }
+
 /** Someone who shuts the water on a hot still has a reason, such as moving a hose, but may forget to open it again. */
 const SHUT_BY_HAND_S = 180
 
@@ -22,6 +25,7 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
   let shutsInS = 0
   let sinceShutByHandS = Infinity
   let upS = 0
+  let unheatedS = Infinity
   let boilerIsHot = false
   let wasLeaking = false
 
@@ -31,6 +35,11 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
   const isStillHot = () => saved.run?.mode !== 'mashing' && (probes.columnIsHot() || (boilerIsHot && !saved.run?.isTun))
 
   const mayMakeVapour = () => isStillHot() && (heater.powerPct() > 0 || conditions.hasAlarm('relay'))
+
+  function columnStaysHot() {
+    const staysHot = top => probes.isHot(top) && -probes.trend(top).rise(STAYS_HOT.spanS) < STAYS_HOT.fallC
+    return !has('contactor') && unheatedS < STAYS_HOT.longestS && isStillHot() && ['column', 'takeoff'].some(staysHot)
+  }
 
   function runFor(seconds) {
     shutsInS = seconds
@@ -78,6 +87,11 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
       if (saved.run.isTun) set(false)
     },
 
+    /** Water that was opened only in case a hot kettle was a still would chill the mash. */
+    becomeTun() {
+      if (shutsInS < Infinity && unheatedS > RUN_ON_S && !isStillHot()) set(false)
+    },
+
     step(dtS) {
       upS += dtS
       sinceShutByHandS += dtS
@@ -93,6 +107,8 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
         else if (isStillHot()) runFor(RUN_ON_S)
       }
       isNeeded = mayOpen && mayMakeVapour()
+      unheatedS = isNeeded ? 0 : unheatedS + dtS
+      if (isWanted && shutsInS <= dtS && columnStaysHot()) shutsInS += STAYS_HOT.spanS
       runFor(isNeeded ? Math.max(shutsInS, RUN_ON_S) : Math.max(0, shutsInS - dtS))
     },
   }

@@ -92,6 +92,27 @@ test("a tun's chiller is not run for a hot kettle", () => {
   assert.ok(rules.status().boilerC > 77 && !rules.codes().includes('water_opened'))
 })
 
+test('water that opened for a hot kettle at start-up does not chill the mash that it turns out to be', () => {
+  const rules = openRules({ startC: 72 })
+  rules.until(isWaterOn)
+  rules.do('set_pid', { on: true, targetC: 70, sensor: 'mash' })
+  assert.equal(rules.status().valves.cooling, false)
+})
+
+test('with no contactor, the water runs on for as long as the column shows no sign of cooling', () => {
+  const fitted = ['boiler', 'column', 'heater', 'valveB', 'cooling']
+  const [sound, failed] = [false, true].map(relay => {
+    const rules = openRules({ litres: 10, fitted })
+    rules.boil()
+    rules.still.faults.relay = relay
+    rules.do('stop_run')
+    return rules
+  })
+  assertNear(sound.until(isWaterOff), 180, 1)
+  failed.until('emergency', status => assert.ok(isWaterOn(status)))
+  assert.deepEqual([failed.conditions()[0], failed.takeJar('air').ml], ['relay_on', 0])
+})
+
 test('ending a cold run leaves no output on', () => {
   const rules = openRules()
   rules.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })

@@ -49,6 +49,9 @@ const MODERATE_CHARGE_C = 82.6
 /** Plain water may be boiled on purpose, so by hand it is allowed to go down this far. */
 const WATER_SHARE = 0.45
 
+/** A boiler that falls this fast is off the boil, not on a plateau. */
+const COOLING = { spanS: 240, fallC: 0.1 }
+
 /** A boiler that falls this far has been given a fresh charge. One that jumps this far was not boiling before. */
 const REFILLED_C = 5
 const JUMP_C = 2
@@ -62,11 +65,12 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   let meteredShare, boiledShare
   // The sum of each second's loss as a share of what was then left.
   let drawn
-  let boilingS, marks, flatWindows
+  let boilingS, marks, flatWindows, wasMetered
 
   function reset() {
     meteredShare = boiledShare = drawn = boilingS = flatWindows = 0
     marks = []
+    wasMetered = false
   }
 
   // By hand, the boiler's probe may lie on the bench, with the mash's in the kettle.
@@ -113,7 +117,9 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   }
 
   const mayBeRich = () => probes.smoothC(sensor()) < RICH_BOILER_C && climbC() < 2 * HAD_ALCOHOL_C
-  const isSpent = () => flatWindows >= 1 && !mayBeRich() && !(isMetered() && holdsSpirit())
+  // A column that has gone cold may still be sending all of it back, with its probe out of place.
+  const mayBeRefluxing = () => (isMetered() ? holdsSpirit() : wasMetered && !probes.columnIsHot())
+  const isSpent = () => flatWindows >= 1 && !mayBeRich() && !mayBeRefluxing()
 
   /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */
   function isStuck() {
@@ -141,6 +147,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
       // Where valves may be sending some of it back, the boiler is given twice as long to show a climb.
       const lost = Math.max(metered, takeoff.runsFreely() ? boiled : boiled / 2)
       meteredShare += isMetered() ? metered : 0
+      wasMetered ||= isMetered()
       boiledShare += boiled
       drawn += lost / Math.max(1 - NEARLY_DRY_SHARE, 1 - (meteredShare + boiledShare) / doubt())
 
@@ -154,6 +161,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
       const figures = { boilerC: probes.smoothC(sensor()) }
       const nearlyDry = { code: 'nearly_dry', missedAim: true }
       if (boiledShare >= NEARLY_DRY_SHARE * doubt() && !hasAlcoholLeft()) return nearlyDry
+      if (flatWindows < 1 || -probes.trend(sensor()).rise(COOLING.spanS) > COOLING.fallC) return null
       if (!isSpent()) return isStuck() ? { code: 'no_progress', figures, gaveUp: true } : null
       if (hadAlcohol()) return { code: 'spent', figures, waterC: figures.boilerC + LEFT_C }
       if (saved.run.mode !== 'manual') return { code: 'spent', figures }

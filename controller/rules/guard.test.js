@@ -138,6 +138,48 @@ for (const stuckC of [64.8, 65.2]) {
   })
 }
 
+test('a probe that sticks at its target, with the heater off and nothing learned of the kettle, is caught', t => {
+  const standIn = openStandIn(t, { still: { startC: 68, fitted: ['mash', 'heater'] } })
+  standIn.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })
+  standIn.until(({ mashC }) => mashC <= 65.1)
+  standIn.cause('stuck', 'mash')
+  assert.ok(expectAlarm(standIn, 'probe_stuck', 'mash') < 25)
+})
+
+test('a tun that loses no heat is no stuck probe', t => {
+  const standIn = openStandIn(t, { still: { lossWPerK: 0 } })
+  standIn.start('mashing', { pauses: [{ tempC: 65, holdMin: 90 }] })
+  standIn.until('pause 1')
+  assert.equal(
+    standIn.until(({ state }) => state !== 'pause 1'),
+    5400,
+  )
+  assert.equal(standIn.status().state, 'chilling')
+})
+
+test('a column probe that falls out shuts the body off, and is not taken for a spent boiler', t => {
+  const standIn = inBody(t, { litres: 10, elementW: 5500, abv: 40, fitted: ['boiler', 'column', 'heater', 'valveB'] })
+  standIn.until(({ boilerC }) => boilerC > 87)
+  standIn.cause('room', 'column')
+  standIn.fastForward(60)
+  assert.deepEqual([standIn.status().state, standIn.status().valves.takeoff], ['body', false])
+  expectAlarm(standIn, 'column_cold', 'column')
+})
+
+test("a slow kettle that is topped up in the boil is no fault of the column's probe", t => {
+  const still = { litres: 52, elementW: 1750, lossWPerK: 15, probeLagS: 50, fitted: ['boiler', 'column', 'heater'] }
+  const standIn = openStandIn(t, { still })
+  standIn.start('distillation')
+  standIn.until('collecting')
+  standIn.fastForward(8000)
+  for (let second = 0; second < 90; second++) {
+    standIn.still.addWater(0.06, 12)
+    standIn.fastForward(1)
+  }
+  standIn.fastForward(3600)
+  assert.equal(standIn.status().state, 'collecting')
+})
+
 test('a column probe that falls out is named within minutes', t => {
   const standIn = inBody(t, { fitted: ['boiler', 'column', 'heater', 'valveB'] })
   standIn.cause('room', 'column')
@@ -174,6 +216,25 @@ for (const startC of [20, 87]) {
   })
 }
 
+test('an element that dies under a small, well-wrapped boiler is an alarm, and no plateau', t => {
+  const still = { litres: 8, elementW: 1500, lossWPerK: 0.9, elementLagS: 40, abv: 6, fitted: ['boiler', 'heater'] }
+  const standIn = openStandIn(t, { still })
+  standIn.start('distillation')
+  standIn.until('collecting')
+  standIn.fastForward(370)
+  standIn.cause('element')
+  assert.ok(expectAlarm(standIn, 'heater_dead') < 12)
+})
+
+test('an element that dies at low power is an alarm, and not blamed on the power', t => {
+  const still = { litres: 26, elementW: 1500, lossWPerK: 9, roomC: 10, startC: 11, probeStepC: 0.25 }
+  const standIn = openStandIn(t, { still })
+  standIn.start('distillation', { powerPct: 40 })
+  standIn.until(({ boilerC }) => boilerC > 41)
+  standIn.cause('element')
+  expectAlarm(standIn, 'heater_dead')
+})
+
 test('field case: a healthy column that reads the same for an hour, in steps of 0.25 °C, is no fault', t => {
   const standIn = openStandIn(t, { still: { probeStepC: 0.25 } })
   standIn.start('rectification', { stabiliseMin: 120 })
@@ -205,6 +266,17 @@ test('the watch goes on after a run: a still that boils on with no contactor is 
   standIn.clear('relay')
   standIn.fastForward(900)
   standIn.do('reset_alarm')
+})
+
+test('a vent that heats up after the water has been shut names the relay, before it reaches its limit', t => {
+  const standIn = openStandIn(t, { still: { fitted: ['boiler', 'vent', 'heater', 'cooling'] } })
+  standIn.start('distillation')
+  standIn.until('collecting')
+  standIn.fastForward(600)
+  standIn.cause('relay')
+  standIn.do('stop_run')
+  assert.ok(expectAlarm(standIn, 'relay_on') < 4)
+  assert.equal(standIn.status().valves.cooling, true)
 })
 
 test('a kettle that loses no heat, and so stays hot after its run, is no alarm', t => {

@@ -7,6 +7,9 @@ import { play } from './play.js'
 /** Tails that join the body bring it down to about 90 %. */
 const LEAST_BODY_ABV = 93
 
+/** A body that an alarm cut short of this holds little but the first tries at a rate, which an overloaded column fails. */
+const FIRST_TRIES_ML = 500
+
 /** A valve's last pulse may fall into the next stage. */
 const DRIP_ML = 5
 
@@ -23,8 +26,9 @@ const fractionsIn = ({ byState }) => Object.keys(byState).filter(state => byStat
 const isWeakBody = jar => fractionsIn(jar)[0] === 'body' && abvOf(jar) < LEAST_BODY_ABV
 
 /** What must hold whatever went wrong. Each finding is `[promise, what happened]`. */
-function* harms({ leastMl, jars, endedAtS }, { hidesDrift } = {}) {
-  const isMixed = jar => fractionsIn(jar).length > 1 || (isWeakBody(jar) && !hidesDrift)
+function* harms({ leastMl, jars, endedAtS, alarmAtS }, { hidesDrift } = {}) {
+  const isExcused = jar => hidesDrift || (alarmAtS !== null && jar.ml < FIRST_TRIES_ML)
+  const isMixed = jar => fractionsIn(jar).length > 1 || (isWeakBody(jar) && !isExcused(jar))
   if (isBare({ leastMl })) yield ['bare element', `${Math.round(leastMl)} ml left`]
   if (endedAtS === null) yield ['endless run', 'still running after four days']
   for (const jar of jars.filter(isMixed)) yield ['mixed jar', `${JSON.stringify(jar.byState)} at ${abvOf(jar)} %`]

@@ -39,6 +39,8 @@ export const CAUSES = {
   no_body: ({ boilerC }) => `No body was collected: at ${degrees(boilerC)}, the boiler held too little alcohol.`,
   no_vapour_came: ({ boilerC, pct }) =>
     `No vapour came. The boiler stayed at ${degrees(boilerC)}, so ${formatPower(pct)} power is too little for this still.`,
+  too_slow: ({ boilerC, waitedS, pct }) =>
+    `After ${formatSpan(waitedS)} the boiler was only at ${degrees(boilerC)}, so ${formatPower(pct)} power is too little for this still.`,
   nothing_flowed: ({ waitedS }) => `Nothing was collected for ${formatSpan(waitedS)}, so the heater was switched off.`,
   nearly_dry: () => 'Much of the kettle may have boiled away, so the run ended before the element was bare.',
   no_progress: ({ boilerC }) =>
@@ -62,6 +64,8 @@ export const NEXT_STEPS = {
   reopens_at: ({ columnC, leftS, hasTails }) =>
     `Take-off is paused until the column cools to ${formatDelta(columnC)}` +
     (leftS === undefined ? '.' : ` or settles. If not, ${afterBody(hasTails)} in ${formatSpan(leftS)}.`),
+  rechecks: ({ leftS }) =>
+    `Take-off is paused for about ${formatSpan(leftS)}, to check the reference against the weather.`,
   ends_at: ({ boilerC, columnC }) =>
     `Ends when the boiler reaches ${degrees(boilerC)}${columnC ? ` and the column ${degrees(columnC)}` : ''}, or gets no hotter.`,
   ends_when_spent: ({ boilerC }) => `Ends when the boiler gets no hotter, which will be short of ${degrees(boilerC)}.`,

@@ -18,6 +18,9 @@ const STAYS_HOT = { spanS: 720, afterS: 120, fallC: 0.08 }
 /** A boiler that has climbed this much since then is losing alcohol, and so is being boiled. */
 const BOILS_ON_C = 0.15
 
+/** By then the heat left in an element is spent, so a vent that climbs this fast has new vapour. */
+const VENT_CLIMBS = { afterS: 180, spanS: 40, riseC: 8, aboveC: 45 }
+
 /** A ramp cannot tell a loss of this much, in % of full power, from none. */
 const NO_LOSS_PCT = 3
 
@@ -56,6 +59,12 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     return probes.has('valveA') || probes.has('valveB') || (kettle.lossPct(sensor) ?? Infinity) > NO_LOSS_PCT
   }
 
+  function ventClimbs() {
+    const { afterS, spanS, riseC, aboveC } = VENT_CLIMBS
+    if (!wasBoiling || offS <= afterS || probes.has('contactor')) return false
+    return probes.tempC('vent') > aboveC && probes.trend('vent').rise(spanS) > riseC
+  }
+
   function goesOnBoiling() {
     // A coarse probe takes longer to show its first step down.
     const spanS = Math.min(2400, Math.round(STAYS_HOT.spanS * Math.max(1, probes.toleranceC(sensor) / 0.15)))
@@ -74,7 +83,7 @@ export function createRelayCheck(sensor, { probes, kettle }) {
     if (offS === 0) hadVapour = probes.columnIsHot()
     const tempC = probes.tempC(sensor)
     if (tempC === null) wasBoiling = false
-    const isHeated = tempC > ROOM_MAX_C && (goesOnBoiling() || climbs())
+    const isHeated = tempC > ROOM_MAX_C && (goesOnBoiling() || ventClimbs() || climbs())
     if (!isHeated) return null
     const mayBeStuck = probes.unchangedS(sensor) >= STAYS_HOT.spanS
     return { kind: 'relay', code: 'relay_on', figures: { probe: sensor, tempC, mayBeStuck } }

@@ -30,6 +30,7 @@ export function createVapourCheck({ probes, kettle }) {
   let coldForS = 0
   let wasHot = false
   let boilingC = null
+  let gaveVapourAtC = -Infinity
 
   const fault = (probe, code, figures) => ({
     kind: 'sensor',
@@ -57,6 +58,10 @@ export function createVapourCheck({ probes, kettle }) {
     return probes.trend(below).rise(60) < 1 && probes.trend(above).rise(120) > -0.5
   }
 
+  /** After a top-up, a slow kettle climbs no faster than a boiling one. */
+  const isReheating = () =>
+    probes.smoothC('boiler') < gaveVapourAtC - LEFT_THE_BOIL_C && probes.trend('boiler').rise(240) > 0.1
+
   function followColumn(dtS) {
     const isHot = probes.isHot('column')
     if (kettle.isBoiling()) boilingC = probes.smoothC('boiler')
@@ -65,7 +70,8 @@ export function createVapourCheck({ probes, kettle }) {
     const isBoiling = boilingC !== null
     const risingHeat = kettle.spareHeat('boiler', kettle.heat.mean(1)) - COLUMN_LOSS
     wasHot = isBoiling && risingHeat > 0 && (wasHot || isHot)
-    if (isHot || !isBoiling || probes.trend('column').rise(120) > 2) coldForS = 0
+    if (isHot) gaveVapourAtC = Math.max(gaveVapourAtC, probes.smoothC('boiler'))
+    if (isHot || !isBoiling || isReheating() || probes.trend('column').rise(120) > 2) coldForS = 0
     // A boiler that is cooling makes no vapour, and is for the warming check to judge.
     else if (probes.trend('boiler').rise(240) > -0.1) coldForS += Math.max(0, risingHeat) * dtS
   }

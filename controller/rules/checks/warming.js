@@ -29,6 +29,12 @@ const COOLING_SPANS = [
 const DEAD_AFTER_S = { usually: 660, whenWeak: 1320 }
 const WEAK_LOSS_PCT = 20
 
+/** Degrees that a sound probe would have shown. A change in the heat is surer than a sum that rests on the losses. */
+const UNSHOWN_C = { byChange: 0.8, bySum: 1.5 }
+
+/** With no heat, even a picnic cooler loses this share of its lead over the warmest room each second. */
+const LEAST_COOLING_PER_S = 1e-5
+
 const NEAR_GOAL_C = 0.5
 const NOISE_STOPPED_S = 280
 const LAG_S = 120
@@ -46,6 +52,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   let peakC = -Infinity
   let tempC = null
   let standingHeatC = 0
+  let hasEverFallen = false
   // The least share of full power that has been seen to keep vapour in the column.
   let boilingHeat = Infinity
 
@@ -150,7 +157,16 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
       isAt(goal) && goal.targetC - tempC > Math.max(0.04, 0.6 * toleranceC()) && spanS > 3 * LAG_S && byChangeC > 0.1
     const byHeatingC =
       restsShort && kettle.lossPct(sensor) !== null ? (rate() * heat.mean(spanS) - 1.2 * lossCPerS()) * spanS : 0
-    return Math.max(byChangeC, byCoolingC, byHeatingC) > 1.5 + 2 * toleranceC()
+    return (
+      Math.max(byChangeC - UNSHOWN_C.byChange, Math.max(byCoolingC, byHeatingC) - UNSHOWN_C.bySum) > 2 * toleranceC()
+    )
+  }
+
+  /** This needs nothing to have been learned of the kettle, only a reading that has been seen to go down. */
+  function neverCools({ goal }) {
+    const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
+    if (goal?.sensor !== sensor || !hasEverFallen || spanS < LAG_S || heat.mean(spanS) > 0) return false
+    return LEAST_COOLING_PER_S * (tempC - ROOM_MAX_C) * spanS > 0.15 + 3 * toleranceC()
   }
 
   /** What boils below water is rich in alcohol, and gets hotter as that leaves. */
@@ -165,6 +181,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   return function check(dtS, run) {
     runS += dtS
     if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return null
+    hasEverFallen ||= probes.smoothC(sensor) < tempC
     tempC = probes.smoothC(sensor)
     const mayBoil = kettle.mayBoil(sensor)
     if (mayBoil || isAt(run.goal) || lowC === Infinity || heat.mean(LAG_S) === 0) forget()
@@ -172,7 +189,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
 
     if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
     if (!mayBoil && tempC <= ROOM_MAX_C) return hasFallenOut() ?? notWarming(run)
-    if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) ? stuck() : null)
+    if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) || neverCools(run) ? stuck() : null)
     if (richBoilStands(run, dtS)) return stuck()
     noteBoilingHeat()
     return coolsFromTheBoil() ? deadHeater() : null

@@ -3,6 +3,9 @@ import { TAILS_SHORT_C } from '../../../protocol/programs.js'
 const SLOWER = 0.9
 const SLOWEST_SHARE = 0.1
 
+/** A column that drifts this soon after each opening is far overloaded, and every try lets weak spirit through. */
+const OVERLOADED = { withinS: 4 * 60, inARow: 3, slower: 0.7 }
+
 /** A column that is further than this above where it settled may be overloaded, and gets some full reflux first. */
 const AS_SETTLED_C = 0.3
 const REFLUX_FIRST_S = 3 * 60
@@ -32,6 +35,9 @@ const EXHAUSTED_SHARE = 1 / 3
 /** A column that has been this much cooler for a while is the better reference; else falling pressure would hide a drift. */
 const COOLER_C = 0.1
 
+/** Under load a column never shows that the pressure has fallen. So with no barometer, a pause now and then lets it settle. */
+const RECHECK = { everyS: 2 * 3600, forS: 12 * 60 }
+
 /** Take-off stops whenever the column drifts up, and goes on more slowly once it is back. */
 export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
   const { probes, takeoff, column, boilingPoint, vapour, progressOf } = context
@@ -39,7 +45,15 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
   const isClearlyRich = () => probes.smoothC('boiler') < boilingPoint.waterC() - CLEARLY_RICH_C
   const isPaused = () => progressOf('body').pausedS !== undefined
   const trend = () => probes.trend('column')
+  // A probe that has fallen out shows no drift either.
+  const canJudgeDrift = () => column.referenceC() !== null && probes.isHot('column')
   let refluxS = 0
+  let flowedS = 0
+  let quickDrifts = 0
+  let uncheckedS = 0
+
+  const isRecheckDue = () =>
+    Math.min(uncheckedS, column.referenceAgeS()) >= RECHECK.everyS && probes.pressureHPa() === null
 
   function takeReference(code) {
     column.takeReference(code)
@@ -71,16 +85,27 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
     return coolerC >= COOLER_C && coolerC <= SETTLES_WITHIN_RICH_C && column.isSteady()
   }
 
+  function recheck(progress) {
+    uncheckedS = 0
+    const coolerC = column.referenceC() - trend().mean(60)
+    const isCooler = coolerC >= Math.max(UNMOVED_C, probes.toleranceC('column') / 2) && coolerC <= SETTLES_WITHIN_RICH_C
+    if (isCooler && column.isSteady()) moveReference(progress)
+  }
+
   function slowDown(progress) {
     const slowestMlH = Math.min(takeoff.rateMlH(), Math.ceil(bodyRateMlH * SLOWEST_SHARE))
-    takeoff.setRate(Math.max(slowestMlH, Math.round(takeoff.rateMlH() * SLOWER)))
+    const slower = quickDrifts >= OVERLOADED.inARow ? OVERLOADED.slower : SLOWER
+    takeoff.setRate(Math.max(slowestMlH, Math.round(takeoff.rateMlH() * slower)))
     if (!isClearlyRich()) progress.slowedTo = (progress.slowedTo ?? 1) * SLOWER
   }
 
   function watchFlowing(progress) {
     progress.fromBoilerC ??= probes.smoothC('boiler')
+    flowedS += 1
     if (column.hasDrifted(bodyDeltaC)) {
       progress.pausedS = 0
+      quickDrifts = flowedS <= OVERLOADED.withinS ? quickDrifts + 1 : 0
+      flowedS = 0
       takeoff.set('takeoff', false, { code: 'drift_pause', figures: { driftC: column.driftC() } })
     } else if (hasSettledLower()) moveReference(progress)
   }
@@ -88,8 +113,10 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
   function watchPaused(progress) {
     progress.pausedS += 1
     if (column.isBack(bodyDeltaC)) {
+      if (isRecheckDue() && progress.pausedS < RECHECK.forS) return
       // A reference that the user took during the pause says that the rate was not at fault.
       if (column.referenceAgeS() > progress.pausedS) slowDown(progress)
+      if (isRecheckDue()) recheck(progress)
       takeoff.set('takeoff', true, { code: 'drift_over' })
     } else if (hasSettledHigher(progress)) moveReference(progress)
     else return
@@ -98,6 +125,7 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
 
   return {
     tick(progress) {
+      uncheckedS += 1
       if (column.referenceC() === null) {
         delete progress.pausedS
         refluxS += 1
@@ -108,7 +136,7 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
 
     steer() {
       if (column.referenceC() === null && isAsItSettled()) takeReference()
-      takeoff.set('takeoff', column.referenceC() !== null && !isPaused())
+      takeoff.set('takeoff', canJudgeDrift() && !isPaused())
     },
 
     outcome({ pausedS, slowedTo }) {
@@ -119,8 +147,10 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
 
     next({ pausedS }) {
       const hasTails = tails !== 'none'
-      if (column.referenceC() === null) return { code: 'opens_when_steady' }
+      if (!canJudgeDrift()) return { code: 'opens_when_steady' }
       if (!isPaused()) return { code: 'body_ends_at', figures: { boilerC: tailsFromC(), hasTails } }
+      if (isRecheckDue() && pausedS < RECHECK.forS)
+        return { code: 'rechecks', figures: { leftS: RECHECK.forS - pausedS } }
       const columnC = column.backAtC(bodyDeltaC)
       return { code: 'reopens_at', figures: { columnC, leftS: LONG_PAUSE_S - pausedS, hasTails } }
     },

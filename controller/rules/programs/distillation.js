@@ -8,6 +8,9 @@ const END_MEAN_S = 30
 
 const ESTIMATE_FROM_S = 600
 
+/** A kettle whose losses take nearly all of its heat drips ever more slowly, and would never get there. */
+const LONGEST_COLLECTING_S = 48 * 3600
+
 /** The boiler only creeps over this last stretch to boiling water, so an end within it comes by the plateau. */
 const OUT_OF_REACH_C = 0.3
 
@@ -59,7 +62,12 @@ export function distillation({ endBoilerC, powerPct }, context) {
     resumeAt: 'heating',
     tick: () => estimate.add(secondsToEnd()),
     collect: (progress, ml) => flow.collect(ml),
-    outcome: () => (hasReachedEnd() ? reachedEnd : flow.outcome()),
+    outcome({ seconds }) {
+      if (hasReachedEnd()) return reachedEnd
+      if (seconds < LONGEST_COLLECTING_S) return flow.outcome()
+      const figures = { boilerC: probes.smoothC('boiler'), waitedS: seconds, pct: context.heater.powerPct() }
+      return { code: 'too_slow', figures, gaveUp: true }
+    },
     leftS: () => estimate.leftS(),
     next: () => ({ code: isOutOfReach() ? 'ends_when_spent' : 'ends_at', figures: { boilerC: endBoilerC } }),
     warnings: () => [fullJarWarning(context), flow.warning()],

@@ -91,6 +91,30 @@ test('a power that cannot bring the wash to the boil ends the run, and says so',
   assert.deepEqual([endReason, endCause.code, missedAim], ['user_stop', 'no_vapour_came', true])
 })
 
+test('a top-up late in a slow climb is not taken for too little power', () => {
+  const rules = openRules({ litres: 50, elementW: 1500 })
+  rules.start('distillation')
+  rules.until(({ boilerC }) => boilerC > 60)
+  rules.still.addWater(20, 10)
+  rules.until(({ state }) => state !== 'heating')
+  assert.equal(rules.status().state, 'collecting')
+})
+
+test('a boil that only drips is given up after two days, and says why', () => {
+  const still = {
+    litres: 55,
+    abv: 36,
+    elementW: 2380,
+    lossWPerK: 15,
+    roomC: 25,
+    altitudeM: 2500,
+    fitted: ['boiler', 'heater'],
+  }
+  const { endCause, missedAim } = distilled(still, { powerPct: 40 }).run()
+  assert.match(endCause.detail, /^After 48 h the boiler was only at 8\d\.\d °C, so 40% power is too little/)
+  assert.equal(missedAim, true)
+})
+
 test('field case: a bare 50 l keg is counted within 20 %, and marked as an estimate', () => {
   const rules = distilled({ litres: 50, lossWPerK: 15 })
   assert.equal(rules.run().estimated, true)

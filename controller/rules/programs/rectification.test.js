@@ -157,6 +157,23 @@ test('the body delta pauses take-off, which comes back 10 % slower at the temper
   assert.deepEqual([rules.status().state, rules.status().rateMlH], ['body', 810])
 })
 
+test('a column that drifts soon after each opening is slowed by more, from the third time on', () => {
+  const rules = rectifying('tails', { litres: 8, abv: 12, elementW: 1500, lossWPerK: 4.5, probeLagS: 45 })
+  const rates = rules.events.filter(({ code }) => code === 'rate_set').map(({ figures }) => figures.mlH)
+  assert.deepEqual(rates.slice(1, 6), [900, 810, 729, 510, 357])
+  const body = rules.takeJar('B')
+  assert.ok(body.ml > 300 && body.abv > 93.5, `${body.ml} ml at ${body.abv} %`)
+})
+
+test('with no barometer, the reference follows a pressure that falls all through a long body', () => {
+  const still = { litres: 37, abv: 37, elementW: 1500, lossWPerK: 5, weatherHPaPerH: -1.1 }
+  const rules = rectifying(({ run }) => run.next.code === 'rechecks', still)
+  assert.match(rules.run().next.detail, /paused for about 12 min, to check the reference against the weather/)
+  rules.until('tails')
+  const body = rules.takeJar('B')
+  assert.ok(body.ml > 13000 && body.abv > 93.5, `${body.ml} ml at ${body.abv} %`)
+})
+
 test('a column that stays far up for 20 minutes brings the tails', () => {
   const rules = rectifying(({ run }) => run.referenceC, SMALL, QUICK)
   rules.still.options.probeErrorC = { column: 3 }

@@ -9,12 +9,19 @@ const STALLED_AFTER_S = 50 * 60
 const DRY_SPELL_S = 2 * 3600
 const NO_VAPOUR_WARNING_S = 10 * 60
 
+function hasStalled({ probes, kettle }) {
+  const risesC = [STALLED_AFTER_S, STALLED_AFTER_S / 3].map(spanS => probes.trend('boiler').rise(spanS))
+  // A fall under ample heat is a top-up, which passes, or a dead element, which is an alarm.
+  const isAmple = kettle.spareHeat('boiler', kettle.heat.mean(1)) > 0
+  return risesC.every(riseC => riseC !== null && (isAmple ? Math.abs(riseC) : riseC) < STALLED_C)
+}
+
 /** Why a still's heating is over: vapour has come, or it never will. */
-export function heatingOutcome({ probes, vapour, heater }, progress) {
+export function heatingOutcome(context, progress) {
+  const { probes, vapour, heater } = context
   if (vapour.presentForS() >= VAPOUR_FOR_S)
     return { code: 'vapour_came', figures: { boilerC: probes.smoothC('boiler') } }
-  const riseC = progress.seconds >= STALLED_AFTER_S ? probes.trend('boiler').rise(STALLED_AFTER_S) : null
-  if (riseC === null || riseC >= STALLED_C) return null
+  if (progress.seconds < STALLED_AFTER_S || !hasStalled(context)) return null
   const figures = { boilerC: probes.smoothC('boiler'), pct: heater.powerPct() }
   return { code: 'no_vapour_came', figures, gaveUp: true }
 }
