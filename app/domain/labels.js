@@ -1,4 +1,3 @@
-import moment from 'moment'
 import { DEFAULT_SETTINGS } from '../../protocol/settings.js'
 import { describeCondition, describeRefusal } from '../../protocol/wording/index.js'
 import { VALVE_NAMES } from '../../protocol/wording/names.js'
@@ -80,11 +79,11 @@ const DAY_MS = 86400000
 
 /** A moment in the past: "at 14:05", with its date unless that is today's, and how long ago if that is days. */
 export function describeTime(time) {
-  const date = moment(time)
-  const clockTime = `at ${date.format('HH:mm')}`
-  if (date.isSame(Date.now(), 'day')) return clockTime
+  const date = new Date(time)
+  const clockTime = `at ${date.toTimeString().slice(0, 5)}`
+  if (date.toDateString() === new Date().toDateString()) return clockTime
   const days = Math.round((Date.now() - time) / DAY_MS)
-  const dated = `on ${date.format('D MMM')} ${clockTime}`
+  const dated = `on ${date.toLocaleDateString([], { day: 'numeric', month: 'short' })} ${clockTime}`
   return days > 1 ? `${days} days ago, ${dated}` : dated
 }
 
