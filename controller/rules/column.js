@@ -8,6 +8,9 @@ const LONGEST_SETTLING_S = 20 * 60
 const JITTER_OVER_S = 600
 const LARGEST_JITTER_C = 0.4
 
+/** In a probe's steps: a column that has just crossed into one is near its lower edge, and is back anywhere on it. */
+const STEP = { lowerEdge: 0.55, sameWithin: 0.6, standsS: 300 }
+
 /** A top that is this much cooler than its boiler is under reflux. */
 const REFLUX_GAP_C = 3
 
@@ -51,10 +54,16 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
     return deltaC < 2 * unsureC() && minuteC !== null ? [driftC(), minuteC - referenceC()] : [driftC()]
   }
 
+  /** A coarse probe that stands a step up may hide the whole delta, so it counts for the nearest step. */
+  function standsNear(deltaC) {
+    const stepC = probes.toleranceC('column')
+    return probes.unchangedS('column') >= STEP.standsS && driftC() >= Math.max(0.9 * stepC, deltaC - stepC / 2)
+  }
+
   /** A column is back once it has regained half of the delta, and more than its probe could make up. */
   function backAtC(deltaC) {
     const withinC = Math.min(deltaC / 2, deltaC - unsureC())
-    return referenceC() + Math.max(withinC, probes.toleranceC('column') / 2)
+    return referenceC() + Math.max(withinC, STEP.sameWithin * probes.toleranceC('column'))
   }
 
   /** The coolest that a steady column under reflux has been is the azeotrope, which tells the altitude. */
@@ -72,12 +81,15 @@ export function createColumn({ settings, probes, boilingPoint, vapour, emit }) {
 
     driftC,
     backAtC,
-    hasDrifted: deltaC => judgedDrifts(deltaC).every(drift => drift !== null && drift >= Math.max(deltaC, unsureC())),
+    hasDrifted: deltaC =>
+      standsNear(deltaC) || judgedDrifts(deltaC).every(drift => drift !== null && drift >= Math.max(deltaC, unsureC())),
     isBack: deltaC => judgedDrifts(deltaC).every(drift => drift !== null && referenceC() + drift <= backAtC(deltaC)),
 
     /** `code` says why. A steady column gives the mean of the last minute, which is finer than a probe's step. */
     takeReference(code = 'reference_taken') {
-      const columnC = isSteady() ? probes.trend('column').mean(60) : probes.smoothC('column')
+      const readC = isSteady() ? probes.trend('column').mean(60) : probes.smoothC('column')
+      const isNewStep = code === 'reference_moved' && driftC() > 0 && probes.unchangedS('column') >= 60
+      const columnC = readC - (isNewStep ? STEP.lowerEdge * probes.toleranceC('column') : 0)
       reference = { rawC: columnC - settings().offsets.column, pressureShiftC: boilingPoint.pressureShiftC('column') }
       referenceAgeS = 0
       emit('setpoint', code, { referenceC: columnC }, columnC)

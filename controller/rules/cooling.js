@@ -5,6 +5,9 @@ const RUN_ON_S = 180
 /** With no contactor, a column that has not begun to cool may be fed by a relay that has failed on. Its water goes on. */
 const STAYS_HOT = { spanS: 60, fallC: 0.3, longestS: 3600 }
 
+/** A hot boiler that reads cold under heat may have lost its probe, which can take this long to tell. */
+const COLD_DOUBTED_S = 1800
+
 /** Someone who shuts the water on a hot still has a reason, such as moving a hose, but may forget to open it again. */
 const SHUT_BY_HAND_S = 180
 
@@ -27,6 +30,7 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
   let upS = 0
   let unheatedS = Infinity
   let boilerIsHot = false
+  let coldS = 0
   let wasLeaking = false
 
   const isLeaking = () => probes.leak() || conditions.hasAlarm('leak')
@@ -56,11 +60,13 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
   const meetAlarm = () => set(!isLeaking() && (isWanted || isStillHot() || conditions.hasAlarm('vent')))
 
   /** A boiler that can no longer be read is taken to be as it was. */
-  function watchBoiler() {
+  function watchBoiler(dtS) {
     const boilerC = probes.tempC('boiler')
     if (boilerC === null) return
     const soonC = boilerC + LOOK_AHEAD_MIN * (probes.trend('boiler').rise(60) ?? 0)
-    boilerIsHot = boilerC >= COOLING_FROM_C || soonC >= LOWEST_BOIL_C
+    const readsHot = boilerC >= COOLING_FROM_C || soonC >= LOWEST_BOIL_C
+    coldS = readsHot ? 0 : coldS + dtS
+    boilerIsHot = readsHot || (boilerIsHot && heater.outputPct() > 0 && coldS < COLD_DOUBTED_S)
   }
 
   return {
@@ -95,7 +101,7 @@ export function createCooling({ saved, has, probes, heater, conditions, emit }) 
     step(dtS) {
       upS += dtS
       sinceShutByHandS += dtS
-      watchBoiler()
+      watchBoiler(dtS)
 
       // Only as the leak starts, so that someone who has found it can open the water again.
       if (probes.leak() && !wasLeaking) set(false)

@@ -113,6 +113,16 @@ test('with no contactor, the water runs on for as long as the column shows no si
   assert.deepEqual([failed.conditions()[0], failed.takeJar('air').ml], ['relay_on', 0])
 })
 
+test('a boiler probe that falls out does not shut the water on a still that goes on boiling', () => {
+  const rules = openRules({ litres: 53, roomC: 31, probeLagS: 60, fitted: ['boiler', 'heater', 'valveB', 'cooling'] })
+  rules.do('set_power', { pct: 100 })
+  rules.until(() => rules.still.kettle().vapourW > 0)
+  rules.pass(900)
+  rules.still.faults.inRoom.add('boiler')
+  assert.ok(rules.until('emergency', status => assert.ok(isWaterOn(status))) > 300)
+  assert.deepEqual([rules.conditions()[0], rules.takeJar('air').ml], ['probe_out', 0])
+})
+
 test('ending a cold run leaves no output on', () => {
   const rules = openRules()
   rules.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })

@@ -117,8 +117,9 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   }
 
   const mayBeRich = () => probes.smoothC(sensor()) < RICH_BOILER_C && climbC() < 2 * HAD_ALCOHOL_C
-  // A column that has gone cold may still be sending all of it back, with its probe out of place.
-  const mayBeRefluxing = () => (isMetered() ? holdsSpirit() : wasMetered && !probes.columnIsHot())
+  // A column that reads cold may still be sending all of it back, with its probe out of place.
+  const mayBeRefluxing = () =>
+    isMetered() ? holdsSpirit() : (wasMetered || saved.run.mode === 'rectification') && !probes.columnIsHot()
   const isSpent = () => flatWindows >= 1 && !mayBeRich() && !mayBeRefluxing()
 
   /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */

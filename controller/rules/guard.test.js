@@ -146,6 +146,23 @@ test('a probe that sticks at its target, with the heater off and nothing learned
   assert.ok(expectAlarm(standIn, 'probe_stuck', 'mash') < 25)
 })
 
+test('a probe that sticks just above its target, so that the heat only fades away, is caught', t => {
+  const standIn = openStandIn(t, { still: { litres: 20, elementW: 2000, lossWPerK: 8 } })
+  standIn.do('set_pid', { on: true, targetC: 75, sensor: 'mash' })
+  standIn.until(({ mashC }) => mashC >= 75)
+  standIn.fastForward(300)
+  standIn.pin('mash', 75.0625)
+  assert.ok(expectAlarm(standIn, 'probe_stuck', 'mash') < 30)
+})
+
+test('a column probe left in the room is named, and the small, rich boiler below it is not taken for spent', t => {
+  const standIn = openStandIn(t, { still: { litres: 12, elementW: 3300, abv: 36, probeErrorC: { boiler: 1.5 } } })
+  standIn.cause('room', 'column')
+  standIn.cause('room', 'takeoff')
+  standIn.start('rectification')
+  expectAlarm(standIn, 'column_cold', 'column')
+})
+
 test('a tun that loses no heat is no stuck probe', t => {
   const standIn = openStandIn(t, { still: { lossWPerK: 0 } })
   standIn.start('mashing', { pauses: [{ tempC: 65, holdMin: 90 }] })
@@ -224,6 +241,14 @@ test('an element that dies under a small, well-wrapped boiler is an alarm, and n
   standIn.fastForward(370)
   standIn.cause('element')
   assert.ok(expectAlarm(standIn, 'heater_dead') < 12)
+})
+
+test('an element that dies in the hold of a tun that was filled hot is an alarm, under a power cap too', t => {
+  const standIn = openStandIn(t, { still: { litres: 60, elementW: 3800, lossWPerK: 15, roomC: 10, startC: 65.2 } })
+  standIn.start('mashing', { rampPowerPct: 50 })
+  standIn.until('pause 1')
+  standIn.cause('element')
+  assert.ok(expectAlarm(standIn, 'heater_dead') < 40)
 })
 
 test('an element that dies at low power is an alarm, and not blamed on the power', t => {

@@ -196,3 +196,20 @@ for (const [name, options] of Object.entries(LEFT_ALONE)) {
     assert.ok(rules.still.kettle().ml > 5500 && rules.still.kettle().abv < 1)
   })
 }
+
+const FORGOTTEN = {
+  'collects nothing': { commands: [], code: 'nothing_flowed', hours: 48 },
+  'only drips': { commands: [['set_rate', { mlH: 100 }], open('takeoff')], code: 'left_on', hours: 72 },
+}
+
+for (const [name, { commands, code, hours }] of Object.entries(FORGOTTEN)) {
+  test(`a manual run that ${name} is switched off after ${hours} h`, () => {
+    const rules = openRules({ litres: 40, abv: 40 })
+    rules.do('set_power', { pct: 60 })
+    for (const command of commands) rules.do(...command)
+    rules.pass(hours * 3600 - 1)
+    assert.equal(rules.status().state, 'manual')
+    rules.pass(1)
+    assert.deepEqual([rules.run().endCause.code, rules.status().powerPct], [code, 0])
+  })
+}

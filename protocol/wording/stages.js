@@ -41,6 +41,7 @@ export const CAUSES = {
     `No vapour came. The boiler stayed at ${degrees(boilerC)}, so ${formatPower(pct)} power is too little for this still.`,
   too_slow: ({ boilerC, waitedS, pct }) =>
     `After ${formatSpan(waitedS)} the boiler was only at ${degrees(boilerC)}, so ${formatPower(pct)} power is too little for this still.`,
+  left_on: ({ heatedS }) => `The heater had been on for ${formatSpan(heatedS)} at a stretch, so it was switched off.`,
   nothing_flowed: ({ waitedS }) => `Nothing was collected for ${formatSpan(waitedS)}, so the heater was switched off.`,
   nearly_dry: () => 'Much of the kettle may have boiled away, so the run ended before the element was bare.',
   no_progress: ({ boilerC }) =>

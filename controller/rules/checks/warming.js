@@ -35,6 +35,9 @@ const UNSHOWN_C = { byChange: 0.8, bySum: 1.5 }
 /** With no heat, even a picnic cooler loses this share of its lead over the warmest room each second. */
 const LEAST_COOLING_PER_S = 1e-5
 
+/** Only a big, bare kettle on a small element can cool under ample heat. Full power gives it no more than this rate. */
+const WEAK_KETTLE = { rateCPerS: 0.008, spanS: 500, leastFallC: 0.15 }
+
 const NEAR_GOAL_C = 0.5
 const NOISE_STOPPED_S = 280
 const LAG_S = 120
@@ -48,6 +51,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   let unansweredC = 0
   let stalledS = 0
   let runS = 0
+  let unheatedS = 0
   let lowC = Infinity
   let peakC = -Infinity
   let tempC = null
@@ -146,27 +150,36 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     })
   }
 
+  /** For a kettle that was filled hot, and so has shown no climb to judge it by. */
+  function coolsUnderAmpleHeat() {
+    const { rateCPerS, spanS, leastFallC } = WEAK_KETTLE
+    const agesS = [0, spanS, 2 * spanS]
+    if (kettle.roughRateCPerS(sensor) !== null || agesS.some(agoS => heat.mean(spanS, agoS) < AMPLE_HEAT)) return false
+    const shortOfHeat = Math.max(0, -kettle.spareHeat(sensor, heat.mean(3 * spanS)))
+    const leastC = Math.max(leastFallC, toleranceC()) + shortOfHeat * rateCPerS * spanS
+    const fallsC = agesS.map(agoS => -trend.rise(spanS, agoS))
+    return Math.min(...fallsC) > Math.max(leastC, Math.max(...fallsC) / 2)
+  }
+
   /** A reading that stays the same is sound only while the heat stays the same, and about meets the losses. */
   function ignoresTheHeat({ goal }) {
     const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
     if (goal?.sensor !== sensor || spanS < LAG_S) return false
     const byChangeC = (rate() * Math.abs(heat.rise(spanS, LAG_S / 2)) * spanS) / 4
-    const byCoolingC = heat.mean(spanS) === 0 ? (lossCPerS() * spanS) / 2 : 0
     // A sound loop does not rest a step short of its target, adding ever more heat than the losses took.
     const restsShort =
       isAt(goal) && goal.targetC - tempC > Math.max(0.04, 0.6 * toleranceC()) && spanS > 3 * LAG_S && byChangeC > 0.1
     const byHeatingC =
       restsShort && kettle.lossPct(sensor) !== null ? (rate() * heat.mean(spanS) - 1.2 * lossCPerS()) * spanS : 0
-    return (
-      Math.max(byChangeC - UNSHOWN_C.byChange, Math.max(byCoolingC, byHeatingC) - UNSHOWN_C.bySum) > 2 * toleranceC()
-    )
+    return Math.max(byChangeC - UNSHOWN_C.byChange, byHeatingC - UNSHOWN_C.bySum) > 2 * toleranceC()
   }
 
-  /** This needs nothing to have been learned of the kettle, only a reading that has been seen to go down. */
+  /** With no heat it must cool: by its known losses, or by the least of any kettle if it has ever been seen to. */
   function neverCools({ goal }) {
-    const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
-    if (goal?.sensor !== sensor || !hasEverFallen || spanS < LAG_S || heat.mean(spanS) > 0) return false
-    return LEAST_COOLING_PER_S * (tempC - ROOM_MAX_C) * spanS > 0.15 + 3 * toleranceC()
+    const spanS = Math.min(probes.unchangedS(sensor), unheatedS) - 1.5 * LAG_S
+    if (goal?.sensor !== sensor || spanS < LAG_S) return false
+    if ((lossCPerS() * spanS) / 2 > UNSHOWN_C.bySum + 2 * toleranceC()) return true
+    return hasEverFallen && LEAST_COOLING_PER_S * (tempC - ROOM_MAX_C) * spanS > 0.15 + 3 * toleranceC()
   }
 
   /** What boils below water is rich in alcohol, and gets hotter as that leaves. */
@@ -180,6 +193,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   /** Called every `dtS` of a run. Gives an alarm's cause, or null. */
   return function check(dtS, run) {
     runS += dtS
+    unheatedS = heat.mean(dtS) > 0 ? 0 : unheatedS + dtS
     if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return null
     hasEverFallen ||= probes.smoothC(sensor) < tempC
     tempC = probes.smoothC(sensor)
@@ -189,6 +203,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
 
     if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
     if (!mayBoil && tempC <= ROOM_MAX_C) return hasFallenOut() ?? notWarming(run)
+    if (!mayBoil && coolsUnderAmpleHeat()) return deadHeater()
     if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) || neverCools(run) ? stuck() : null)
     if (richBoilStands(run, dtS)) return stuck()
     noteBoilingHeat()

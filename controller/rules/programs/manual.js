@@ -5,8 +5,8 @@ import { fullJarWait, fullJarWarning } from './fullJar.js'
 /** With no delta of the user's own, a drift of this much is told. */
 const DRIFT_WARNING_C = 0.5
 
-/** A heater that has been on for this long at a stretch has been forgotten. */
-const FORGOTTEN_AFTER_S = 48 * 3600
+/** A heater that has been on for this long at a stretch has been forgotten: sooner, if nothing comes of it. */
+const FORGOTTEN_AFTER_S = { dry: 48 * 3600, dripping: 72 * 3600 }
 
 /** The user works the outputs. The run only keeps the jars, and speaks up when the cut is going wrong. */
 export function manual(program, context) {
@@ -38,11 +38,12 @@ export function manual(program, context) {
 
       tick(progress) {
         progress.heatedS = heater.powerPct() > 0 ? (progress.heatedS ?? 0) + 1 : 0
+        progress.dryS = heater.powerPct() > 0 ? (progress.dryS ?? 0) + 1 : 0
         cutoff.tick()
       },
 
       collect(progress, ml) {
-        if (ml > 0) progress.heatedS = 0
+        if (ml > 0) progress.dryS = 0
       },
 
       steer() {
@@ -55,8 +56,10 @@ export function manual(program, context) {
           .map(valve => fullJarWait(context, valve))
           .find(Boolean),
 
-      outcome: ({ heatedS }) =>
-        heatedS >= FORGOTTEN_AFTER_S ? { code: 'nothing_flowed', figures: { waitedS: heatedS }, gaveUp: true } : null,
+      outcome({ heatedS, dryS }) {
+        if (dryS >= FORGOTTEN_AFTER_S.dry) return { code: 'nothing_flowed', figures: { waitedS: dryS }, gaveUp: true }
+        return heatedS >= FORGOTTEN_AFTER_S.dripping ? { code: 'left_on', figures: { heatedS }, gaveUp: true } : null
+      },
 
       next() {
         const limits = cutoff.report()

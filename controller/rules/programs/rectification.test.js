@@ -236,6 +236,24 @@ test("the smallest delta is not tripped by a coarse probe's flicker", () => {
   assert.ok(rules.run().collectedMl.body > 2000)
 })
 
+test('a coarse probe that lingers one step up does not widen the delta by that whole step', () => {
+  const still = { litres: 9, abv: 22, elementW: 1500, lossWPerK: 5, altitudeM: 1784, probeStepC: 0.25 }
+  const rules = rectifying('tails', { ...still, probeErrorC: { column: -1.344 } })
+  assert.ok(rules.codes().includes('reference_moved'))
+  const { abv } = rules.takeJar('B')
+  assert.ok(abv > 94, `${abv} %`)
+})
+
+test('a coarse probe that stands one step up pauses the body, since that step may hide the whole delta', () => {
+  const rules = rectifying(({ run }) => run.referenceC, { probeStepC: 0.25 })
+  rules.still.pinnedC.column = rules.run().referenceC + 0.25
+  assertNear(
+    rules.until(({ run }) => run.takeoffPaused),
+    300,
+    5,
+  )
+})
+
 test('a boiler with no alcohol, or a blocked valve, ends a run that says it missed its aim', () => {
   const water = rectifying('finished', { ...SMALL, abv: 0 }, QUICK)
   assert.deepEqual([water.run().endCause.code, water.run().missedAim], ['no_body', true])
