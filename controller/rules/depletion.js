@@ -33,12 +33,18 @@ const HAD_ALCOHOL_C = 2
 const SHORTEST_WINDOW = 0.05
 const LONGEST_WINDOW = 0.22
 
+/** A boiler that has climbed by more than this was rich, and has less left beside what it gave. */
+const WEAK_WASH_CLIMBS_C = 5
+
 // A rich boiler barely moves either. Up to 2,500 m, and with a probe 5 °C out, only spirit boils below these.
 const RICH_BOILER_C = 86
 const STRONG_VAPOUR_C = 84
 
-/** A boiler climbs within this many windows, if anything is really leaving it. */
-const STUCK_WINDOWS = { weak: 3, rich: 6 }
+/**
+ * A boiler climbs within this many windows, if anything is really leaving it. One that has climbed a long way under a
+ * column that still reads pure may be giving water past a frozen probe, and has little to spare.
+ */
+const STUCK_WINDOWS = { climbed: 1.25, weak: 3, rich: 6 }
 
 /** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
 const NEARLY_DRY_SHARE = 0.75
@@ -111,7 +117,8 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     const stretch = clampTo(CALM.stretch, probes.wanderC(sensor()) / CALM.wanderC)
     const lastCooler = marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= stretch * FLAT_C)
     const window = WINDOW_SHARE * doubt()
-    const longest = Math.max(LONGEST_WINDOW * drawn, WINDOW_SHARE / TYPICAL_WITHIN)
+    const longestPart = LONGEST_WINDOW * Math.min(1, WEAK_WASH_CLIMBS_C / climbC())
+    const longest = Math.max(longestPart * drawn, WINDOW_SHARE / TYPICAL_WITHIN)
     const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: longest }, window)
     flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : window) / stretch
   }
@@ -124,7 +131,9 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
 
   /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */
   function isStuck() {
-    const windows = mayBeRich() ? STUCK_WINDOWS.rich : STUCK_WINDOWS.weak
+    const isRich = mayBeRich() && (probes.tempC('column') ?? 0) < RICH_BOILER_C
+    const ifWeak = hadAlcohol() && isMetered() ? STUCK_WINDOWS.climbed : STUCK_WINDOWS.weak
+    const windows = isRich ? STUCK_WINDOWS.rich : ifWeak
     return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol() || meteredShare >= doubt())
   }
 

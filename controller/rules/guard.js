@@ -8,6 +8,9 @@ const LIMIT_SETTINGS = { boiler: 'boilerMaxC', vent: 'ventMaxC' }
 /** The filtered temperature is some seconds behind, so its trend is followed this far on. */
 const LOOK_AHEAD_S = 30
 
+/** Holding the heater off can bring a reading back before the next confirms it. A second such climb confirms it instead. */
+const CLIMBS_AGAIN = { withinS: 900, aheadC: 10 }
+
 /** Limits are watched every second. What heat does to a kettle takes longer to show. */
 const CHECK_EVERY_S = 5
 
@@ -15,7 +18,7 @@ const CHECK_EVERY_S = 5
 export function createGuard({ probes, kettle, settings }) {
   const limits = Object.keys(LIMIT_SETTINGS)
     .filter(probes.has)
-    .map(sensor => ({ sensor, overS: 0, overC: null }))
+    .map(sensor => ({ sensor, overS: 0, overC: null, climbedAgoS: Infinity, hasClimbedAgain: false }))
   const liquidProbes = LIQUID_PROBES.filter(probes.has)
   const relayChecks = liquidProbes.map(sensor => createRelayCheck(sensor, { probes, kettle }))
   let runChecks = null
@@ -29,17 +32,27 @@ export function createGuard({ probes, kettle, settings }) {
   const wasHeadingOver = sensor =>
     probes.tempC(sensor) + (probes.trend(sensor).rise(10) * LOOK_AHEAD_S) / 10 > limitC(sensor)
 
+  function noteCrossing(limit) {
+    const hasClimbed = wasHeadingOver(limit.sensor) && limit.overC - probes.tempC(limit.sensor) < CLIMBS_AGAIN.aheadC
+    limit.hasClimbedAgain = hasClimbed && limit.climbedAgoS < CLIMBS_AGAIN.withinS
+    if (hasClimbed) limit.climbedAgoS = 0
+  }
+
   function followLimit(limit, dtS) {
     const readingC = probes.readingC(limit.sensor) ?? (probes.isLost(limit.sensor) ? null : limit.overC)
+    const wasOver = limit.overC !== null
     limit.overC = readingC > limitC(limit.sensor) ? readingC : null
+    limit.climbedAgoS += dtS
+    if (!wasOver && limit.overC !== null) noteCrossing(limit)
     if (limit.overC === null) limit.overS = 0
     else if (probes.readingC(limit.sensor) !== null) limit.overS += dtS
   }
 
   /** A reading that has stood for longer than the bus takes has been read twice. */
-  function overLimit({ sensor, overS, overC }) {
+  function overLimit({ sensor, overS, overC, hasClimbedAgain }) {
     const isFilteredOver = probes.isSettled(sensor) && probes.tempC(sensor) > limitC(sensor)
-    if (!isFilteredOver && (overS === 0 || overS <= probes.busPeriodS())) return null
+    const isConfirmed = overS > 0 && (overS > probes.busPeriodS() || hasClimbedAgain)
+    if (!isFilteredOver && !isConfirmed) return null
     return { kind: sensor, code: sensor, figures: { tempC: overC ?? probes.tempC(sensor), limitC: limitC(sensor) } }
   }
 

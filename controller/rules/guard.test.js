@@ -163,6 +163,49 @@ test('a column probe left in the room is named, and the small, rich boiler below
   expectAlarm(standIn, 'column_cold', 'column')
 })
 
+test('a frozen column probe and a boiler that reads low do not boil a small, rich charge dry', t => {
+  const probeErrorC = { boiler: -1.5, column: 1.5 }
+  const fitted = ['boiler', 'column', 'heater', 'valveB']
+  const standIn = inBody(t, { litres: 8, abv: 40, elementW: 1500, lossWPerK: 2, altitudeM: 1100, probeErrorC, fitted })
+  standIn.cause('stuck', 'column')
+  standIn.until(({ run }) => run.endReason)
+  assert.match(standIn.status().run.endCause.detail, /or a probe frozen/)
+  assert.ok(standIn.still.kettle().ml > 3000, `${standIn.still.kettle().ml} ml`)
+})
+
+test('a vent that falls back each time the heater is held off is an alarm the second time', t => {
+  const standIn = openStandIn(t)
+  standIn.do('set_power', { pct: 20 })
+  const climbToTheLimit = () => {
+    for (const tempC of [...Array.from({ length: 60 }, (_, second) => 41 + 0.4 * second), 65.2, 64]) {
+      standIn.pin('vent', tempC)
+      standIn.fastForward(1)
+    }
+  }
+  climbToTheLimit()
+  assert.equal(standIn.status().state, 'manual')
+  climbToTheLimit()
+  assert.deepEqual([standIn.status().state, standIn.status().alarm], ['emergency', 'vent'])
+})
+
+test('a weak tun that only creeps up after boiling water was added has no dead element', t => {
+  const kettle = { litres: 60, elementW: 1500, lossWPerK: 12.9, elementLagS: 8, roomC: 17.5, startC: 17.25 }
+  const standIn = openStandIn(t, { still: { ...kettle, probeLagS: 4, probeStepC: 0.01, probeErrorC: { mash: 1.5 } } })
+  const pauses = [
+    { tempC: 52, holdMin: 5 },
+    { tempC: 63, holdMin: 40 },
+  ]
+  standIn.start('mashing', { pauses, rampPowerPct: 50 })
+  standIn.until('pause 1')
+  standIn.fastForward(180)
+  for (let second = 0; second < 5; second++) {
+    standIn.still.addWater(3.12, 90)
+    standIn.fastForward(1)
+  }
+  standIn.fastForward(3600)
+  assert.equal(standIn.status().state, 'heating')
+})
+
 test('a tun that loses no heat is no stuck probe', t => {
   const standIn = openStandIn(t, { still: { lossWPerK: 0 } })
   standIn.start('mashing', { pauses: [{ tempC: 65, holdMin: 90 }] })

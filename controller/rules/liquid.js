@@ -4,7 +4,7 @@ import { createKettleModel, overRoomC } from './kettleModel.js'
 export const LOWEST_BOIL_C = { boiler: 68, mash: 88 }
 
 /** The most of its power that any kettle loses: 16 W for each degree over a cold room, on 1.5 kW. */
-const mostLostAt = tempC => 0.011 * Math.max(0, tempC - 12)
+export const mostLostAt = tempC => 0.011 * Math.max(0, tempC - 12)
 
 /** The time constant of a small, open pot that is left to cool. */
 const QUICKEST_COOLING_S = 1200

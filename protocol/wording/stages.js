@@ -45,7 +45,7 @@ export const CAUSES = {
   nothing_flowed: ({ waitedS }) => `Nothing was collected for ${formatSpan(waitedS)}, so the heater was switched off.`,
   nearly_dry: () => 'Much of the kettle may have boiled away, so the run ended before the element was bare.',
   no_progress: ({ boilerC }) =>
-    `The boiler stayed at ${degrees(boilerC)} however much was counted, so the valve may be blocked.`,
+    `The boiler stayed at ${degrees(boilerC)} however much was counted, so the valve may be blocked, or a probe frozen.`,
   unanswered: ({ waitedS }) => `Nobody answered in ${formatSpan(waitedS)}, so the run ended unfinished.`,
   hold_expired: ({ waitedS }) => `Take-off was on hold for ${formatSpan(waitedS)}, so the run ended unfinished.`,
 }

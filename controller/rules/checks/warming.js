@@ -1,5 +1,5 @@
 import { RATE_C_PER_S } from '../kettleModel.js'
-import { LOWEST_BOIL_C, ROOM_MAX_C } from '../liquid.js'
+import { LOWEST_BOIL_C, mostLostAt, ROOM_MAX_C } from '../liquid.js'
 
 /**
  * Heat that the reading has not followed. It is too much in seconds at full power, by when the slowest kettle over a hot
@@ -114,7 +114,9 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     if (unansweredS < seconds && unansweredC < Math.max(degrees, soonestS * rate())) return null
     const latelyS = Math.min(1800, Math.round(0.6 * stalledS))
     // The kettle was misjudged, or has been filled up: it does warm.
-    if (trend.rise(latelyS) > Math.max(2 * toleranceC(), 0.6 * RATE_C_PER_S.slowest * latelyS)) return null
+    const leastSpare = tempC > ROOM_MAX_C ? heat.mean(latelyS) - mostLostAt(tempC) : 1
+    const leastRiseC = 0.6 * RATE_C_PER_S.slowest * leastSpare * latelyS
+    if (trend.rise(latelyS) > Math.max(2 * toleranceC(), leastRiseC)) return null
     const fallC = peakC - tempC
     if (fallC > Math.max(6, (peakC - ROOM_MAX_C) / 2)) return ofProbe('probe_out', { fromC: peakC })
     if (tempC <= ROOM_MAX_C) return ofProbe('probe_cold')

@@ -115,6 +115,14 @@ test('a boil that only drips is given up after two days, and says why', () => {
   assert.equal(missedAim, true)
 })
 
+test('a small, rich charge that was filled hot, and so shows no size, still ends well above the element', () => {
+  const kettle = { litres: 8, abv: 30, startC: 61, elementW: 5500, elementLagS: 27, lossWPerK: 1, altitudeM: 650 }
+  const probes = { probeLagS: 53, probeNoiseC: 0.25, probeEveryS: 5, seed: 221273340 }
+  const rules = distilled({ ...kettle, ...probes }, { endBoilerC: 100 })
+  assert.equal(rules.run().endCause.code, 'spent')
+  assert.ok(rules.still.kettle().ml > 2400, `${rules.still.kettle().ml} ml`)
+})
+
 test('field case: a bare 50 l keg is counted within 20 %, and marked as an estimate', () => {
   const rules = distilled({ litres: 50, lossWPerK: 15 })
   assert.equal(rules.run().estimated, true)
