@@ -36,6 +36,9 @@ const LONGEST_WINDOW = 0.22
 /** A boiler that has climbed by more than this was rich, and has less left beside what it gave. */
 const WEAK_WASH_CLIMBS_C = 5
 
+/** A charge that climbs this far is nearly dry by the time that it is level. If its size is unknown, less level will do. */
+const VERY_RICH = { climbC: 10, flatC: 0.55 }
+
 // A rich boiler barely moves either. Up to 2,500 m, and with a probe 5 °C out, only spirit boils below these.
 const RICH_BOILER_C = 86
 const STRONG_VAPOUR_C = 84
@@ -45,6 +48,9 @@ const STRONG_VAPOUR_C = 84
  * column that still reads pure may be giving water past a frozen probe, and has little to spare.
  */
 const STUCK_WINDOWS = { climbed: 1.25, weak: 3, rich: 6 }
+
+/** By hand the valves may be shut for hours, so this share must also have been counted at them. */
+const STUCK_COUNTED_SHARE = 0.1
 
 /** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
 const NEARLY_DRY_SHARE = 0.75
@@ -71,10 +77,11 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   let meteredShare, boiledShare
   // The sum of each second's loss as a share of what was then left.
   let drawn
+  let countedMl, countedWhileFlatMl
   let boilingS, marks, flatWindows, wasMetered
 
   function reset() {
-    meteredShare = boiledShare = drawn = boilingS = flatWindows = 0
+    meteredShare = boiledShare = drawn = boilingS = flatWindows = countedMl = countedWhileFlatMl = 0
     marks = []
     wasMetered = false
   }
@@ -112,15 +119,19 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     const changeC = tempC - marks.at(-1)?.tempC
     if (changeC > JUMP_C || (changeC < -REFILLED_C && !probes.columnIsHot())) marks = []
     if (marks.length >= MAX_MARKS) marks = marks.filter((mark, index) => index % 2 === 0)
-    marks.push({ drawn, tempC: Math.max(tempC, marks.at(-1)?.tempC ?? tempC) })
+    marks.push({ drawn, countedMl, tempC: Math.max(tempC, marks.at(-1)?.tempC ?? tempC) })
 
-    const stretch = clampTo(CALM.stretch, probes.wanderC(sensor()) / CALM.wanderC)
-    const lastCooler = marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= stretch * FLAT_C)
+    const sinceBoilC = Math.max(climbC(), probes.smoothC(sensor()) - (kettle.boiledAtC(sensor()) ?? Infinity))
+    const isTight = doubt() > 1 && sinceBoilC > VERY_RICH.climbC
+    const stretch = isTight ? 1 : clampTo(CALM.stretch, probes.wanderC(sensor()) / CALM.wanderC)
+    const flatC = isTight ? VERY_RICH.flatC : stretch * FLAT_C
+    const flatFrom = marks[marks.findLastIndex(mark => marks.at(-1).tempC - mark.tempC >= flatC) + 1]
+    countedWhileFlatMl = countedMl - flatFrom.countedMl
     const window = WINDOW_SHARE * doubt()
     const longestPart = LONGEST_WINDOW * Math.min(1, WEAK_WASH_CLIMBS_C / climbC())
     const longest = Math.max(longestPart * drawn, WINDOW_SHARE / TYPICAL_WITHIN)
     const inProportion = clampTo({ min: SHORTEST_WINDOW * drawn, max: longest }, window)
-    flatWindows = (drawn - marks[lastCooler + 1].drawn) / (hadAlcohol() ? inProportion : window) / stretch
+    flatWindows = (drawn - flatFrom.drawn) / (hadAlcohol() ? inProportion : window) / stretch
   }
 
   const mayBeRich = () => probes.smoothC(sensor()) < RICH_BOILER_C && climbC() < 2 * HAD_ALCOHOL_C
@@ -134,7 +145,8 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
     const isRich = mayBeRich() && (probes.tempC('column') ?? 0) < RICH_BOILER_C
     const ifWeak = hadAlcohol() && isMetered() ? STUCK_WINDOWS.climbed : STUCK_WINDOWS.weak
     const windows = isRich ? STUCK_WINDOWS.rich : ifWeak
-    return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol() || meteredShare >= doubt())
+    const hasBeenDrawn = meteredShare >= doubt() || (isRich && countedWhileFlatMl >= STUCK_COUNTED_SHARE * kettleMl())
+    return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol() || hasBeenDrawn)
   }
 
   /** While such a boiler still climbs, it is a better guide than the sum of the heat, which errs high on purpose. */
@@ -159,6 +171,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
       meteredShare += isMetered() ? metered : 0
       wasMetered ||= isMetered()
       boiledShare += boiled
+      countedMl += collectedMl
       drawn += lost / Math.max(1 - NEARLY_DRY_SHARE, 1 - (meteredShare + boiledShare) / doubt())
 
       boilingS += 1

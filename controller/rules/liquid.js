@@ -26,6 +26,10 @@ const CLIMBS_ABOVE = 0.6
 /** A kettle that was hot from the start has shown no climb. It boils if it is flatter than the slowest would be. */
 const FLAT_FROM_START = { spanS: 600, heat: 0.3, riseC: 0.4 }
 
+/** Strong spirit that was filled hot boils with a climb like a slow ramp's. But on steady heat no ramp gets ever quicker. */
+const QUICKENS = { spansS: [150, 270, 480, 900], settlesS: 200, times: 1.15, leastC: 0.5 }
+const FILLED_HOT_C = 60
+
 const STRAY = { maxC: 2.5, fadesS: 900 }
 const WEATHER_C_PER_S = 1 / 3600
 const OFF_THE_BOIL_C = 0.6
@@ -41,6 +45,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
   let model = null
   let ageS = 0
   let tempC = null
+  let firstC = null
   let lowC = Infinity
   let degrees = 0
   let degreeHeatS = 0
@@ -115,6 +120,14 @@ export function createLiquid({ sensor, probes, heat, known }) {
     return !lesson() && wasHeated && Math.abs(trend.rise(spanS - ROUNDING_S)) < riseC * heat.mean(spanS)
   }
 
+  function quickensOver(spanS) {
+    const { settlesS, times, leastC } = QUICKENS
+    const steadyS = 3 * spanS + settlesS
+    const isSteady = ageS > steadyS && heat.mean(1) > 0 && Math.abs(heat.mean(steadyS) - heat.mean(1)) < 0.005
+    const [last, middle, first] = [0, spanS, 2 * spanS].map(agoS => trend.rise(spanS, agoS))
+    return isSteady && first > Math.max(leastC, 4 * toleranceC()) && middle > times * first && last > times * middle
+  }
+
   function beginBoil() {
     lessons = lessons.slice(0, 1)
     boil = { levelC: tempC, atC: null, forS: 0, unbrokenS: 0 }
@@ -124,6 +137,15 @@ export function createLiquid({ sensor, probes, heat, known }) {
     if (climbS >= 0) boil.forS = Math.max(0, Math.round(ageS - atS - climbS))
   }
 
+  /** What was learned from that climb was of the boil, not of the kettle. */
+  function findBoilInClimb() {
+    const spanS = QUICKENS.spansS.find(quickensOver)
+    if (!spanS) return
+    lessons = []
+    beginBoil()
+    boil.atC = trend.mean(10, 3 * spanS)
+  }
+
   function followBoil() {
     if (!mayBoil() || tempC < boil?.levelC - REFILLED_C) boil = null
     if (!mayBoil()) return
@@ -131,6 +153,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
     const latest = hasVapour && boil?.atC ? null : climb()
     const isLevel = latest ? latest.share < BOILS_BELOW : wasFlatFromStart()
     if (boil === null && (isLevel || hasVapour)) beginBoil()
+    if (boil === null && sensor === 'boiler' && !known && firstC > FILLED_HOT_C) findBoilInClimb()
     if (boil === null) return
 
     if (isLevel) boil.atC ??= tempC
@@ -167,6 +190,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
       ageS += 1
       if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return
       tempC = probes.smoothC(sensor)
+      firstC ??= tempC
       followBoil()
       // The model would take the vapour for losses.
       if (isAtBoil()) model = null

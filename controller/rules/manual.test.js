@@ -197,6 +197,25 @@ for (const [name, options] of Object.entries(LEFT_ALONE)) {
   })
 }
 
+test('by hand, a rich boiler of unknown size whose only probe freezes is not drawn dry', () => {
+  const rules = openRules({
+    litres: 8,
+    abv: 30,
+    startC: 76,
+    elementW: 4000,
+    altitudeM: 2200,
+    fitted: ['boiler', 'heater', 'valveB'],
+  })
+  rules.do('set_power', { pct: 100 })
+  rules.do('set_rate', { mlH: 1500 })
+  rules.do(...open('takeoff'))
+  rules.pass(1000)
+  rules.still.pinnedC.boiler = rules.status().boilerC
+  rules.until(({ run }) => run.endReason)
+  assert.equal(rules.run().endCause.code, 'no_progress')
+  assert.ok(rules.still.kettle().ml > 2600, `${rules.still.kettle().ml} ml`)
+})
+
 const FORGOTTEN = {
   'collects nothing': { commands: [], code: 'nothing_flowed', hours: 48 },
   'only drips': { commands: [['set_rate', { mlH: 100 }], open('takeoff')], code: 'left_on', hours: 72 },

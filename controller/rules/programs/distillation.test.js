@@ -123,6 +123,13 @@ test('a small, rich charge that was filled hot, and so shows no size, still ends
   assert.ok(rules.still.kettle().ml > 2400, `${rules.still.kettle().ml} ml`)
 })
 
+test('strong spirit that was filled hot is seen to boil by its one probe, since its climb quickens', () => {
+  const kettle = { litres: 8, abv: 40, startC: 75, elementW: 5500, lossWPerK: 4, altitudeM: 2100, probeLagS: 40 }
+  const rules = distilled({ ...kettle, fitted: ['boiler', 'heater'] })
+  assert.equal(rules.run().endCause.code, 'spent')
+  assert.ok(rules.still.kettle().ml > 2200, `${rules.still.kettle().ml} ml`)
+})
+
 test('field case: a bare 50 l keg is counted within 20 %, and marked as an estimate', () => {
   const rules = distilled({ litres: 50, lossWPerK: 15 })
   assert.equal(rules.run().estimated, true)
