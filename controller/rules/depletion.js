@@ -49,7 +49,7 @@ const STRONG_VAPOUR_C = 84
  */
 const STUCK_WINDOWS = { climbed: 1.25, weak: 3, rich: 6 }
 
-/** By hand the valves may be shut for hours, so this share must also have been counted at them. */
+/** Less than this share, as counted at the valves, may not show in a boiler whose size was misjudged. */
 const STUCK_COUNTED_SHARE = 0.1
 
 /** Whatever the probes say, a kettle that has lost this much is about to bare its element. */
@@ -143,7 +143,8 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */
   function isStuck() {
     const isRich = mayBeRich() && (probes.tempC('column') ?? 0) < RICH_BOILER_C
-    const ifWeak = hadAlcohol() && isMetered() ? STUCK_WINDOWS.climbed : STUCK_WINDOWS.weak
+    const ifWeak =
+      hadAlcohol() && isMetered() && meteredShare >= STUCK_COUNTED_SHARE ? STUCK_WINDOWS.climbed : STUCK_WINDOWS.weak
     const windows = isRich ? STUCK_WINDOWS.rich : ifWeak
     const hasBeenDrawn = meteredShare >= doubt() || (isRich && countedWhileFlatMl >= STUCK_COUNTED_SHARE * kettleMl())
     return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol() || hasBeenDrawn)

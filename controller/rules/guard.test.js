@@ -206,6 +206,21 @@ test('a weak tun that only creeps up after boiling water was added has no dead e
   assert.equal(standIn.status().state, 'heating')
 })
 
+test('a probe that freezes in a climb with little heat to spare is named, and not the power', t => {
+  const standIn = openStandIn(t, { still: { litres: 48, elementW: 1900, lossWPerK: 13, roomC: 9, probeStepC: 0.01 } })
+  standIn.start('distillation', { powerPct: 40 })
+  standIn.until(({ boilerC }) => boilerC > 52)
+  standIn.cause('stuck', 'boiler')
+  assert.ok(expectAlarm(standIn, 'probe_stuck', 'boiler') < 15)
+})
+
+test('a probe that is frozen in the chill is named, and not the chiller', t => {
+  const standIn = inHold(t, { litres: 8, lossWPerK: 3 })
+  standIn.until('chilling')
+  standIn.cause('stuck', 'mash')
+  expectAlarm(standIn, 'probe_stuck', 'mash')
+})
+
 test('a tun that loses no heat is no stuck probe', t => {
   const standIn = openStandIn(t, { still: { lossWPerK: 0 } })
   standIn.start('mashing', { pauses: [{ tempC: 65, holdMin: 90 }] })

@@ -46,6 +46,8 @@ export function createLiquid({ sensor, probes, heat, known }) {
   let ageS = 0
   let tempC = null
   let firstC = null
+  let peakC = -Infinity
+  let sinceDipS = 0
   let lowC = Infinity
   let degrees = 0
   let degreeHeatS = 0
@@ -120,10 +122,17 @@ export function createLiquid({ sensor, probes, heat, known }) {
     return !lesson() && wasHeated && Math.abs(trend.rise(spanS - ROUNDING_S)) < riseC * heat.mean(spanS)
   }
 
+  /** The climb out of a top-up's dip quickens too. */
+  function followDips() {
+    const hasDipped = tempC < peakC - Math.max(0.2, 2 * toleranceC())
+    sinceDipS = hasDipped ? 0 : sinceDipS + 1
+    peakC = hasDipped ? tempC : Math.max(peakC, tempC)
+  }
+
   function quickensOver(spanS) {
     const { settlesS, times, leastC } = QUICKENS
     const steadyS = 3 * spanS + settlesS
-    const isSteady = ageS > steadyS && heat.mean(1) > 0 && Math.abs(heat.mean(steadyS) - heat.mean(1)) < 0.005
+    const isSteady = sinceDipS > steadyS && heat.mean(1) > 0 && Math.abs(heat.mean(steadyS) - heat.mean(1)) < 0.005
     const [last, middle, first] = [0, spanS, 2 * spanS].map(agoS => trend.rise(spanS, agoS))
     return isSteady && first > Math.max(leastC, 4 * toleranceC()) && middle > times * first && last > times * middle
   }
@@ -139,7 +148,8 @@ export function createLiquid({ sensor, probes, heat, known }) {
 
   /** What was learned from that climb was of the boil, not of the kettle. */
   function findBoilInClimb() {
-    const spanS = QUICKENS.spansS.find(quickensOver)
+    const hasNoOtherSign = sensor === 'boiler' && !known && !probes.has('column') && !probes.has('takeoff')
+    const spanS = hasNoOtherSign && firstC > FILLED_HOT_C && QUICKENS.spansS.find(quickensOver)
     if (!spanS) return
     lessons = []
     beginBoil()
@@ -153,7 +163,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
     const latest = hasVapour && boil?.atC ? null : climb()
     const isLevel = latest ? latest.share < BOILS_BELOW : wasFlatFromStart()
     if (boil === null && (isLevel || hasVapour)) beginBoil()
-    if (boil === null && sensor === 'boiler' && !known && firstC > FILLED_HOT_C) findBoilInClimb()
+    if (boil === null) findBoilInClimb()
     if (boil === null) return
 
     if (isLevel) boil.atC ??= tempC
@@ -191,6 +201,7 @@ export function createLiquid({ sensor, probes, heat, known }) {
       if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return
       tempC = probes.smoothC(sensor)
       firstC ??= tempC
+      followDips()
       followBoil()
       // The model would take the vapour for losses.
       if (isAtBoil()) model = null

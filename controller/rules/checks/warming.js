@@ -38,6 +38,7 @@ const LEAST_COOLING_PER_S = 1e-5
 /** Only a big, bare kettle on a small element can cool under ample heat. Full power gives it no more than this rate. */
 const WEAK_KETTLE = { rateCPerS: 0.008, spanS: 500, leastFallC: 0.15 }
 
+const STOPS_DEAD = { afterS: 600, steps: 8 }
 const NEAR_GOAL_C = 0.5
 const NOISE_STOPPED_S = 280
 const LAG_S = 120
@@ -177,11 +178,18 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   }
 
   /** With no heat it must cool: by its known losses, or by the least of any kettle if it has ever been seen to. */
-  function neverCools({ goal }) {
+  function neverCools({ goal, mode }) {
     const spanS = Math.min(probes.unchangedS(sensor), unheatedS) - 1.5 * LAG_S
-    if (goal?.sensor !== sensor || spanS < LAG_S) return false
+    if ((goal?.sensor !== sensor && mode !== 'mashing') || spanS < LAG_S) return false
     if ((lossCPerS() * spanS) / 2 > UNSHOWN_C.bySum + 2 * toleranceC()) return true
     return hasEverFallen && LEAST_COOLING_PER_S * (tempC - ROOM_MAX_C) * spanS > 0.15 + 3 * toleranceC()
+  }
+
+  /** At a set power a climb fades over hours, however little heat there is to spare. */
+  function stopsDead({ goal }) {
+    const spanS = probes.unchangedS(sensor)
+    const isSteady = !goal && heat.mean(1) > 0 && Math.abs(heat.mean(2 * spanS + LAG_S) - heat.mean(1)) < 0.005
+    return spanS >= STOPS_DEAD.afterS && isSteady && trend.rise(spanS, spanS) > 0.2 + STOPS_DEAD.steps * toleranceC()
   }
 
   /** What boils below water is rich in alcohol, and gets hotter as that leaves. */
@@ -206,7 +214,7 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
     if (!mayBoil && tempC <= ROOM_MAX_C) return hasFallenOut() ?? notWarming(run)
     if (!mayBoil && coolsUnderAmpleHeat()) return deadHeater()
-    if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) || neverCools(run) ? stuck() : null)
+    if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) || neverCools(run) || stopsDead(run) ? stuck() : null)
     if (richBoilStands(run, dtS)) return stuck()
     noteBoilingHeat()
     return coolsFromTheBoil() ? deadHeater() : null

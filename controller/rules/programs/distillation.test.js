@@ -130,6 +130,16 @@ test('strong spirit that was filled hot is seen to boil by its one probe, since 
   assert.ok(rules.still.kettle().ml > 2200, `${rules.still.kettle().ml} ml`)
 })
 
+test('the climb out of a top-up is not taken for such a boil', () => {
+  const kettle = { litres: 44, startC: 62, elementW: 4560, lossWPerK: 12, probeLagS: 48, fitted: ['boiler', 'heater'] }
+  const rules = openRules(kettle)
+  rules.start('distillation')
+  rules.until(({ boilerC }) => boilerC > 72)
+  rules.still.addWater(9, 12)
+  rules.until('collecting')
+  assert.ok(rules.still.kettle().vapourW > 0)
+})
+
 test('field case: a bare 50 l keg is counted within 20 %, and marked as an estimate', () => {
   const rules = distilled({ litres: 50, lossWPerK: 15 })
   assert.equal(rules.run().estimated, true)
