@@ -11,4 +11,11 @@ config.transformer.babelTransformerPath = require.resolve('react-native-svg-tran
 config.resolver.assetExts = config.resolver.assetExts.filter(extension => extension !== 'svg')
 config.resolver.sourceExts.push('svg')
 
+// A browser runs each module when it is first used, not all of them before the first screen.
+const { getTransformOptions } = config.transformer
+config.transformer.getTransformOptions = async (entryFiles, options) => {
+  const { transform } = await getTransformOptions(entryFiles, options)
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } }
+}
+
 module.exports = config
