@@ -78,12 +78,12 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   // The sum of each second's loss as a share of what was then left.
   let drawn
   let countedMl, countedWhileFlatMl
-  let boilingS, marks, flatWindows, wasMetered
+  let boilingS, marks, flatWindows, hadHotTop
 
   function reset() {
     meteredShare = boiledShare = drawn = boilingS = flatWindows = countedMl = countedWhileFlatMl = 0
     marks = []
-    wasMetered = false
+    hadHotTop = false
   }
 
   // By hand, the boiler's probe may lie on the bench, with the mash's in the kettle.
@@ -135,17 +135,17 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
   }
 
   const mayBeRich = () => probes.smoothC(sensor()) < RICH_BOILER_C && climbC() < 2 * HAD_ALCOHOL_C
-  // A column that reads cold may still be sending all of it back, with its probe out of place.
-  const mayBeRefluxing = () =>
-    isMetered() ? holdsSpirit() : (wasMetered || saved.run.mode === 'rectification') && !probes.columnIsHot()
-  const isSpent = () => flatWindows >= 1 && !mayBeRich() && !mayBeRefluxing()
+  // Then nothing may be leaving: the element is dead, or the probe is out of a column that sends all of it back.
+  const topReadsCold = () => (hadHotTop || saved.run.mode === 'rectification') && !probes.columnIsHot()
+  const isSpent = () => flatWindows >= 1 && !mayBeRich() && !topReadsCold() && !(isMetered() && holdsSpirit())
 
   /** Level, though the boiler or the column says that there is spirit left: what is counted is not really leaving. */
   function isStuck() {
     const isRich = mayBeRich() && (probes.tempC('column') ?? 0) < RICH_BOILER_C
     const ifWeak =
       hadAlcohol() && isMetered() && meteredShare >= STUCK_COUNTED_SHARE ? STUCK_WINDOWS.climbed : STUCK_WINDOWS.weak
-    const windows = isRich ? STUCK_WINDOWS.rich : ifWeak
+    const awaitsAlarm = topReadsCold() && saved.run.mode === 'rectification'
+    const windows = isRich || awaitsAlarm ? STUCK_WINDOWS.rich : ifWeak
     const hasBeenDrawn = meteredShare >= doubt() || (isRich && countedWhileFlatMl >= STUCK_COUNTED_SHARE * kettleMl())
     return flatWindows >= windows && (saved.run.mode !== 'manual' || hadAlcohol() || hasBeenDrawn)
   }
@@ -170,7 +170,7 @@ export function createDepletion({ saved, settings, probes, kettle, boilingPoint,
       // Where valves may be sending some of it back, the boiler is given twice as long to show a climb.
       const lost = Math.max(metered, takeoff.runsFreely() ? boiled : boiled / 2)
       meteredShare += isMetered() ? metered : 0
-      wasMetered ||= isMetered()
+      hadHotTop ||= probes.columnIsHot()
       boiledShare += boiled
       countedMl += collectedMl
       drawn += lost / Math.max(1 - NEARLY_DRY_SHARE, 1 - (meteredShare + boiledShare) / doubt())

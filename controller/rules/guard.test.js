@@ -221,6 +221,25 @@ test('a probe that is frozen in the chill is named, and not the chiller', t => {
   expectAlarm(standIn, 'probe_stuck', 'mash')
 })
 
+test('a probe that sticks just short of its target in a small tun of unknown size is caught before the boil', t => {
+  const standIn = openStandIn(t, { still: { litres: 8, elementW: 4000, lossWPerK: 4.4, startC: 66 } })
+  standIn.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })
+  standIn.until(({ mashC }) => mashC < 65)
+  standIn.pin('mash', 64.875)
+  expectAlarm(standIn, 'probe_stuck', 'mash')
+  assert.ok(standIn.trueC('mash') < 95, `${standIn.trueC('mash')} °C`)
+})
+
+test('a dead element under a large, well-wrapped pot with a coarse probe is no plateau, since its head goes cold', t => {
+  const kettle = { litres: 57, abv: 29, elementW: 5150, lossWPerK: 3, probeStepC: 0.25, probeLagS: 50 }
+  const standIn = openStandIn(t, { still: { ...kettle, fitted: ['boiler', 'takeoff', 'heater'] } })
+  standIn.start('distillation', { powerPct: 70 })
+  standIn.until(({ boilerC }) => boilerC >= 88)
+  standIn.fastForward(300)
+  standIn.cause('element')
+  expectAlarm(standIn, 'heater_dead')
+})
+
 test('a tun that loses no heat is no stuck probe', t => {
   const standIn = openStandIn(t, { still: { lossWPerK: 0 } })
   standIn.start('mashing', { pauses: [{ tempC: 65, holdMin: 90 }] })

@@ -174,7 +174,9 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
       isAt(goal) && goal.targetC - tempC > Math.max(0.04, 0.6 * toleranceC()) && spanS > 3 * LAG_S && byChangeC > 0.1
     const byHeatingC =
       restsShort && kettle.lossPct(sensor) !== null ? (rate() * heat.mean(spanS) - 1.2 * lossCPerS()) * spanS : 0
-    return Math.max(byChangeC - UNSHOWN_C.byChange, byHeatingC - UNSHOWN_C.bySum) > 2 * toleranceC()
+    // A kettle of unknown size is taken for the slowest, which is margin enough.
+    const unshownC = kettle.roughRateCPerS(sensor) === null ? toleranceC() : UNSHOWN_C.byChange
+    return Math.max(byChangeC - unshownC, byHeatingC - UNSHOWN_C.bySum) > 2 * toleranceC()
   }
 
   /** With no heat it must cool: by its known losses, or by the least of any kettle if it has ever been seen to. */

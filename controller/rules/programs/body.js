@@ -29,7 +29,7 @@ const SETTLES_WITHIN_RICH_C = 2
 const HEADS_LAST_C = 1
 const MOST_WEATHER_C = 0.9
 
-/** Once the boiler is no longer clearly rich, a column that needs the rate cut to this share has little left to give. */
+/** Over a boiler that is not clearly rich, or at the slowest rate, a column that needs this much more cut has little left. */
 const EXHAUSTED_SHARE = 1 / 3
 
 /** A column that has been this much cooler for a while is the better reference; else falling pressure would hide a drift. */
@@ -94,9 +94,10 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
 
   function slowDown(progress) {
     const slowestMlH = Math.min(takeoff.rateMlH(), Math.ceil(bodyRateMlH * SLOWEST_SHARE))
+    const wasSlowest = takeoff.rateMlH() === slowestMlH
     const slower = quickDrifts >= OVERLOADED.inARow ? OVERLOADED.slower : SLOWER
     takeoff.setRate(Math.max(slowestMlH, Math.round(takeoff.rateMlH() * slower)))
-    if (!isClearlyRich()) progress.slowedTo = (progress.slowedTo ?? 1) * SLOWER
+    if (wasSlowest || !isClearlyRich()) progress.slowedTo = (progress.slowedTo ?? 1) * SLOWER
   }
 
   function watchFlowing(progress) {

@@ -254,6 +254,15 @@ test('a coarse probe that stands one step up pauses the body, since that step ma
   )
 })
 
+test('a body whose boiler reads rich for ever ends once the column drifts even at the slowest rate', () => {
+  const rules = rectifying('body', { litres: 54, abv: 10, elementW: 1500, lossWPerK: 5, probeErrorC: { boiler: -5 } })
+  rules.until(({ rateMlH, state }) => rateMlH === 90 || state !== 'body')
+  rules.still.pinnedC.boiler = rules.status().boilerC
+  assert.equal(rules.status().state, 'body')
+  assert.ok(rules.until('tails') < 24 * 3600)
+  assert.equal(rules.run().cause.code, 'column_exhausted')
+})
+
 test('a boiler with no alcohol, or a blocked valve, ends a run that says it missed its aim', () => {
   const water = rectifying('finished', { ...SMALL, abv: 0 }, QUICK)
   assert.deepEqual([water.run().endCause.code, water.run().missedAim], ['no_body', true])
