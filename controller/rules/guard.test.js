@@ -124,7 +124,7 @@ test('a boiler that swirls for minutes at a time is neither spent nor unheated',
   assert.equal(standIn.status().run.endCause.code, 'boiler_reached')
 })
 
-for (const stuckC of [64.8, 65.2]) {
+for (const stuckC of [64.8, 65, 65.2]) {
   test(`a probe that sticks at ${stuckC} °C in a 65 °C hold is caught too, and must move before a reset`, t => {
     const standIn = openStandIn(t)
     standIn.do('set_pid', { on: true, targetC: 65, sensor: 'mash' })

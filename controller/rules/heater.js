@@ -5,6 +5,9 @@ const INTEGRAL_S = 1500
 /** The integral only has to cover losses; more would be paid back as overshoot. */
 const MAX_INTEGRAL = 0.25
 
+/** A frozen probe looks like a perfect hold. So one that stands this long is aimed lower until it moves, or is found out. */
+const STANDING = { afterS: 900, withinC: 0.5, steps: 1.5 }
+
 const clamp = (value, max) => Math.min(max, Math.max(0, value))
 
 /** The heater's output: `powerPct` itself, or whatever up to it holds a temperature. */
@@ -24,7 +27,9 @@ export function createHeater(probes, kettle) {
   function regulate({ sensor, targetC }, dtS) {
     const tempC = probes.tempC(sensor)
     if (tempC === null) return 0
-    return clamp(100 * (kettle.heatFor(sensor, targetC) ?? plainLoop(targetC - tempC, dtS)), powerPct)
+    const stands = probes.unchangedS(sensor) >= STANDING.afterS && Math.abs(tempC - targetC) <= STANDING.withinC
+    const aimC = stands ? Math.min(targetC, tempC - STANDING.steps * probes.toleranceC(sensor)) : targetC
+    return clamp(100 * (kettle.heatFor(sensor, aimC) ?? plainLoop(aimC - tempC, dtS)), powerPct)
   }
 
   return {

@@ -1,5 +1,6 @@
 import { RATE_C_PER_S } from '../kettleModel.js'
-import { LOWEST_BOIL_C, mostLostAt, ROOM_MAX_C } from '../liquid.js'
+import { mostLostAt, ROOM_MAX_C } from '../liquid.js'
+import { createFrozenCheck, isAtGoal, LAG_S } from './frozen.js'
 
 /**
  * Heat that the reading has not followed. It is too much in seconds at full power, by when the slowest kettle over a hot
@@ -29,35 +30,23 @@ const COOLING_SPANS = [
 const DEAD_AFTER_S = { usually: 660, whenWeak: 1320 }
 const WEAK_LOSS_PCT = 20
 
-/** Degrees that a sound probe would have shown. A change in the heat is surer than a sum that rests on the losses. */
-const UNSHOWN_C = { byChange: 0.8, bySum: 1.5 }
-
-/** With no heat, even a picnic cooler loses this share of its lead over the warmest room each second. */
-const LEAST_COOLING_PER_S = 1e-5
-
 /** Only a big, bare kettle on a small element can cool under ample heat. Full power gives it no more than this rate. */
 const WEAK_KETTLE = { rateCPerS: 0.008, spanS: 500, leastFallC: 0.15 }
 
-const STOPS_DEAD = { afterS: 600, steps: 8 }
-const NEAR_GOAL_C = 0.5
-const NOISE_STOPPED_S = 280
-const LAG_S = 120
 const STEADY_BOIL_S = 600
 
 /** Finds a probe in the liquid that does not follow the heat: it is out of its place or frozen, or the element is dead. */
 export function createWarmingCheck(sensor, { probes, kettle }) {
   const trend = probes.trend(sensor)
   const { heat } = kettle
+  const isFrozen = createFrozenCheck(sensor, { probes, kettle })
   let unansweredS = 0
   let unansweredC = 0
   let stalledS = 0
   let runS = 0
-  let unheatedS = 0
   let lowC = Infinity
   let peakC = -Infinity
   let tempC = null
-  let standingHeatC = 0
-  let hasEverFallen = false
   // The least share of full power that has been seen to keep vapour in the column.
   let boilingHeat = Infinity
 
@@ -65,7 +54,6 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
   const rate = () => kettle.roughRateCPerS(sensor) ?? RATE_C_PER_S.slowest
   const lossCPerS = () => (rate() * kettle.lossPct(sensor)) / 100
   const spareHeatS = spanS => kettle.spareHeat(sensor, heat.mean(spanS)) * spanS
-  const isAt = goal => goal?.sensor === sensor && tempC >= goal.targetC - NEAR_GOAL_C
 
   const ofProbe = (code, figures) => ({
     kind: 'sensor',
@@ -164,60 +152,18 @@ export function createWarmingCheck(sensor, { probes, kettle }) {
     return Math.min(...fallsC) > Math.max(leastC, Math.max(...fallsC) / 2)
   }
 
-  /** A reading that stays the same is sound only while the heat stays the same, and about meets the losses. */
-  function ignoresTheHeat({ goal }) {
-    const spanS = Math.min(probes.unchangedS(sensor), 3600) - 1.5 * LAG_S
-    if (goal?.sensor !== sensor || spanS < LAG_S) return false
-    const byChangeC = (rate() * Math.abs(heat.rise(spanS, LAG_S / 2)) * spanS) / 4
-    // A sound loop does not rest a step short of its target, adding ever more heat than the losses took.
-    const restsShort =
-      isAt(goal) && goal.targetC - tempC > Math.max(0.04, 0.6 * toleranceC()) && spanS > 3 * LAG_S && byChangeC > 0.1
-    const byHeatingC =
-      restsShort && kettle.lossPct(sensor) !== null ? (rate() * heat.mean(spanS) - 1.2 * lossCPerS()) * spanS : 0
-    // A kettle of unknown size is taken for the slowest, which is margin enough.
-    const unshownC = kettle.roughRateCPerS(sensor) === null ? toleranceC() : UNSHOWN_C.byChange
-    return Math.max(byChangeC - unshownC, byHeatingC - UNSHOWN_C.bySum) > 2 * toleranceC()
-  }
-
-  /** With no heat it must cool: by its known losses, or by the least of any kettle if it has ever been seen to. */
-  function neverCools({ goal, mode }) {
-    const spanS = Math.min(probes.unchangedS(sensor), unheatedS) - 1.5 * LAG_S
-    if ((goal?.sensor !== sensor && mode !== 'mashing') || spanS < LAG_S) return false
-    if ((lossCPerS() * spanS) / 2 > UNSHOWN_C.bySum + 2 * toleranceC()) return true
-    return hasEverFallen && LEAST_COOLING_PER_S * (tempC - ROOM_MAX_C) * spanS > 0.15 + 3 * toleranceC()
-  }
-
-  /** At a set power a climb fades over hours, however little heat there is to spare. */
-  function stopsDead({ goal }) {
-    const spanS = probes.unchangedS(sensor)
-    const isSteady = !goal && heat.mean(1) > 0 && Math.abs(heat.mean(2 * spanS + LAG_S) - heat.mean(1)) < 0.005
-    return spanS >= STOPS_DEAD.afterS && isSteady && trend.rise(spanS, spanS) > 0.2 + STOPS_DEAD.steps * toleranceC()
-  }
-
-  /** What boils below water is rich in alcohol, and gets hotter as that leaves. */
-  function richBoilStands({ goal, boilsOff }, dtS) {
-    const losesVapour = boilsOff || (goal?.sensor === sensor && !isAt(goal) && !probes.columnIsHot())
-    if (probes.unchangedS(sensor) < dtS) standingHeatC = 0
-    if (losesVapour && tempC < LOWEST_BOIL_C.mash) standingHeatC += rate() * spareHeatS(dtS)
-    return standingHeatC > 10 + 80 * toleranceC()
-  }
-
   /** Called every `dtS` of a run. Gives an alarm's cause, or null. */
   return function check(dtS, run) {
     runS += dtS
-    unheatedS = heat.mean(dtS) > 0 ? 0 : unheatedS + dtS
     if (!probes.isSettled(sensor) && (tempC === null || probes.tempC(sensor) === null)) return null
-    hasEverFallen ||= probes.smoothC(sensor) < tempC
     tempC = probes.smoothC(sensor)
     const mayBoil = kettle.mayBoil(sensor)
-    if (mayBoil || isAt(run.goal) || lowC === Infinity || heat.mean(LAG_S) === 0) forget()
+    if (mayBoil || isAtGoal(run.goal, sensor, tempC) || lowC === Infinity || heat.mean(LAG_S) === 0) forget()
     else countHeat(dtS)
 
-    if (probes.wasNoisy(sensor) && probes.unchangedS(sensor) >= NOISE_STOPPED_S) return stuck()
+    if (isFrozen(dtS, run, tempC)) return stuck()
     if (!mayBoil && tempC <= ROOM_MAX_C) return hasFallenOut() ?? notWarming(run)
-    if (!mayBoil && coolsUnderAmpleHeat()) return deadHeater()
-    if (!mayBoil) return notWarming(run) ?? (ignoresTheHeat(run) || neverCools(run) || stopsDead(run) ? stuck() : null)
-    if (richBoilStands(run, dtS)) return stuck()
+    if (!mayBoil) return coolsUnderAmpleHeat() ? deadHeater() : notWarming(run)
     noteBoilingHeat()
     return coolsFromTheBoil() ? deadHeater() : null
   }
