@@ -15,6 +15,13 @@ function expectAlarm(standIn, code, probe = null) {
   return seconds / 60
 }
 
+function pour(standIn, { litres, tempC, overS }) {
+  for (let second = 0; second < overS; second++) {
+    standIn.still.addWater(litres / overS, tempC)
+    standIn.fastForward(1)
+  }
+}
+
 function inHold(t, still) {
   const standIn = openStandIn(t, { still })
   standIn.start('mashing')
@@ -198,10 +205,7 @@ test('a weak tun that only creeps up after boiling water was added has no dead e
   standIn.start('mashing', { pauses, rampPowerPct: 50 })
   standIn.until('pause 1')
   standIn.fastForward(180)
-  for (let second = 0; second < 5; second++) {
-    standIn.still.addWater(3.12, 90)
-    standIn.fastForward(1)
-  }
+  pour(standIn, { litres: 15.6, tempC: 90, overS: 5 })
   standIn.fastForward(3600)
   assert.equal(standIn.status().state, 'heating')
 })
@@ -257,6 +261,7 @@ test('a column probe that falls out shuts the body off, and is not taken for a s
   standIn.cause('room', 'column')
   standIn.fastForward(60)
   assert.deepEqual([standIn.status().state, standIn.status().valves.takeoff], ['body', false])
+  assert.equal(standIn.status().run.next.detail, 'Take-off is shut while the column reads cold.')
   expectAlarm(standIn, 'column_cold', 'column')
 })
 
@@ -266,10 +271,7 @@ test("a slow kettle that is topped up in the boil is no fault of the column's pr
   standIn.start('distillation')
   standIn.until('collecting')
   standIn.fastForward(8000)
-  for (let second = 0; second < 90; second++) {
-    standIn.still.addWater(0.06, 12)
-    standIn.fastForward(1)
-  }
+  pour(standIn, { litres: 5.4, tempC: 12, overS: 90 })
   standIn.fastForward(3600)
   assert.equal(standIn.status().state, 'collecting')
 })

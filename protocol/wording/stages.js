@@ -60,13 +60,14 @@ export const NEXT_STEPS = {
     `Valves shut while the column settles. Then ${headsMl > 0 ? `${formatVolume(headsMl)} of heads` : 'take-off begins'}.`,
   body_after_heads: ({ headsMl }) => `The body begins after ${formatVolume(headsMl)} of heads.`,
   opens_when_steady: () => 'Take-off begins once the column is steady enough to give a reference.',
+  opens_when_hot: () => 'Take-off is shut while the column reads cold.',
   body_ends_at: ({ boilerC, hasTails }) =>
     `${hasTails ? 'Tails begin' : 'Ends'} when the boiler reaches ${degrees(boilerC)}.`,
   reopens_at: ({ columnC, leftS, hasTails }) =>
     `Take-off is paused until the column cools to ${formatDelta(columnC)}` +
     (leftS === undefined ? '.' : ` or settles. If not, ${afterBody(hasTails)} in ${formatSpan(leftS)}.`),
   rechecks: ({ leftS }) =>
-    `Take-off is paused for about ${formatSpan(leftS)}, to check the reference against the weather.`,
+    `The column drifted. Take-off stays paused for about ${formatSpan(leftS)}, to check the reference against the weather.`,
   ends_at: ({ boilerC, columnC }) =>
     `Ends when the boiler reaches ${degrees(boilerC)}${columnC ? ` and the column ${degrees(columnC)}` : ''}, or gets no hotter.`,
   ends_when_spent: ({ boilerC }) => `Ends when the boiler gets no hotter, which will be short of ${degrees(boilerC)}.`,

@@ -148,7 +148,7 @@ export function bodyRules({ bodyRateMlH, bodyDeltaC, tails }, context) {
 
     next({ pausedS }) {
       const hasTails = tails !== 'none'
-      if (!canJudgeDrift()) return { code: 'opens_when_steady' }
+      if (!canJudgeDrift()) return { code: column.referenceC() === null ? 'opens_when_steady' : 'opens_when_hot' }
       if (!isPaused()) return { code: 'body_ends_at', figures: { boilerC: tailsFromC(), hasTails } }
       if (isRecheckDue() && pausedS < RECHECK.forS)
         return { code: 'rechecks', figures: { leftS: RECHECK.forS - pausedS } }
